@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+import { defineRoute } from "../route";
+import { signInSchema, userSchema } from "../schemas/user";
+
+const signIn = {
+  method: "post",
+  access: "public",
+  rateGroup: "signIn",
+  body: signInSchema,
+  response: z.object({ token: z.string(), user: userSchema }),
+  errors: ["unauthenticated", "upstream_unavailable"],
+} as const;
+
+export const authRoutes = {
+  apple: defineRoute({ ...signIn, path: "/auth/apple", summary: "Sign in with Apple" }),
+  google: defineRoute({ ...signIn, path: "/auth/google", summary: "Sign in with Google" }),
+  signOut: defineRoute({
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "End this session and forget its device",
+  }),
+};
