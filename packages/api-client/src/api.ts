@@ -1,0 +1,24 @@
+import type { Route, RouteAnswer, RouteInput } from "@brierly/shared/route";
+
+export interface CallOptions {
+  /** The session token, sent as a bearer header. */
+  token?: string | null;
+  signal?: AbortSignal;
+}
+
+/** The backend, as the app sees it. A refusal is thrown as an `ApiError`. */
+export interface Api {
+  readonly baseUrl: string;
+  call<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+    options?: CallOptions,
+  ): Promise<RouteAnswer<R>>;
+  /** The server's time, going by its latest answer; the device's until there is one. */
+  now(): Date;
+}
+
+/** No answer came from our server: the network is down, or the call took too long. */
+export class UnreachableError extends Error {
+  override readonly name = "UnreachableError";
+}
