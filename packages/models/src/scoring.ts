@@ -1,0 +1,95 @@
+import { outcomes, type Outcome, type Probabilities } from "@brierly/shared/outcomes";
+import { likeliestOutcome } from "@brierly/shared/rules/percentages";
+
+import { sum } from "./maths/numbers";
+
+export interface SettledForecast {
+  probabilities: Probabilities;
+  outcome: Outcome;
+}
+
+export interface Scores {
+  forecasts: number;
+  rps: number;
+  logLoss: number;
+  brier: number;
+  hitRate: number;
+}
+
+export interface CalibrationBin {
+  /** The mean probability that was given. */
+  said: number;
+  happened: number;
+  count: number;
+}
+
+function miss({ probabilities, outcome }: SettledForecast, label: Outcome): number {
+  return probabilities[label] - Number(outcome === label);
+}
+
+/** Counts a draw as nearer to a home win than an away win is. */
+export function rankedProbabilityScore(forecast: SettledForecast): number {
+  return (miss(forecast, "home") ** 2 + miss(forecast, "away") ** 2) / 2;
+}
+
+export function logLoss({ probabilities, outcome }: SettledForecast): number {
+  return -Math.log(probabilities[outcome]);
+}
+
+/** Summed over the outcomes, so it runs from 0 to 2. */
+export function brierScore(forecast: SettledForecast): number {
+  return sum(outcomes.map((label) => miss(forecast, label) ** 2));
+}
+
+export function isHit({ probabilities, outcome }: SettledForecast): boolean {
+  return likeliestOutcome(probabilities) === outcome;
+}
+
+/** Mean scores, or null when there is nothing to score. */
+export function scoreForecasts(forecasts: readonly SettledForecast[]): Scores | null {
+  if (forecasts.length === 0) return null;
+  const mean = (score: (forecast: SettledForecast) => number): number =>
+    sum(forecasts.map(score)) / forecasts.length;
+
+  return {
+    forecasts: forecasts.length,
+    rps: mean(rankedProbabilityScore),
+    logLoss: mean(logLoss),
+    brier: mean(brierScore),
+    hitRate: mean((forecast) => Number(isHit(forecast))),
+  };
+}
+
+/** The same matches, each forecast by how often each outcome happened among them all. */
+export function atBaseRates(results: readonly { outcome: Outcome }[]): SettledForecast[] {
+  const probabilities = { home: 0, draw: 0, away: 0 };
+  for (const label of outcomes) {
+    const count = results.filter(({ outcome }) => outcome === label).length;
+    probabilities[label] = count / results.length;
+  }
+  return results.map(({ outcome }) => ({ probabilities, outcome }));
+}
+
+/** Puts every outcome's probability into bins of equal width, and leaves out the empty ones. */
+export function calibrationBins(
+  forecasts: readonly SettledForecast[],
+  binCount: number,
+): CalibrationBin[] {
+  const totals = new Map<number, CalibrationBin>();
+  for (const { probabilities, outcome } of forecasts) {
+    for (const label of outcomes) {
+      const said = probabilities[label];
+      // Only the draw of a sport without draws is ever 0.
+      if (said === 0) continue;
+      const index = Math.min(binCount - 1, Math.floor(said * binCount));
+      const total = totals.get(index) ?? { said: 0, happened: 0, count: 0 };
+      total.said += said;
+      total.happened += Number(outcome === label);
+      total.count += 1;
+      totals.set(index, total);
+    }
+  }
+  return [...totals.values()]
+    .map(({ said, happened, count }) => ({ said: said / count, happened: happened / count, count }))
+    .sort((first, second) => first.said - second.said);
+}
