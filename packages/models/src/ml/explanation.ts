@@ -8,6 +8,8 @@ import { sum } from "../maths/numbers";
 /** How much of each factor is switched on: 0 at the competition's baseline, 1 in the forecast. */
 export type FactorShare = (factor: FactorKey) => number;
 
+export const inFull: FactorShare = () => 1;
+
 export interface Explanation {
   /** The forecast for two ordinary, equal sides of this competition. */
   baseline: Probabilities;

@@ -6,7 +6,7 @@ import { dayNumber } from "@brierly/shared/rules/days";
 import type { Forecast, Model } from "../model";
 import type { Step } from "../steps";
 import { examplesOf } from "./examples";
-import { explainByFactor, type Explanation, type FactorShare } from "./explanation";
+import { explainByFactor, inFull, type Explanation, type FactorShare } from "./explanation";
 import {
   stackedProbabilities,
   startStacker,
@@ -49,8 +49,6 @@ export interface StackedState<Ratings> {
   ratings: Ratings;
   stacker: StackerState;
 }
-
-const inFull: FactorShare = () => 1;
 
 /** The `ml` model of a sport: its rating filter, under a stacker that learns how far to trust it. */
 export function createStackedModel<Ratings, Reading, Anchor>(

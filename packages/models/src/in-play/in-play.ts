@@ -1,0 +1,15 @@
+import type { Probabilities } from "@brierly/shared/outcomes";
+
+import { footballInPlay, type FootballAnchor } from "../football/in-play";
+import type { LiveState } from "./live-state";
+
+/** What a pre-match forecast leaves for the in-play model, which reads no ratings. It is JSON. */
+export type InPlayAnchor = FootballAnchor;
+
+/** Equals the pre-match forecast at the start, and is never 0 or 1. */
+export function inPlayProbabilities(anchor: InPlayAnchor, live: LiveState): Probabilities {
+  switch (anchor.kind) {
+    case "football":
+      return footballInPlay(anchor, live);
+  }
+}
