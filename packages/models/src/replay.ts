@@ -50,7 +50,7 @@ export function startReplay(
   };
 }
 
-function stateOf(state: ReplayState, name: ModelName): unknown {
+export function stateOf(state: ReplayState, name: ModelName): unknown {
   if (!state.models.has(name)) throw new Error(`This replay was started without ${name}.`);
   return state.models.get(name);
 }
