@@ -28,7 +28,7 @@ export interface Route {
   /** Absent when the answer is 204. */
   response?: z.ZodType;
   /** The media type of an answer that is text rather than JSON. */
-  textResponse?: "text/csv" | "text/html";
+  textResponse?: "text/csv" | "text/html" | "text/plain";
   /** Refusals particular to this route. */
   errors?: readonly ErrorCode[];
 }

@@ -15,6 +15,12 @@ const signIn = {
 export const authRoutes = {
   apple: defineRoute({ ...signIn, path: "/auth/apple", summary: "Sign in with Apple" }),
   google: defineRoute({ ...signIn, path: "/auth/google", summary: "Sign in with Google" }),
+  appleCallback: defineRoute({
+    method: "post",
+    path: "/auth/apple/callback",
+    summary: "Where Apple's web flow posts its form; redirects the answer into the Android app",
+    access: "public",
+  }),
   signOut: defineRoute({
     method: "post",
     path: "/auth/sign-out",

@@ -21,13 +21,10 @@ export function weekAt(instant: Date, timezone: string): QuotaWeek {
  * The week that an unlock made now counts toward. A week that has been started runs to its stored
  * end, and labels never go back, so a change of time zone yields no second allowance.
  */
-export function currentWeek(
-  started: QuotaWeek | null,
-  calendarWeek: QuotaWeek,
-  now: Date,
-): QuotaWeek {
-  if (started === null) return calendarWeek;
-  if (now < started.endsAt) return started;
-  if (calendarWeek.label > started.label) return calendarWeek;
+export function currentWeek(started: QuotaWeek | null, now: Date, timezone: string): QuotaWeek {
+  if (started !== null && now < started.endsAt) return started;
+
+  const calendarWeek = weekAt(now, timezone);
+  if (started === null || calendarWeek.label > started.label) return calendarWeek;
   return { label: started.label, endsAt: calendarWeek.endsAt };
 }

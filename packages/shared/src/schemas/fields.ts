@@ -64,7 +64,7 @@ export const outcomeField = z.enum(outcomes);
 export const idParams = z.object({ id: idField });
 
 export const pageQuery = z.object({
-  cursor: z.string().max(400).optional(),
+  cursor: z.string().max(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(limits.pageRows).default(limits.pageRows),
 });
 

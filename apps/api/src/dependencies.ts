@@ -1,0 +1,36 @@
+import type { AuthProvider } from "@brierly/shared/schemas/user";
+import type { Logger } from "pino";
+
+import { createIdentityVerifiers, type IdentityVerifier } from "./adapters/identity-verifier";
+import type { Clock } from "./clock";
+import { connect, type Connection } from "./database/connection";
+import { createLogger } from "./logger";
+import { createKeyring, type Keyring } from "./security/keyring";
+import type { Settings } from "./settings";
+
+/** What an entry point builds and hands down. */
+export interface Dependencies extends Connection {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  keyring: Keyring;
+  identity: Record<AuthProvider, IdentityVerifier>;
+}
+
+/** All that work on sports data needs, so that commands can do it without keys. */
+export type Storage = Pick<Dependencies, "db" | "clock">;
+
+export function createDependencies(
+  settings: Settings,
+  clock: Clock,
+  logger: Logger = createLogger(settings.LOG_LEVEL),
+): Dependencies {
+  return {
+    ...connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    settings,
+    clock,
+    logger,
+    keyring: createKeyring(settings),
+    identity: createIdentityVerifiers(settings, clock),
+  };
+}

@@ -1,0 +1,30 @@
+import type { Dependencies } from "../dependencies";
+import { memberOfSession, signedOut, type Member } from "../services/sessions";
+import { bearerToken, type HttpContext } from "./context";
+
+/** What a handler learns of its caller, for each kind of access. */
+export interface Callers {
+  public: object;
+  guest: { member: Member | null };
+  member: { member: Member };
+}
+
+/** `callerId` names whose rate limit the call counts toward. */
+type Guard<Caller> = (
+  dependencies: Dependencies,
+  context: HttpContext,
+) => Promise<Caller & { callerId?: string; member?: Member | null }>;
+
+const requireMember: Guard<Callers["member"]> = async (dependencies, context) => {
+  const token = bearerToken(context);
+  if (!token) throw signedOut();
+  const member = await memberOfSession(dependencies, token);
+  return { member, callerId: member.id };
+};
+
+export const guards: { [Access in keyof Callers]: Guard<Callers[Access]> } = {
+  public: async () => ({}),
+  guest: async (dependencies, context) =>
+    bearerToken(context) ? requireMember(dependencies, context) : { member: null },
+  member: requireMember,
+};

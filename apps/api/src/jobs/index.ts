@@ -1,0 +1,13 @@
+import type { Dependencies } from "../dependencies";
+import type { JobName, JobPayloads } from "../worker/queue";
+import { sweep } from "./sweep";
+
+export type Job<Name extends JobName> = (
+  dependencies: Dependencies,
+  payload: JobPayloads[Name],
+) => Promise<void>;
+
+/** Every job is safe to run twice. */
+export const jobs: { [Name in JobName]: Job<Name> } = {
+  sweep,
+};

@@ -1,0 +1,18 @@
+import type { Dependencies } from "../dependencies";
+
+/**
+ * Work whose deadline lives in our tables. A duty runs every few seconds, so it finds what is due
+ * with an indexed query and queues a job for anything slow.
+ */
+type Duty = (dependencies: Dependencies) => Promise<void>;
+
+const duties: Duty[] = [];
+
+/** Does whatever has fallen due. One duty's failure does not hold up the others. */
+export async function sweep(dependencies: Dependencies): Promise<void> {
+  for (const duty of duties) {
+    await duty(dependencies).catch((error: unknown) => {
+      dependencies.logger.error({ err: error, duty: duty.name }, "sweep duty failed");
+    });
+  }
+}

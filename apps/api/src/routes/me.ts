@@ -1,0 +1,16 @@
+import { meRoutes } from "@brierly/shared/routes/me";
+
+import type { Dependencies } from "../dependencies";
+import { endpoint, type Endpoint } from "../http/endpoint";
+import { changePreferences, describeMember } from "../services/profile";
+import { readQuota } from "../services/quota";
+
+export function meEndpoints(dependencies: Dependencies): Endpoint[] {
+  return [
+    endpoint(meRoutes.read, async ({ member }) => ({ user: describeMember(dependencies, member) })),
+    endpoint(meRoutes.update, async ({ member, body }) => ({
+      user: await changePreferences(dependencies, member, body),
+    })),
+    endpoint(meRoutes.quota, ({ member }) => readQuota(dependencies, member)),
+  ];
+}

@@ -1,0 +1,82 @@
+import { ApiError } from "@brierly/shared/errors";
+import { quotaFor } from "@brierly/shared/rules/quota";
+import { currentWeek, type QuotaWeek } from "@brierly/shared/rules/weeks";
+import type { Quota } from "@brierly/shared/schemas/quota";
+
+import type { Database } from "../database/schema";
+import type { Storage } from "../dependencies";
+import type { EventListing } from "../repositories/event-listings";
+import { lockMember, storeQuotaWeek } from "../repositories/members";
+import { countUnlocks, findUnlocks, insertUnlock } from "../repositories/unlocks";
+import { signedOut, type Member } from "./sessions";
+
+type UnlockableEvent = Pick<EventListing, "id" | "status">;
+
+export function weekOf({ quotaWeek, quotaWeekEndsAt, timezone }: Member, now: Date): QuotaWeek {
+  const started =
+    quotaWeek && quotaWeekEndsAt ? { label: quotaWeek, endsAt: quotaWeekEndsAt } : null;
+  return currentWeek(started, now, timezone);
+}
+
+/** An unlock lasts for its week, and for good once the event has finished. */
+export async function findUnlockedIds(
+  db: Database,
+  memberId: string,
+  week: QuotaWeek,
+  events: readonly UnlockableEvent[],
+): Promise<Set<string>> {
+  const statuses = new Map(events.map((event) => [event.id, event.status]));
+  const unlocks = await findUnlocks(db, memberId, [...statuses.keys()]);
+  const inForce = unlocks.filter(
+    ({ eventId, isoWeek }) => isoWeek === week.label || statuses.get(eventId) === "finished",
+  );
+  return new Set(inForce.map((unlock) => unlock.eventId));
+}
+
+export async function requireUnlocked(
+  { db, clock }: Storage,
+  member: Member,
+  event: UnlockableEvent,
+): Promise<void> {
+  const unlocked = await findUnlockedIds(db, member.id, weekOf(member, clock.now()), [event]);
+  if (!unlocked.has(event.id)) throw new ApiError("locked", "Unlock this analysis to open it.");
+}
+
+export async function readQuota({ db, clock }: Storage, member: Member): Promise<Quota> {
+  const week = weekOf(member, clock.now());
+  return quotaFor(member.tier, await countUnlocks(db, member.id, week.label), week);
+}
+
+/** Records an unlock unless one is in force, and answers with the quota that is left. */
+export function spendUnlock(
+  { db, clock }: Storage,
+  member: Member,
+  event: UnlockableEvent,
+): Promise<Quota> {
+  return db.transaction().execute(async (transaction) => {
+    const stored = await lockMember(transaction, member.id);
+    if (!stored) throw signedOut();
+
+    const now = clock.now();
+    const week = weekOf({ ...member, ...stored }, now);
+    const used = await countUnlocks(transaction, member.id, week.label);
+    const quota = quotaFor(member.tier, used, week);
+
+    const unlocked = await findUnlockedIds(transaction, member.id, week, [event]);
+    if (unlocked.has(event.id)) return quota;
+    if (quota.remaining === 0) {
+      throw new ApiError("quota_exhausted", "This week's analyses are used up.");
+    }
+
+    if (stored.quotaWeekEndsAt?.getTime() !== week.endsAt.getTime()) {
+      await storeQuotaWeek(transaction, member.id, week);
+    }
+    await insertUnlock(transaction, {
+      memberId: member.id,
+      eventId: event.id,
+      isoWeek: week.label,
+      unlockedAt: now,
+    });
+    return quotaFor(member.tier, used + 1, week);
+  });
+}

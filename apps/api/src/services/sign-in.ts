@@ -1,0 +1,34 @@
+import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/user";
+
+import type { Dependencies } from "../dependencies";
+import { upsertMember } from "../repositories/members";
+import { emailHash } from "../security/keyring";
+import { describeMember } from "./profile";
+import { memberOfSession, openSession } from "./sessions";
+
+/** The device's zone and language set up a new member; a returning one keeps their own choice. */
+export async function signIn(
+  dependencies: Dependencies,
+  provider: AuthProvider,
+  request: SignInRequest,
+): Promise<{ token: string; user: User }> {
+  const { db, clock, keyring, identity } = dependencies;
+  const { subject, email } = await identity[provider].verify(request.identityToken, request.nonce);
+
+  const token = await db.transaction().execute(async (transaction) => {
+    const memberId = await upsertMember(transaction, {
+      authProvider: provider,
+      subjectHash: keyring.lookupHash(`${provider} subject`, subject),
+      subjectSealed: keyring.seal(subject),
+      emailHash: email === null ? null : emailHash(keyring, email),
+      emailSealed: email === null ? null : keyring.seal(email),
+      timezone: request.timezone ?? "UTC",
+      locale: request.locale ?? "en",
+      createdAt: clock.now(),
+    });
+    return openSession({ db: transaction, clock }, memberId);
+  });
+
+  const member = await memberOfSession(dependencies, token);
+  return { token, user: describeMember(dependencies, member) };
+}

@@ -1,0 +1,48 @@
+import { sql } from "kysely";
+
+import type { Database } from "../database/schema";
+
+/** Each job's payload. Payloads hold ids only, never a personal value. */
+export interface JobPayloads {
+  sweep: Record<string, never>;
+}
+
+export type JobName = keyof JobPayloads;
+
+export interface JobOptions {
+  /** A waiting job with the same key is replaced rather than joined by a second. */
+  key?: string;
+  /** Jobs in one lane run one at a time. */
+  lane?: string;
+  /** Lower runs first; 0 unless given. */
+  priority?: number;
+  maxAttempts?: number;
+}
+
+/** Call it with the transaction that causes the job, so that both happen or neither does. */
+export async function queueJob<Name extends JobName>(
+  db: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  options: JobOptions = {},
+): Promise<void> {
+  await sql`
+    select id from graphile_worker.add_job(
+      ${name},
+      ${JSON.stringify(payload)}::json,
+      job_key => ${options.key ?? null},
+      queue_name => ${options.lane ?? null},
+      priority => ${options.priority ?? null},
+      max_attempts => ${options.maxAttempts ?? null}
+    )
+  `.execute(db);
+}
+
+/** Jobs that are running or could run now; those waiting to retry do not count. */
+export async function countReadyJobs(db: Database): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from graphile_worker.jobs
+    where locked_at is not null or (run_at <= now() and attempts < max_attempts)
+  `.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,28 @@
+import { Logger, type RunnerOptions, type Task } from "graphile-worker";
+
+import type { Dependencies } from "../dependencies";
+import { jobs } from "../jobs";
+import type { JobName, JobPayloads } from "./queue";
+
+function taskFor<Name extends JobName>(dependencies: Dependencies, name: Name): Task {
+  return (payload) => jobs[name](dependencies, payload as JobPayloads[Name]);
+}
+
+function queueLogger({ logger }: Dependencies): Logger {
+  return new Logger(() => (level, message) => {
+    if (level === "error") logger.error(message);
+    else if (level === "warning") logger.warn(message);
+    else logger.debug(message);
+  });
+}
+
+export function runnerOptions(dependencies: Dependencies): RunnerOptions {
+  const names = Object.keys(jobs) as JobName[];
+  return {
+    pgPool: dependencies.pool,
+    taskList: Object.fromEntries(names.map((name) => [name, taskFor(dependencies, name)])),
+    logger: queueLogger(dependencies),
+    noHandleSignals: true,
+    parsedCronItems: [],
+  };
+}
