@@ -1,0 +1,38 @@
+import { listen } from "@brierly/api/http/listen";
+import type { Environment } from "@brierly/api/settings/environment";
+import { Hono } from "hono";
+
+import { createIdentityProviders, type IdentityProviders } from "./identity-providers";
+import type { StandIn, StandInContext } from "./stand-in";
+
+interface StandIns {
+  identity: IdentityProviders;
+}
+
+export interface RunningStandIns extends StandIns {
+  controls: Hono;
+  environment: Environment;
+  close(): Promise<void>;
+}
+
+/** Serves every outside service on one loopback port. */
+export async function startStandIns(context: StandInContext): Promise<RunningStandIns> {
+  const standIns: StandIns = {
+    identity: await createIdentityProviders(context),
+  };
+
+  const all: StandIn[] = Object.values(standIns);
+  const services = new Hono();
+  const controls = new Hono();
+  for (const standIn of all) {
+    services.route("/", standIn.service);
+    controls.route("/", standIn.controls);
+  }
+
+  const server = await listen(services, { host: "127.0.0.1", port: 0 });
+  const environment: Environment = {};
+  for (const standIn of all) {
+    Object.assign(environment, standIn.environment(`http://127.0.0.1:${server.port}`));
+  }
+  return { ...standIns, controls, environment, close: () => server.close() };
+}
