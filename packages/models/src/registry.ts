@@ -1,6 +1,7 @@
 import { modelNames, type ModelName } from "@brierly/shared/model-names";
 import type { SportId } from "@brierly/shared/sports";
 
+import { basketballElo, basketballMl } from "./basketball/model";
 import type { EloForecast } from "./elo/elo";
 import { dixonColes, poisson, type GoalForecast } from "./football/dixon-coles/goal-model";
 import { footballElo } from "./football/elo";
@@ -8,6 +9,13 @@ import { footballMl } from "./football/ml/model";
 import type { InPlayAnchor } from "./in-play/in-play";
 import type { AnchoredForecast, MlModel } from "./ml/stacked-model";
 import type { Model } from "./model";
+import { createTeamSportModels } from "./team-sports/model";
+import { americanFootballSettings } from "./team-sports/sports/american-football";
+import { baseballSettings } from "./team-sports/sports/baseball";
+import { handballSettings } from "./team-sports/sports/handball";
+import { iceHockeySettings } from "./team-sports/sports/ice-hockey";
+import { rugbySettings } from "./team-sports/sports/rugby";
+import { tennisElo, tennisMl } from "./tennis/model";
 
 /** The model whose figures members see. */
 export const SHOWN_MODEL = "ml" satisfies ModelName;
@@ -30,14 +38,19 @@ export interface SportModels {
   overtimeShare?: number;
 }
 
-const registry: Partial<Record<SportId, SportModels>> = {
+const registry: Record<SportId, SportModels> = {
   football: { ml: footballMl, elo: footballElo, poisson, dixon_coles: dixonColes },
+  basketball: { ml: basketballMl, elo: basketballElo },
+  tennis: { ml: tennisMl, elo: tennisElo },
+  "ice-hockey": createTeamSportModels(iceHockeySettings),
+  "american-football": createTeamSportModels(americanFootballSettings),
+  baseball: createTeamSportModels(baseballSettings),
+  rugby: createTeamSportModels(rugbySettings),
+  handball: createTeamSportModels(handballSettings),
 };
 
 export function sportModels(sportId: SportId): SportModels {
-  const models = registry[sportId];
-  if (!models) throw new Error(`There are no models for ${sportId}.`);
-  return models;
+  return registry[sportId];
 }
 
 export function modelsOf(sportId: SportId): ModelName[] {

@@ -1,0 +1,33 @@
+import { createMarginElo } from "../margin/elo";
+import type { MarginAnchor } from "../margin/in-play";
+import { showsStrength, teamStrength, venueEdge } from "../margin/teams";
+import type { FactorShare } from "../ml/explanation";
+import { createStackedModel } from "../ml/stacked-model";
+import { learnMatch, readFixture, startRatings, type Ratings, type Reading } from "./ratings";
+import { eloSettings, inPlaySettings, stackerSettings, teamSettings } from "./settings";
+
+function features({ pairing, lineUpEdge, injuryEdge }: Reading, share: FactorShare): number[] {
+  return [
+    pairing.strengthEdge * share("strength"),
+    venueEdge(pairing, share),
+    pairing.restEdge * share("rest"),
+    lineUpEdge.boxScore * share("lineUp"),
+    lineUpEdge.plusMinus * share("lineUp"),
+    injuryEdge * share("injuries"),
+  ].map((edge) => edge / teamSettings.noise.deviation);
+}
+
+export const basketballMl = createStackedModel<Ratings, Reading, MarginAnchor>({
+  stacker: stackerSettings,
+  factors: ["strength", "neutralVenue", "rest", "lineUp", "injuries"],
+  start: startRatings,
+  learn(ratings, { matches, day }) {
+    for (const match of matches.filter(showsStrength)) learnMatch(ratings, match, day);
+  },
+  read: readFixture,
+  features,
+  anchor: (_reading, probabilities) => ({ kind: "margin", ...inPlaySettings, probabilities }),
+  strength: (ratings, teamId, day) => teamStrength(teamSettings, ratings, teamId, day),
+});
+
+export const basketballElo = createMarginElo(eloSettings);

@@ -1,0 +1,75 @@
+import { sides } from "@brierly/shared/outcomes";
+import type { Match, MatchSide } from "@brierly/shared/records/match";
+
+import {
+  observeTeams,
+  pairTeams,
+  startTeamRatings,
+  type Pairing,
+  type TeamRatings,
+} from "../margin/teams";
+import type { PlayedMatch } from "../steps";
+import { lineUpImpact, pointsFromLineUp, pointsLostToAbsences } from "./line-ups";
+import { recordPlayers, type Impact, type Players } from "./players";
+import { expectedLineUp, recordRoster, startRosters, type Rosters } from "./rosters";
+import { marginSettings, teamSettings } from "./settings";
+
+export interface Ratings extends TeamRatings {
+  players: Players;
+  rosters: Rosters;
+}
+
+export interface Reading {
+  pairing: Pairing;
+  lineUpEdge: Impact;
+  injuryEdge: number;
+}
+
+export function startRatings(): Ratings {
+  return { ...startTeamRatings(), players: new Map(), rosters: startRosters() };
+}
+
+export function readFixture(ratings: Ratings, fixture: Match, day: number): Reading {
+  function readSide(side: MatchSide): { impact: Impact; lostToInjury: number } {
+    const lineUp = expectedLineUp(ratings.rosters, side.id, fixture.stage === "playoff");
+    return {
+      impact: lineUpImpact(ratings.players, lineUp),
+      lostToInjury: pointsLostToAbsences(ratings.players, lineUp, side),
+    };
+  }
+
+  const home = readSide(fixture.home);
+  const away = readSide(fixture.away);
+  return {
+    pairing: pairTeams(teamSettings, ratings, fixture, day),
+    lineUpEdge: {
+      boxScore: home.impact.boxScore - away.impact.boxScore,
+      plusMinus: home.impact.plusMinus - away.impact.plusMinus,
+    },
+    injuryEdge: away.lostToInjury - home.lostToInjury,
+  };
+}
+
+function luckyShots(kind: "threePointers" | "freeThrows", { stats }: MatchSide): number {
+  const made = stats?.[`${kind}Made`];
+  const attempted = stats?.[`${kind}Attempted`];
+  if (made === undefined || attempted === undefined) return 0;
+  const { usualRate, luck } = marginSettings[kind];
+  return luck * (made - usualRate * attempted);
+}
+
+export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): void {
+  function explainedPoints(side: MatchSide): number {
+    const luck = 3 * luckyShots("threePointers", side) + luckyShots("freeThrows", side);
+    return luck + pointsFromLineUp(ratings.players, ratings.rosters, side);
+  }
+
+  const { home, away } = match;
+  const margin = home.score - away.score;
+  const winBonus = marginSettings.winBonus * Math.sign(margin);
+  const teamMargin = margin + winBonus - explainedPoints(home) + explainedPoints(away);
+  observeTeams(teamSettings, pairTeams(teamSettings, ratings, match, day), teamMargin);
+
+  recordPlayers(ratings.players, match);
+  for (const side of sides) recordRoster(ratings.rosters, match[side], day);
+}

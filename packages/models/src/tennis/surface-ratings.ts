@@ -1,0 +1,52 @@
+import { surfaces, type MatchSide, type Surface } from "@brierly/shared/records/match";
+import { dayNumber } from "@brierly/shared/rules/days";
+
+import { START_RATING } from "../elo/elo";
+import { sum } from "../maths/numbers";
+import type { StackedState } from "../ml/stacked-model";
+import type { ReplayState } from "../replay";
+import { readPlayer, skillOf, type Ratings } from "./ratings";
+
+export interface SurfaceRatings {
+  overall: number;
+  /** Only the surfaces on which the player has finished a match. */
+  bySurface: Partial<Record<Surface, number>>;
+}
+
+/** About what a margin of 1 adds to ln(P(win) / P(loss)), when nothing else is known. */
+const MARGIN_WEIGHT_ALONE = 10;
+const ELO_POINTS_PER_MARGIN = (MARGIN_WEIGHT_ALONE * 400) / Math.LN10;
+
+function tennisRatingsOf(state: ReplayState): Ratings {
+  const ml = state.sportId === "tennis" ? state.models.get("ml") : undefined;
+  if (!ml) throw new Error("Surface ratings need a tennis replay with the ml model.");
+  return (ml as StackedState<Ratings>).ratings;
+}
+
+function averageSkill({ skill, careers }: Ratings): number {
+  const skills = [...skill].map(([id, { mean }]) => mean + (careers.get(id)?.expectedSkill ?? 0));
+  return sum(skills) / skills.length;
+}
+
+/** On the Elo scale, with the average player at 1500. Null for a player with no finished match. */
+export function surfaceRatingsOf(
+  state: ReplayState,
+  side: MatchSide,
+  date: string,
+): SurfaceRatings | null {
+  const ratings = tennisRatingsOf(state);
+  if (!ratings.skill.has(side.id)) return null;
+  const average = averageSkill(ratings);
+
+  function ratingOn(surface?: Surface): number {
+    const player = readPlayer(ratings, side, surface, dayNumber(date));
+    const skill = skillOf(player) + player.clutch.mean + (player.surface?.mean ?? 0);
+    return START_RATING + ELO_POINTS_PER_MARGIN * (skill - average);
+  }
+
+  const played = surfaces.filter((surface) => ratings.surfaces[surface].has(side.id));
+  return {
+    overall: ratingOn(),
+    bySurface: Object.fromEntries(played.map((surface) => [surface, ratingOn(surface)])),
+  };
+}
