@@ -16,6 +16,10 @@ export type Surface = (typeof surfaces)[number];
 export const competitionKinds = ["league", "cup"] as const;
 export type CompetitionKind = (typeof competitionKinds)[number];
 
+/** Play-offs stay out of tables. Exhibitions and team cups are not scored in a back-test. */
+export const stages = ["qualifying", "playoff", "exhibition", "team-cup"] as const;
+export type Stage = (typeof stages)[number];
+
 export const injuryStatuses = ["out", "doubtful"] as const;
 export type InjuryStatus = (typeof injuryStatuses)[number];
 
@@ -77,8 +81,7 @@ export interface MatchDetails<Who = string> {
   bestOf?: number;
   /** Orders the rounds of a source that dates only the tournament. */
   roundOrder?: number;
-  /** Play-offs stay out of tables. Exhibitions and team cups are not scored in a back-test. */
-  stage?: "qualifying" | "playoff" | "exhibition" | "team-cup";
+  stage?: Stage;
   /** The source's grade of a tennis tournament: G, M, A, C and so on. */
   level?: string;
   ending?: Ending;

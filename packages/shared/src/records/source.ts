@@ -19,12 +19,16 @@ export interface SourceName {
   name: string;
   /** The source's own id, which outranks the name. */
   sourceId?: string;
+  /** What the file says, where `name` spells out a code. */
+  written?: string;
   position?: string;
 }
 
 export interface SourceCompetition {
   name: string;
   sourceId?: string;
+  /** What the file or its folder says, where `name` is the usual name for it. */
+  written?: string;
   kind?: CompetitionKind;
   tour?: string;
   timezone?: string;

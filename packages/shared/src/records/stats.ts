@@ -1,3 +1,5 @@
+import { bounds } from "./bounds";
+
 const boxScoreKeys = [
   "fieldGoalsMade",
   "fieldGoalsAttempted",
@@ -77,3 +79,20 @@ export type PlayerStatKey = (typeof playerStatKeys)[number];
 /** A statistic that the source lacks is absent, never 0. */
 export type TeamStats = Partial<Record<TeamStatKey, number>>;
 export type PlayerStats = Partial<Record<PlayerStatKey, number>>;
+
+const signedStatKeys = new Set<string>(["plusMinus", "passingYards", "rushingYards"]);
+const fractionalStatKeys = new Set<string>(["xg", "nonShotXg", "possession", "minutes"]);
+
+export interface NumberRange {
+  min: number;
+  max: number;
+  whole: boolean;
+}
+
+export function statRange(key: TeamStatKey | PlayerStatKey): NumberRange {
+  return {
+    min: signedStatKeys.has(key) ? -bounds.statistic : 0,
+    max: key === "possession" ? 100 : bounds.statistic,
+    whole: !fractionalStatKeys.has(key),
+  };
+}

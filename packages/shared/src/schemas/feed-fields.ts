@@ -1,0 +1,80 @@
+import { z } from "zod";
+
+import { bounds } from "../records/bounds";
+import { incidentKinds } from "../records/match";
+import {
+  playerStatKeys,
+  statRange,
+  teamStatKeys,
+  type PlayerStatKey,
+  type TeamStatKey,
+} from "../records/stats";
+import { dayField, sideField, textField } from "./fields";
+
+/** Refuses an overlong list before any of its items is checked. */
+export function boundedList<Item extends z.ZodType>(
+  item: Item,
+  maxItems: number,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess((list: z.input<Item>[], context) => {
+    if (Array.isArray(list) && list.length > maxItems) {
+      context.addIssue(`must have at most ${maxItems} items`);
+    }
+    return list;
+  }, z.array(item).max(maxItems));
+}
+
+function statsSchema<Key extends TeamStatKey | PlayerStatKey>(
+  keys: readonly Key[],
+): z.ZodObject<Record<Key, z.ZodOptional<z.ZodNumber>>, z.core.$strict> {
+  const fields = keys.map((key) => {
+    const { min, max, whole } = statRange(key);
+    return [key, (whole ? z.int() : z.number()).min(min).max(max).optional()];
+  });
+  return z.strictObject(Object.fromEntries(fields) as Record<Key, z.ZodOptional<z.ZodNumber>>);
+}
+
+export const nameField = textField(bounds.nameCharacters);
+export const refField = nameField.describe("The provider's own id, which outranks the name.");
+export const scoreField = z.int().min(0).max(bounds.score);
+export const periodScoresField = boundedList(scoreField, bounds.periods);
+export const rankField = z.int().min(1).max(bounds.rank);
+export const rankPointsField = z.int().min(0).max(bounds.rankPoints);
+export const ageField = z.number().min(0).max(bounds.age);
+export const ratingField = z.number().min(-bounds.rating).max(bounds.rating);
+export const teamStatsSchema = statsSchema(teamStatKeys);
+
+const TIME_AFTER_DAY =
+  /^(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?)?$/;
+
+export const startField = z
+  .string()
+  .refine(
+    (text) => dayField.safeParse(text.slice(0, 10)).success && TIME_AFTER_DAY.test(text.slice(10)),
+    "must be like 2027-03-14T15:00:00Z, 2027-03-14T15:00 (local) or 2027-03-14, from 1850 to 2199",
+  )
+  .describe("An instant, a local time in the competition's zone, or a day with no time yet.");
+
+export const personSchema = z.strictObject({
+  name: nameField,
+  ref: refField.optional(),
+  position: nameField.optional(),
+});
+
+export const personField = z.union([nameField, personSchema], "must be a name or {name, ref}");
+
+export const playerLineSchema = personSchema.extend({ stats: statsSchema(playerStatKeys) });
+export const playerLinesField = boundedList(playerLineSchema, bounds.playersInSide);
+
+export const incidentSchema = z.strictObject({
+  kind: z.enum(incidentKinds),
+  side: sideField.describe("The side credited with the goal or shown the card."),
+  minute: z.int().min(0).max(bounds.minute).optional(),
+  addedMinute: z.int().min(0).max(bounds.minute).optional(),
+  player: personField.optional(),
+  assist: personField.optional(),
+});
+
+export type FeedPerson = z.infer<typeof personField>;
+export type FeedPlayerLine = z.infer<typeof playerLineSchema>;
+export type FeedIncident = z.infer<typeof incidentSchema>;
