@@ -1,9 +1,9 @@
 import { parseInput } from "@brierly/api/http/input";
-import { authProviders, type AuthProvider } from "@brierly/shared/schemas/user";
+import type { AuthProvider } from "@brierly/shared/schemas/user";
 import { Hono } from "hono";
 import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from "jose";
-import { z } from "zod";
 
+import { loginSchema, type Login } from "../test-logins";
 import type { StandIn, StandInContext } from "./stand-in";
 
 const KEY_HEADER = { alg: "RS256", kid: "stand-in" };
@@ -13,14 +13,6 @@ const providerClaims: Record<AuthProvider, { iss: string; aud: string }> = {
   apple: { iss: "https://appleid.apple.com", aud: "app.brierly" },
   google: { iss: "https://accounts.google.com", aud: "brierly-dev.apps.googleusercontent.com" },
 };
-
-const loginSchema = z.object({
-  provider: z.enum(authProviders),
-  subject: z.string().min(1),
-  email: z.string().nullish(),
-});
-
-export type Login = z.infer<typeof loginSchema>;
 
 export interface IdentityProviders extends StandIn {
   /** `claims` replace the usual ones, so that tests can make faulty tokens. */

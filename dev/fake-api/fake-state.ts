@@ -1,0 +1,29 @@
+import { dayInZone } from "@brierly/shared/rules/days";
+import type { SportEvent } from "@brierly/shared/schemas/event";
+import type { User } from "@brierly/shared/schemas/user";
+
+import { sampleEvents } from "./sample-events";
+
+export interface FakeMember {
+  user: User;
+  unlockedIds: Set<string>;
+}
+
+export interface FakeState {
+  events: SportEvent[];
+  /** By provider and subject. */
+  members: Map<string, FakeMember>;
+  /** By session token. */
+  sessions: Map<string, FakeMember>;
+  nextNumber(): number;
+}
+
+export function createFakeState(): FakeState {
+  let issued = 0;
+  return {
+    events: sampleEvents(dayInZone(new Date(), "UTC")),
+    members: new Map(),
+    sessions: new Map(),
+    nextNumber: () => ++issued,
+  };
+}
