@@ -1,0 +1,20 @@
+import { createSampleDatabase } from "../../support/sample-database";
+import { serveWebBuild } from "./web-build";
+
+/**
+ * Builds the app and fills one database, which each test worker then copies. To skip either while
+ * writing tests, set APP_URL to a running `npm run dev`, or SAMPLE_DATABASE to a filled database.
+ */
+export default async function setUp() {
+  const [site, database] = await Promise.all([
+    process.env.APP_URL ? undefined : serveWebBuild(),
+    process.env.SAMPLE_DATABASE ? undefined : createSampleDatabase(),
+  ]);
+  process.env.APP_URL ??= site?.url;
+  process.env.SAMPLE_DATABASE ??= database?.name;
+
+  return async () => {
+    await site?.close();
+    await database?.drop();
+  };
+}

@@ -1,0 +1,5 @@
+import { createTestDatabase } from "./databases";
+
+export function createSampleDatabase() {
+  return createTestDatabase();
+}
