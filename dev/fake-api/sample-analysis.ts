@@ -47,8 +47,8 @@ export function sampleAnalysis(pairing: Pairing): AnalysisContent {
       seasonStats: {
         kind: "duel",
         rows: [
-          row("scored", "decimal", 1.9, 1.3),
-          { ...row("conceded", "decimal", 0.9, 1.4), better: "lower" },
+          row("goalsScored", "decimal", 1.9, 1.3),
+          { ...row("goalsConceded", "decimal", 0.9, 1.4), better: "lower" },
         ],
       },
     },

@@ -38,6 +38,7 @@ const formSchema = z.object({
   teamSide: sideField,
   results: z.string().describe("Up to five of W, D and L, oldest first."),
   tablePosition: z.int().optional(),
+  record: z.string().optional().describe("Won–lost this season, where that ranks the table."),
   worldRank: z.int().optional(),
 });
 
