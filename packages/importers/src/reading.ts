@@ -11,6 +11,11 @@ export interface ReadOptions {
   dateOrder?: DateOrder;
 }
 
+export interface Progress {
+  done: number;
+  total: number;
+}
+
 export interface Reading {
   /** The good rows. */
   batch: SourceBatch;
@@ -21,6 +26,8 @@ export interface Reading {
   skipped: Problem[];
   /** Whole files in a folder that hold nothing to import. */
   passedOver: Problem[];
+  /** On a chunk: roughly how many of the bytes have been read. */
+  progress?: Progress;
 }
 
 export type RefusalReason =

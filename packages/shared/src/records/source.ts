@@ -29,6 +29,8 @@ export interface SourceCompetition {
   sourceId?: string;
   /** What the file or its folder says, where `name` is the usual name for it. */
   written?: string;
+  /** Only its folder names it, and that is not the name of a well-known competition. */
+  fromFolder?: true;
   kind?: CompetitionKind;
   tour?: string;
   timezone?: string;

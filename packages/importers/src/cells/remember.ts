@@ -1,0 +1,14 @@
+const MAX_ENTRIES = 50_000;
+
+/** Files repeat their names and dates, so each is worked out once and its result is shared. */
+export function remember<Value>(compute: (key: string) => Value): (key: string) => Value {
+  const known = new Map<string, Value>();
+  return (key) => {
+    const found = known.get(key);
+    if (found !== undefined) return found;
+    if (known.size >= MAX_ENTRIES) known.clear();
+    const value = compute(key);
+    known.set(key, value);
+    return value;
+  };
+}

@@ -1,0 +1,58 @@
+import { readFile } from "node:fs/promises";
+import { basename, dirname, resolve } from "node:path";
+
+import { inChunks, type OpenFile } from "./chunks";
+import { listFiles, orRefuse } from "./list-files";
+import { openFile } from "./open-file";
+import {
+  emptyReading,
+  FileRefusedError,
+  joinReadings,
+  type Reading,
+  type ReadOptions,
+} from "./reading";
+import { ParquetDecoder } from "./tables/parquet-decoder";
+
+/** Reads files, and folders to any depth. Throws `FileRefusedError` for a file that is of no use. */
+export function readPaths(paths: readonly string[], options: ReadOptions = {}): Promise<Reading> {
+  return joinReadings(readPathsInChunks(paths, options));
+}
+
+/** As `readPaths`, a few thousand records at a time. A refusal can follow earlier chunks. */
+export async function* readPathsInChunks(
+  paths: readonly string[],
+  options: ReadOptions = {},
+): AsyncGenerator<Reading> {
+  const { files, passedOver } = await listFiles(paths);
+  if (passedOver.length > 0) yield { ...emptyReading(), passedOver };
+  const total = files.reduce((sum, { size }) => sum + size, 0);
+  let before = 0;
+  const decoder = new ParquetDecoder();
+  try {
+    for (const { path, size, isInFolder } of files) {
+      try {
+        const opened = await openPath(path, options, decoder);
+        yield* inChunks(opened, (share) => ({ done: before + Math.round(share * size), total }));
+      } catch (error) {
+        if (!isInFolder || !isNotWanted(error)) throw error;
+        yield { ...emptyReading(), passedOver: [error.problem] };
+      }
+      before += size;
+    }
+  } finally {
+    decoder.close();
+  }
+}
+
+async function openPath(
+  path: string,
+  options: ReadOptions,
+  decoder: ParquetDecoder,
+): Promise<OpenFile> {
+  const place = { path, folder: basename(dirname(resolve(path))) };
+  return openFile(await orRefuse(readFile(path), path), place, options, decoder);
+}
+
+function isNotWanted(error: unknown): error is FileRefusedError {
+  return error instanceof FileRefusedError && ["forecasts", "other-sport"].includes(error.reason);
+}
