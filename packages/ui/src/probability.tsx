@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import Svg, { Rect } from "react-native-svg";
+
+import { Figure } from "./figure";
+import { Row, Stack } from "./stack";
+import { Text } from "./text";
+import { colors, type ColorName } from "./theme";
+
+export interface OutcomeShare {
+  outcome: "home" | "draw" | "away";
+  label: string;
+  /** A whole percentage. */
+  percent: number;
+}
+
+interface SharesProps {
+  shares: readonly OutcomeShare[];
+}
+
+const figureLooks = {
+  home: { color: "home", align: "left" },
+  draw: { color: "textSoft", align: "center" },
+  away: { color: "away", align: "right" },
+} as const;
+
+/** The figures are already large, and three must fit across a small phone. */
+const FIGURE_MAX_SCALE = 1.2;
+
+function Pill({ color, height }: { color: ColorName; height: number }): ReactElement {
+  return (
+    <Svg width="100%" height={height}>
+      <Rect width="100%" height={height} rx={height / 2} fill={colors[color]} />
+    </Svg>
+  );
+}
+
+export function ProbabilityBar({ shares }: SharesProps): ReactElement {
+  return (
+    <Row aria-hidden gap="xs">
+      {shares.map(({ outcome, percent }) => (
+        <Stack key={outcome} flexGrow={percent} flexBasis={0} minWidth={4}>
+          <Pill color={outcome} height={12} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+function ShareFigure({ outcome, label, percent }: OutcomeShare): ReactElement {
+  const { color, align } = figureLooks[outcome];
+  return (
+    <Stack flex={1}>
+      <Text
+        variant="display"
+        color={color}
+        textAlign={align}
+        maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+      >
+        {percent}
+        <Text variant="heading" color={color} maxFontSizeMultiplier={FIGURE_MAX_SCALE}>
+          %
+        </Text>
+      </Text>
+      <Text variant="caption" color="textSoft" textAlign={align}>
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+/** The large figures with their bar, read out as one sentence. */
+export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
+  const reading = shares.map(({ label, percent }) => `${label} ${percent}%`).join(", ");
+  return (
+    <Figure label={reading}>
+      <Row alignItems="flex-start" gap="xs" marginBottom="md">
+        {shares.map((share) => (
+          <ShareFigure key={share.outcome} {...share} />
+        ))}
+      </Row>
+      <ProbabilityBar shares={shares} />
+    </Figure>
+  );
+}
+
+/** A share from 0 to 1 on a track. Write its figure beside it. */
+export function Meter({
+  share,
+  color = "accent",
+}: {
+  share: number;
+  color?: ColorName;
+}): ReactElement {
+  return (
+    <Stack aria-hidden height={8} borderRadius="pill" backgroundColor="border">
+      <Stack width={`${Math.round(share * 100)}%`}>
+        <Pill color={color} height={8} />
+      </Stack>
+    </Stack>
+  );
+}
