@@ -1,0 +1,34 @@
+import { Screen } from "@brierly/ui/screen";
+import type { ReactElement } from "react";
+
+import { SportChips } from "../sport/sport-chips";
+import { DateStrip, ResultsLink } from "./date-strip";
+import { EventList } from "./event-list";
+import { EventsBanner } from "./events-banner";
+import { EventsHeader } from "./events-header";
+import { NoEvents } from "./no-events";
+import { useDayBrowser } from "./use-day-browser";
+
+export function EventsScreen(): ReactElement {
+  const browser = useDayBrowser("upcoming");
+  const { days, filter, query } = browser;
+
+  return (
+    <Screen scroll={false}>
+      <EventsHeader />
+      <SportChips value={filter.sport} onChange={browser.setSport} />
+      <DateStrip
+        days={days}
+        value={filter.date}
+        onChange={browser.setDay}
+        leading={<ResultsLink />}
+      />
+      <EventList
+        key={`${filter.date} ${filter.sport}`}
+        query={query}
+        header={<EventsBanner query={query} />}
+        empty={<NoEvents browser={browser} />}
+      />
+    </Screen>
+  );
+}

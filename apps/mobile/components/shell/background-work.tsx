@@ -1,0 +1,11 @@
+import { useConnectivityWatch } from "../../lib/offline/connectivity";
+import { useServices } from "../../lib/services/services";
+import { useSessionWatch } from "../../lib/session/use-session-watch";
+
+/** What runs for as long as the app is open, whichever screen is on show. */
+export function BackgroundWork(): null {
+  const { api } = useServices();
+  useConnectivityWatch(api);
+  useSessionWatch();
+  return null;
+}

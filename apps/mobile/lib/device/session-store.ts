@@ -1,0 +1,18 @@
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store";
+
+import type { SessionStore } from "../services/services";
+
+const KEY = "session-token";
+/** A session belongs to one device, so it is kept out of backups. */
+const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureSessionStore: SessionStore = {
+  read: () => getItemAsync(KEY, options),
+  write: (token) => setItemAsync(KEY, token, options),
+  clear: () => deleteItemAsync(KEY, options),
+};

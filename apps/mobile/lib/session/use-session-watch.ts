@@ -1,0 +1,46 @@
+import { useQuota } from "@brierly/api-client/analyses";
+import { useApiQuery } from "@brierly/api-client/hooks";
+import { meRoutes } from "@brierly/shared/routes/me";
+import { weeklyAllowance } from "@brierly/shared/tiers";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useEffect, useRef } from "react";
+
+import { useNow } from "../clock";
+import { useSession } from "./session-provider";
+
+function useWelcomeAfterSignOut(): void {
+  const { signedIn } = useSession();
+  const wasSignedIn = useRef(signedIn);
+
+  useEffect(() => {
+    if (wasSignedIn.current && !signedIn) {
+      if (router.canDismiss()) router.dismissAll();
+      router.replace("/welcome");
+    }
+    wasSignedIn.current = signedIn;
+  }, [signedIn]);
+}
+
+function useRefreshWhen(outOfDate: boolean): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (outOfDate) void queryClient.invalidateQueries({}, { cancelRefetch: false });
+  }, [queryClient, outOfDate]);
+}
+
+/** Keeps the open app in step with the member's tier, week and session on the server. */
+export function useSessionWatch(): void {
+  const user = useApiQuery(meRoutes.read, {}, { keepOffline: true }).data?.user;
+  const quota = useQuota().data;
+  const now = useNow();
+  const hasPassed = (instant?: string | null): boolean =>
+    instant ? new Date(instant) <= now : false;
+
+  useRefreshWhen(hasPassed(quota?.resetsAt));
+  useRefreshWhen(hasPassed(user?.tierExpiresAt));
+  useRefreshWhen(
+    user !== undefined && quota !== undefined && quota.limit !== weeklyAllowance[user.tier],
+  );
+  useWelcomeAfterSignOut();
+}
