@@ -1,0 +1,7 @@
+import "@tamagui/core/reset.css";
+import { BackHandler, Platform } from "react-native";
+
+// A browser has no back button to listen to, and logs an error each time a dialog asks for one.
+if (Platform.OS === "web") {
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+}
