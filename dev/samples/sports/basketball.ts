@@ -46,7 +46,9 @@ const BENCH_BY_MINUTE = [
 ];
 
 const PER_POSSESSION = { turnover: 0.125, shootingFoul: 0.115, otherFoul: 0.08 };
-const ACCURACY = { two: 0.535, three: 0.355, freeThrow: 0.78, perEdge: 0.025 };
+const ACCURACY = { two: 0.535, three: 0.355, freeThrow: 0.78, perEdge: 0.036 };
+/** Accuracy lost for each point of a lead, without which margins spread wider than real ones. */
+const EASING_OFF = 0.002;
 const SHARE = { threes: 0.39, assisted: 0.6, stolen: 0.55, blocked: 0.1, wonBack: 0.24 };
 
 interface Line {
@@ -122,7 +124,9 @@ function takeFreeThrow(game: Game, side: Side, shooter: Line): void {
 function takeShot(game: Game, side: Side, shooter: Line): void {
   const { random } = game;
   const isThree = happens(random, SHARE.threes);
-  const accuracy = (isThree ? ACCURACY.three : ACCURACY.two) + ACCURACY.perEdge * game[side].edge;
+  const lead = game[side].score - game[otherSide(side)].score;
+  const usualAccuracy = isThree ? ACCURACY.three : ACCURACY.two;
+  const accuracy = usualAccuracy + ACCURACY.perEdge * game[side].edge - EASING_OFF * lead;
   credit(game, side, "fieldGoalsAttempted", shooter);
   if (isThree) credit(game, side, "threePointersAttempted", shooter);
   if (!happens(random, accuracy)) {
