@@ -1,9 +1,9 @@
-import { outcomes, type Probabilities } from "@brierly/shared/outcomes";
+import type { Probabilities } from "@brierly/shared/outcomes";
 import type { MatchClock } from "@brierly/shared/records/match";
 
+import { anchorChances } from "../in-play/anchoring";
 import { sharePlayed, type LiveSide, type LiveState } from "../in-play/live-state";
 import { sum } from "../maths/numbers";
-import { openProbabilities } from "../probabilities";
 import { outcomeChances, scoreGrid, type GoalRates } from "./score-grid";
 
 export interface FootballAnchor {
@@ -49,20 +49,14 @@ function redCardEffect(side: LiveSide, opponent: LiveSide): number {
   return RED_CARD.own ** sentOff(side) * RED_CARD.opponent ** sentOff(opponent);
 }
 
-/**
- * The goals still to come are Poisson. The pre-match figure differs a little from what its own
- * rates give, and that correction fades with the time left.
- */
+/** The goals still to come are Poisson, at the pre-match rates for the time that is left. */
 export function footballInPlay(anchor: FootballAnchor, live: LiveState): Probabilities {
   const timeLeft = scoringTimeLeft(live.clock);
   const ratesLeft = {
     home: anchor.rates.home * timeLeft * redCardEffect(live.home, live.away),
     away: anchor.rates.away * timeLeft * redCardEffect(live.away, live.home),
   };
+  const now = outcomeChances(scoreGrid(ratesLeft), homeLead(live));
   const atStart = outcomeChances(scoreGrid(anchor.rates));
-  const chances = outcomeChances(scoreGrid(ratesLeft), homeLead(live));
-  for (const outcome of outcomes) {
-    chances[outcome] *= (anchor.probabilities[outcome] / atStart[outcome]) ** timeLeft;
-  }
-  return openProbabilities(chances, true);
+  return anchorChances({ now, atStart, preMatch: anchor.probabilities }, timeLeft);
 }

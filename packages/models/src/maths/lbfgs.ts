@@ -20,8 +20,6 @@ const MEMORY_SIZE = 7;
 const MAX_ITERATIONS = 300;
 const MAX_HALVINGS = 40;
 const SUFFICIENT_DECREASE = 1e-4;
-/** The search ends when a full step promises less than this. */
-const TOLERANCE = 1e-7;
 
 function evaluate(objective: Objective, point: Float64Array): Position {
   const gradient = new Float64Array(point.length);
@@ -55,8 +53,6 @@ function newtonStep(
 
 function searchLine(objective: Objective, from: Position, step: Float64Array): Position | null {
   const promised = dot(from.gradient, step);
-  if (promised < TOLERANCE) return null;
-
   for (let halvings = 0; halvings < MAX_HALVINGS; halvings++) {
     const length = 0.5 ** halvings;
     const point = from.point.slice();
@@ -70,18 +66,21 @@ function searchLine(objective: Objective, from: Position, step: Float64Array): P
 /**
  * Finds a minimum by L-BFGS. `curvatures` is a rough, positive second derivative for each
  * coordinate; the closer it is, the fewer steps are needed. The objective may return Infinity
- * where it is not defined, except at `start`.
+ * where it is not defined, except at `start`. The search ends when a step promises to gain less
+ * than `tolerance`.
  */
 export function minimise(
   objective: Objective,
   start: Float64Array,
   curvatures: Float64Array,
+  tolerance = 1e-6,
 ): Float64Array {
   let position = evaluate(objective, start);
   let memories: Memory[] = [];
 
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const step = newtonStep(position.gradient, curvatures, memories);
+    if (dot(position.gradient, step) < tolerance) break;
     const next = searchLine(objective, position, step);
     if (next === null) break;
 

@@ -34,6 +34,7 @@ export interface StackerState {
 }
 
 const LARGEST_SCORE = 200;
+const LOSS_TOLERANCE = 0.001;
 /** About how much one match says of a score: the variance of an even outcome. */
 const TYPICAL_INFORMATION = 0.2;
 
@@ -93,7 +94,8 @@ function refit(settings: StackerSettings, state: StackerState): void {
       curvatures[i]! += TYPICAL_INFORMATION * features[i]! * features[i]!;
     }
   }
-  state.weights = minimise(stackerLoss(settings, state.examples), state.weights, curvatures);
+  const loss = stackerLoss(settings, state.examples);
+  state.weights = minimise(loss, state.weights, curvatures, LOSS_TOLERANCE);
 }
 
 export function startStacker(settings: StackerSettings): StackerState {

@@ -1,9 +1,9 @@
+import type { Side } from "@brierly/shared/outcomes";
 import type { TeamStatKey } from "@brierly/shared/records/stats";
 
 import { sum } from "../../maths/numbers";
 import type { PlayedMatch } from "../../steps";
 import { regulationGoals } from "../goals";
-import type { Observation } from "./goal-filter";
 
 /** A statistic that stands for goals. `usual` is a side's typical figure in a match. */
 interface Sign {
@@ -20,23 +20,13 @@ interface Conversion {
   amount: number;
 }
 
-/** The first set of which a match has any statistic is the one that is read. */
-export const signSets: readonly { signs: readonly Sign[]; dispersion: number }[] = [
-  {
-    signs: [
-      { stat: "xg", weight: 0.5, usual: 1.35 },
-      { stat: "nonShotXg", weight: 0.5, usual: 1.35 },
-    ],
-    dispersion: 0.2,
-  },
-  {
-    signs: [
-      { stat: "shots", weight: 0.4, usual: 12.5 },
-      { stat: "shotsOnTarget", weight: 0.4, usual: 4.4 },
-      { stat: "corners", weight: 0.2, usual: 5 },
-    ],
-    dispersion: 0.2,
-  },
+/** A match is valued by the weighted mean of those that it has, so xG leads wherever it exists. */
+const allSigns: readonly Sign[] = [
+  { stat: "xg", weight: 4, usual: 1.35 },
+  { stat: "nonShotXg", weight: 6, usual: 1.35 },
+  { stat: "shots", weight: 1, usual: 12.5 },
+  { stat: "shotsOnTarget", weight: 1, usual: 4.4 },
+  { stat: "corners", weight: 0.5, usual: 5 },
 ];
 
 const USUAL_GOALS = 1.35;
@@ -58,11 +48,13 @@ function hasStat({ home, away }: PlayedMatch, { stat }: Sign): boolean {
  * The goals that each side's chances were worth, or null for a match without statistics. It also
  * brings the competition's conversion rates up to date.
  */
-export function valueChances(conversions: Conversions, match: PlayedMatch): Observation | null {
-  const set = signSets.find(({ signs }) => signs.some((sign) => hasStat(match, sign)));
-  if (!set) return null;
+export function valueChances(
+  conversions: Conversions,
+  match: PlayedMatch,
+): Record<Side, number> | null {
+  const signs = allSigns.filter((sign) => hasStat(match, sign));
+  if (signs.length === 0) return null;
 
-  const signs = set.signs.filter((sign) => hasStat(match, sign));
   const totalWeight = sum(signs.map(({ weight }) => weight));
   const byStat = conversions.get(match.competitionId) ?? {};
   const scored = regulationGoals(match);
@@ -81,6 +73,5 @@ export function valueChances(conversions: Conversions, match: PlayedMatch): Obse
     };
   }
   conversions.set(match.competitionId, byStat);
-  // With some of a set's statistics missing, the rest say less.
-  return { goals: worth, dispersion: set.dispersion / totalWeight };
+  return worth;
 }

@@ -48,9 +48,9 @@ export interface Observation {
 
 const levelPriors: Record<LevelKind, Belief & { dailyVariance: number }> = {
   scoring: { mean: 0.27, variance: 0.01, dailyVariance: 1e-5 },
-  home: { mean: 0.27, variance: 0.003, dailyVariance: 0 },
+  home: { mean: 0.27, variance: 0.005, dailyVariance: 0 },
   sharedHome: { mean: 0, variance: 0.001, dailyVariance: 4e-6 },
-  league: { mean: 0, variance: 0.015, dailyVariance: 1e-6 },
+  league: { mean: 0, variance: 0.1, dailyVariance: 1e-6 },
 };
 
 const EVERY_COMPETITION = "";

@@ -47,7 +47,8 @@ function features(reading: FootballReading, share: FactorShare): number[] {
 
 function strength(ratings: FootballRatings, teamId: string, day: number): Belief {
   const leagueId = ratings.leagues.members.get(teamId)?.leagueId ?? null;
-  const entrant: Entrant = { teamId, leagueId, arrival: "settled" };
+  const isNew = !ratings.slow.teams.has(teamId);
+  const entrant: Entrant = { teamId, leagueId, arrival: isNew ? "promoted" : "settled" };
   const views = [
     ratingOn(ratings.slow.teams.get(teamId), entrant, day, slowSettings),
     ratingOn(ratings.fast.teams.get(teamId), entrant, day, fastSettings),

@@ -21,19 +21,20 @@ export interface FootballRatings {
 export const slowSettings: TeamSettings = {
   correlation: 0.8,
   startVariance: 0.04,
-  cupStartVariance: 0.2,
   dailyVariance: 4e-6,
+  withoutLeague: { startVariance: 1, dailyVariance: 3e-5 },
   offSeason: { variance: 0.003, keep: 1 },
   promoted: { attack: -0.1, defence: -0.2, variance: 0.02 },
-  divisionGap: 0.25,
+  divisionGap: 0.3,
 };
 
 export const fastSettings: TeamSettings = {
   ...slowSettings,
   dailyVariance: 4e-5,
   offSeason: { variance: 0.01, keep: 0.9 },
-  promoted: { attack: -0.1, defence: -0.2, variance: 0.02 },
 };
+
+const DISPERSION = { goals: 1, chances: 0.2, goalsForChances: 2 };
 
 export function startRatings(): FootballRatings {
   return {
@@ -58,9 +59,13 @@ export function meetingOf({ leagues }: FootballRatings, match: Match, day: numbe
 export function learnRatings(ratings: FootballRatings, { matches, day }: Step): void {
   for (const match of matches) {
     const meeting = meetingOf(ratings, match, day);
-    const goals = { goals: regulationGoals(match), dispersion: 1 };
-    observe(ratings.slow, meeting, goals, slowSettings);
-    observe(ratings.fast, meeting, valueChances(ratings.conversions, match) ?? goals, fastSettings);
+    const goals = regulationGoals(match);
+    const chances = valueChances(ratings.conversions, match);
+    const recentPlay = chances
+      ? { goals: chances, dispersion: DISPERSION.chances }
+      : { goals, dispersion: DISPERSION.goalsForChances };
+    observe(ratings.slow, meeting, { goals, dispersion: DISPERSION.goals }, slowSettings);
+    observe(ratings.fast, meeting, recentPlay, fastSettings);
     recordMembership(ratings.leagues, match, day);
     recordSquads(ratings.squads, match);
   }

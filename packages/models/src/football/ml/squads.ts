@@ -1,34 +1,18 @@
 import { sides, type Side } from "@brierly/shared/outcomes";
-import type { InjuryStatus, MatchSide } from "@brierly/shared/records/match";
+import type { MatchSide } from "@brierly/shared/records/match";
 
 import { sum } from "../../maths/numbers";
+import { chanceOfMissing, credit, fade, shareOf, type Tally } from "../../ml/tally";
 import type { PlayedMatch } from "../../steps";
-
-/** Each player's recent total of something, older matches counting for less. */
-type Tally = Map<string, number>;
 
 export type Squads = Map<string, { goals: Tally; minutes: Tally }>;
 
 const KEPT_EACH_MATCH = 0.96;
-const FORGOTTEN_BELOW = 0.05;
 /** Added to a team's total, so that its first scorer is not taken for its whole attack. */
 const PRIOR_GOALS = 5;
 const PRIOR_MINUTES = 990;
 /** What a team would lose, in log rate of goals, were every scorer or every regular replaced. */
 const LOSS = { allGoals: 0.2, allMinutes: 0.3, unknownPlayer: 0.01 };
-
-const chanceOfMissing: Record<InjuryStatus, number> = { out: 1, doubtful: 0.5 };
-
-function fade(tally: Tally): void {
-  for (const [playerId, amount] of tally) {
-    if (amount < FORGOTTEN_BELOW) tally.delete(playerId);
-    else tally.set(playerId, amount * KEPT_EACH_MATCH);
-  }
-}
-
-function credit(tally: Tally, playerId: string, amount = 0): void {
-  if (amount > 0) tally.set(playerId, (tally.get(playerId) ?? 0) + amount);
-}
 
 function scorersOf({ incidents = [] }: PlayedMatch, side: Side): string[] {
   return incidents.flatMap((incident) => {
@@ -42,8 +26,8 @@ export function recordSquads(squads: Squads, match: PlayedMatch): void {
   for (const side of sides) {
     const { id, players = [] } = match[side];
     const squad = squads.get(id) ?? { goals: new Map(), minutes: new Map() };
-    fade(squad.goals);
-    fade(squad.minutes);
+    fade(squad.goals, KEPT_EACH_MATCH);
+    fade(squad.minutes, KEPT_EACH_MATCH);
 
     const scorers = scorersOf(match, side);
     for (const scorer of scorers) credit(squad.goals, scorer, 1);
@@ -53,11 +37,6 @@ export function recordSquads(squads: Squads, match: PlayedMatch): void {
     }
     squads.set(id, squad);
   }
-}
-
-function shareOf(tally: Tally | undefined, playerId: string, prior: number): number {
-  if (!tally) return 0;
-  return (tally.get(playerId) ?? 0) / (sum([...tally.values()]) + prior);
 }
 
 /** How much weaker a side is for its absent players, in log rate of goals. */

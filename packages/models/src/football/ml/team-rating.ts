@@ -14,9 +14,9 @@ export interface TeamSettings {
   /** How closely a change in attack goes with one in defence. */
   correlation: number;
   startVariance: number;
-  /** Sides without a league differ far more than those within one. */
-  cupStartVariance: number;
   dailyVariance: number;
+  /** Sides without a league differ far more than those within one, and have no off-season. */
+  withoutLeague: { startVariance: number; dailyVariance: number };
   offSeason: { variance: number; keep: number };
   promoted: { attack: number; defence: number; variance: number };
   /** How far apart two divisions are, in attack and in defence. */
@@ -33,11 +33,11 @@ function widen(rating: TeamRating, variance: number, settings: TeamSettings): Te
 }
 
 function firstRating(entrant: Entrant, day: number, settings: TeamSettings): TeamRating {
-  const usualVariance = entrant.leagueId ? settings.startVariance : settings.cupStartVariance;
+  const { startVariance } = entrant.leagueId ? settings : settings.withoutLeague;
   const { attack, defence, variance } =
     entrant.arrival === "promoted"
       ? settings.promoted
-      : { attack: 0, defence: 0, variance: usualVariance };
+      : { attack: 0, defence: 0, variance: startVariance };
   const certain = { attack, defence, attackVariance: 0, defenceVariance: 0, covariance: 0, day };
   return widen(certain, variance, settings);
 }
@@ -52,8 +52,9 @@ export function ratingOn(
   if (!last || entrant.arrival === "promoted") return firstRating(entrant, day, settings);
 
   const idleDays = Math.max(0, day - last.day);
-  const rating = widen({ ...last, day }, idleDays * settings.dailyVariance, settings);
-  if (idleDays > OFF_SEASON_DAYS) {
+  const { dailyVariance } = entrant.leagueId ? settings : settings.withoutLeague;
+  const rating = widen({ ...last, day }, idleDays * dailyVariance, settings);
+  if (entrant.leagueId && idleDays > OFF_SEASON_DAYS) {
     rating.attack *= settings.offSeason.keep;
     rating.defence *= settings.offSeason.keep;
     widen(rating, settings.offSeason.variance, settings);
