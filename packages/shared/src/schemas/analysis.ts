@@ -14,6 +14,9 @@ import {
   tierField,
 } from "./fields";
 
+/** From this index up, reliability is high and an analysis is an Expert pick. */
+export const HIGH_RELIABILITY = 80;
+
 export const probabilitiesSchema = z.array(z.object({ label: outcomeField, p: probabilityField }));
 
 const whySchema = z

@@ -1,0 +1,65 @@
+import type { LiveState } from "@brierly/models/in-play/live-state";
+import { clamp } from "@brierly/models/maths/numbers";
+import type { Side } from "@brierly/shared/outcomes";
+import type { Incident, Match, MatchClock } from "@brierly/shared/records/match";
+import { sports, type SportId } from "@brierly/shared/sports";
+
+import { bySide } from "../appearances";
+
+/** A match that is under way or over, as last reported. */
+export interface Report extends Match {
+  clock: MatchClock | null;
+}
+
+/** No sport goes on with more players than this sent off. */
+const MOST_RED_CARDS = 7;
+
+/** Null in a sport without a clock, and for an incident without a minute. */
+export function clockAt(
+  sportId: SportId,
+  { minute, addedMinute = 0 }: Pick<Incident, "minute" | "addedMinute">,
+): MatchClock | null {
+  const { count, minutes } = sports[sportId].periods;
+  if (minutes === null || minute === undefined) return null;
+  return { period: clamp(Math.ceil(minute / minutes), 1, count + 1), minute: minute + addedMinute };
+}
+
+export function compareClocks(first: MatchClock, second: MatchClock): number {
+  const byPeriod = first.period && second.period ? first.period - second.period : 0;
+  return byPeriod || (first.minute ?? 0) - (second.minute ?? 0);
+}
+
+function latestIncidentClock({ sportId, incidents = [] }: Report): MatchClock {
+  const clocks = incidents.flatMap((incident) => clockAt(sportId, incident) ?? []);
+  return clocks.sort(compareClocks).at(-1) ?? {};
+}
+
+function closingClock(report: Report): MatchClock {
+  const { kind, count, minutes } = sports[report.sportId].periods;
+  const { home, away } = report;
+  const scheduled = kind === "set" ? (home.score ?? 0) + (away.score ?? 0) : count;
+  const latest = latestIncidentClock(report);
+  return {
+    period: Math.max(scheduled, home.periodScores?.length ?? 0, latest.period ?? 1),
+    minute: minutes === null ? undefined : Math.max(count * minutes, latest.minute ?? 0),
+    inBreak: true,
+  };
+}
+
+function redCardsOf(report: Report, side: Side): number {
+  const shown = report.incidents?.filter((one) => one.kind === "red-card" && one.side === side);
+  const counted = Math.max(shown?.length ?? 0, report[side].stats?.redCards ?? 0);
+  return Math.min(counted, MOST_RED_CARDS);
+}
+
+export function stateOf(report: Report): LiveState {
+  const running = report.clock ?? latestIncidentClock(report);
+  return {
+    clock: report.status === "finished" ? closingClock(report) : running,
+    ...bySide((side) => ({
+      score: report[side].score ?? 0,
+      periodScores: report[side].periodScores,
+      redCards: redCardsOf(report, side),
+    })),
+  };
+}
