@@ -3,10 +3,12 @@ import type { Migration } from "kysely";
 import * as members from "./001-members";
 import * as sportsData from "./002-sports-data";
 import * as analyses from "./003-analyses";
+import * as live from "./004-live";
 
 /** Listed by hand so that the server's bundle carries them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
   "001-members": members,
   "002-sports-data": sportsData,
   "003-analyses": analyses,
+  "004-live": live,
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Tables } from "@brierly/api/database/schema";
+import { insertRevisions } from "@brierly/api/repositories/revisions";
 import { sampleAnalysis } from "@brierly/dev/fake-api/sample-analysis";
 import { HOUR_MS } from "@brierly/shared/rules/days";
 import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
@@ -65,10 +66,16 @@ export async function addEvent({ db, clock }: TestServer, options: EventOptions 
 
   if (analysis !== null) {
     const content = { ...sampleAnalysis({ ...ids, competition, homeName, awayName }), ...analysis };
-    await db
-      .insertInto("analysisRevisions")
-      .values({ eventId: id, generatedAt: clock.now(), content })
-      .execute();
+    await insertRevisions(db, [
+      {
+        eventId: id,
+        generatedAt: clock.now(),
+        beforeStart: true,
+        fingerprint: "sample",
+        anchor: null,
+        content,
+      },
+    ]);
   }
   return id;
 }

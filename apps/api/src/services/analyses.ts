@@ -6,7 +6,7 @@ import { weeklyAllowance } from "@brierly/shared/tiers";
 
 import type { Storage } from "../dependencies";
 import { findListing, type EventListing } from "../repositories/event-listings";
-import { findLatestRevision, type Revision } from "../repositories/revisions";
+import { findStandingRevision, type Revision } from "../repositories/revisions";
 import { describeEvent } from "./events";
 import { requireUnlocked, spendUnlock, weekOf } from "./quota";
 import type { Member } from "./sessions";
@@ -18,7 +18,7 @@ interface StoredAnalysis {
 
 async function loadAnalysis({ db }: Storage, analysisId: string): Promise<StoredAnalysis> {
   const event = await findListing(db, analysisId);
-  const revision = event && (await findLatestRevision(db, event.id));
+  const revision = event && (await findStandingRevision(db, event.id));
   if (!event || !revision) throw new ApiError("not_generated", "Analysis available soon.");
   return { event, revision };
 }
