@@ -1,9 +1,16 @@
 import { parseInput } from "@brierly/api/http/input";
 import type { AuthProvider } from "@brierly/shared/schemas/user";
 import { Hono } from "hono";
-import { exportJWK, generateKeyPair, SignJWT, type JWTPayload } from "jose";
+import {
+  exportJWK,
+  generateKeyPair,
+  type GenerateKeyPairResult,
+  SignJWT,
+  type JWTPayload,
+} from "jose";
 
 import { loginSchema, type Login } from "../test-logins";
+import { createAppleGrantDesk, type AppleGrantDesk } from "./apple-grants";
 import type { StandIn, StandInContext } from "./stand-in";
 
 const KEY_HEADER = { alg: "RS256", kid: "stand-in" };
@@ -17,12 +24,16 @@ const providerClaims: Record<AuthProvider, { iss: string; aud: string }> = {
 export interface IdentityProviders extends StandIn {
   /** `claims` replace the usual ones, so that tests can make faulty tokens. */
   issueToken(login: Login, claims?: JWTPayload): Promise<string>;
+  appleGrants: AppleGrantDesk;
+  /** An RSA key is slow to make, so other stand-ins borrow this one. */
+  rsaKeys: GenerateKeyPairResult;
 }
 
 export async function createIdentityProviders({
   clock,
 }: StandInContext): Promise<IdentityProviders> {
-  const { publicKey, privateKey } = await generateKeyPair(KEY_HEADER.alg);
+  const rsaKeys = await generateKeyPair(KEY_HEADER.alg, { extractable: true });
+  const { publicKey, privateKey } = rsaKeys;
   const keySet = { keys: [{ ...(await exportJWK(publicKey)), ...KEY_HEADER, use: "sig" }] };
 
   function issueToken({ provider, subject, email }: Login, claims?: JWTPayload): Promise<string> {
@@ -38,21 +49,31 @@ export async function createIdentityProviders({
     return new SignJWT(payload).setProtectedHeader(KEY_HEADER).sign(privateKey);
   }
 
+  const appleGrants = await createAppleGrantDesk(clock, (subject) =>
+    issueToken({ provider: "apple", subject }),
+  );
+
   const service = new Hono();
+  service.route("/apple-id/auth", appleGrants.service);
   service.get("/apple-id/auth/keys", (context) => context.json(keySet));
   service.get("/google-id/certs", (context) => context.json(keySet));
 
   const controls = new Hono();
   controls.post("/dev/identity-token", async (context) => {
     const login = parseInput(loginSchema, await context.req.json());
-    return context.json({ identityToken: await issueToken(login) });
+    const authorizationCode =
+      login.provider === "apple" ? appleGrants.issueCode(login.subject) : undefined;
+    return context.json({ identityToken: await issueToken(login), authorizationCode });
   });
 
   return {
     service,
     controls,
     issueToken,
+    appleGrants,
+    rsaKeys,
     environment: (serviceUrl) => ({
+      ...appleGrants.environment,
       APPLE_ID_URL: `${serviceUrl}/apple-id`,
       APPLE_CLIENT_IDS: providerClaims.apple.aud,
       GOOGLE_KEYS_URL: `${serviceUrl}/google-id/certs`,

@@ -3,10 +3,12 @@ import type { Environment } from "@brierly/api/settings/environment";
 import { Hono } from "hono";
 
 import { createIdentityProviders, type IdentityProviders } from "./identity-providers";
-import type { StandIn, StandInContext } from "./stand-in";
+import type { StandIn } from "./stand-in";
+import { createStores, type Stores, type StoresContext } from "./stores/stores";
 
 interface StandIns {
   identity: IdentityProviders;
+  stores: Stores;
 }
 
 export interface RunningStandIns extends StandIns {
@@ -16,9 +18,11 @@ export interface RunningStandIns extends StandIns {
 }
 
 /** Serves every outside service on one loopback port. */
-export async function startStandIns(context: StandInContext): Promise<RunningStandIns> {
+export async function startStandIns(context: StoresContext): Promise<RunningStandIns> {
+  const identity = await createIdentityProviders(context);
   const standIns: StandIns = {
-    identity: await createIdentityProviders(context),
+    identity,
+    stores: await createStores(context, identity.rsaKeys),
   };
 
   const all: StandIn[] = Object.values(standIns);

@@ -1,7 +1,10 @@
 import type { AuthProvider } from "@brierly/shared/schemas/user";
 import type { Logger } from "pino";
 
+import { createAppleGrants, type AppleGrants } from "./adapters/apple-grants";
 import { createIdentityVerifiers, type IdentityVerifier } from "./adapters/identity-verifier";
+import { createAppStore, type AppStore } from "./adapters/stores/app-store";
+import { createGooglePlay, type GooglePlay } from "./adapters/stores/google-play";
 import type { Clock } from "./clock";
 import { connect, type Connection } from "./database/connection";
 import { createLogger } from "./logger";
@@ -15,6 +18,9 @@ export interface Dependencies extends Connection {
   logger: Logger;
   keyring: Keyring;
   identity: Record<AuthProvider, IdentityVerifier>;
+  /** Null, like each store, until its credentials are set. */
+  appleGrants: AppleGrants | null;
+  stores: { apple: AppStore | null; google: GooglePlay | null };
 }
 
 /** All that work on sports data needs, so that commands can do it without keys. */
@@ -32,5 +38,7 @@ export function createDependencies(
     logger,
     keyring: createKeyring(settings),
     identity: createIdentityVerifiers(settings, clock),
+    appleGrants: createAppleGrants(settings, clock),
+    stores: { apple: createAppStore(settings, clock), google: createGooglePlay(settings, clock) },
   };
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { parseEnvironment, type Environment } from "./settings/environment";
 import { portSetting } from "./settings/fields";
 import { keySettings } from "./settings/keys";
+import { membershipSettings } from "./settings/membership";
 import { signInSettings } from "./settings/sign-in";
 
 const settingsSchema = z.object({
@@ -19,6 +20,7 @@ const settingsSchema = z.object({
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
   ...keySettings.shape,
   ...signInSettings.shape,
+  ...membershipSettings.shape,
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,5 +1,9 @@
 import type { Dependencies } from "../dependencies";
 import type { JobName, JobPayloads } from "../worker/queue";
+import { checkPurchases } from "./check-purchases";
+import { findRefunds } from "./find-refunds";
+import { prune } from "./prune";
+import { revokeAppleGrant } from "./revoke-apple-grant";
 import { sweep } from "./sweep";
 
 export type Job<Name extends JobName> = (
@@ -10,4 +14,8 @@ export type Job<Name extends JobName> = (
 /** Every job is safe to run twice. */
 export const jobs: { [Name in JobName]: Job<Name> } = {
   sweep,
+  checkPurchases,
+  findRefunds,
+  revokeAppleGrant,
+  prune,
 };

@@ -1,4 +1,8 @@
 import type { Dependencies } from "../dependencies";
+import { queueDuePurchaseChecks } from "./check-purchases";
+import { queueRefundSearch } from "./find-refunds";
+import { queuePruning } from "./prune";
+import { queueDueRevocations } from "./revoke-apple-grant";
 
 /**
  * Work whose deadline lives in our tables. A duty runs every few seconds, so it finds what is due
@@ -6,7 +10,12 @@ import type { Dependencies } from "../dependencies";
  */
 type Duty = (dependencies: Dependencies) => Promise<void>;
 
-const duties: Duty[] = [];
+const duties: Duty[] = [
+  queueDuePurchaseChecks,
+  queueRefundSearch,
+  queueDueRevocations,
+  queuePruning,
+];
 
 /** Does whatever has fallen due. One duty's failure does not hold up the others. */
 export async function sweep(dependencies: Dependencies): Promise<void> {

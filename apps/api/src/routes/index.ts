@@ -1,14 +1,20 @@
 import type { Dependencies } from "../dependencies";
 import type { Endpoint } from "../http/endpoint";
+import { accountEndpoints } from "./account";
 import { analysisEndpoints } from "./analyses";
 import { authEndpoints } from "./auth";
 import { eventEndpoints } from "./events";
 import { meEndpoints } from "./me";
+import { pageEndpoints } from "./pages";
+import { subscriptionEndpoints } from "./subscriptions";
 
 export function productEndpoints(dependencies: Dependencies): Endpoint[] {
   return [
     ...authEndpoints(dependencies),
     ...meEndpoints(dependencies),
+    ...subscriptionEndpoints(dependencies),
+    ...accountEndpoints(dependencies),
+    ...pageEndpoints(dependencies),
     ...eventEndpoints(dependencies),
     ...analysisEndpoints(dependencies),
   ];

@@ -3,6 +3,7 @@ import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/
 import type { Dependencies } from "../dependencies";
 import { upsertMember } from "../repositories/members";
 import { emailHash } from "../security/keyring";
+import { keepAppleGrant } from "./apple-grants";
 import { describeMember } from "./profile";
 import { memberOfSession, openSession } from "./sessions";
 
@@ -12,8 +13,10 @@ export async function signIn(
   provider: AuthProvider,
   request: SignInRequest,
 ): Promise<{ token: string; user: User }> {
-  const { db, clock, keyring, identity } = dependencies;
-  const { subject, email } = await identity[provider].verify(request.identityToken, request.nonce);
+  const { db, clock, keyring } = dependencies;
+  const { identityToken, nonce, authorizationCode } = request;
+  const identity = await dependencies.identity[provider].verify(identityToken, nonce);
+  const { subject, email } = identity;
 
   const token = await db.transaction().execute(async (transaction) => {
     const memberId = await upsertMember(transaction, {
@@ -30,5 +33,8 @@ export async function signIn(
   });
 
   const member = await memberOfSession(dependencies, token);
+  if (provider === "apple" && authorizationCode) {
+    await keepAppleGrant(dependencies, member.id, identity, authorizationCode);
+  }
   return { token, user: describeMember(dependencies, member) };
 }

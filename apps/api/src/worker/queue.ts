@@ -1,10 +1,15 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/schema";
+import type { PurchaseChecks } from "../repositories/purchase-checks";
 
 /** Each job's payload. Payloads hold ids only, never a personal value. */
 export interface JobPayloads {
   sweep: Record<string, never>;
+  checkPurchases: PurchaseChecks;
+  findRefunds: Record<string, never>;
+  revokeAppleGrant: Record<string, never>;
+  prune: Record<string, never>;
 }
 
 export type JobName = keyof JobPayloads;

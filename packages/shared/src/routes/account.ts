@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { defineRoute } from "../route";
+import { eventSchema } from "../schemas/event";
 import { instantField } from "../schemas/fields";
 import { userSchema } from "../schemas/user";
 
@@ -10,6 +11,11 @@ const exportSchema = z.object({
   records: z
     .record(z.string(), z.array(z.record(z.string(), z.unknown())))
     .describe("Every row that refers to the member, by table."),
+  events: z
+    .array(
+      eventSchema.pick({ id: true, competition: true, homeName: true, awayName: true, date: true }),
+    )
+    .describe("The events that those rows name."),
 });
 
 export type AccountExport = z.infer<typeof exportSchema>;

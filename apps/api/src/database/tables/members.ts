@@ -41,6 +41,43 @@ export interface MemberTables {
     status: SubscriptionStatus;
     willRenew: boolean;
     expiresAt: Date;
+    environment: Generated<"production" | "sandbox">;
+    /** Google's latest order, by which it lists refunds. */
+    orderHash: Buffer | null;
+    /** The `transactionHash` of the Google purchase that this one ended. */
+    replacesHash: Buffer | null;
+    reading: Generated<number>;
     checkedAt: Date;
+    /** When to ask the store again; null once it has ended for good. */
+    dueAt: Date | null;
+  };
+  pendingReceipts: {
+    id: Generated<string>;
+    memberId: string;
+    store: Store;
+    transactionHash: Buffer;
+    transactionSealed: string;
+    dueAt: Date;
+  };
+  appleNotifications: {
+    id: string;
+    receivedAt: Date;
+  };
+  appleGrants: {
+    id: Generated<string>;
+    memberId: string;
+    clientId: string;
+    refreshTokenSealed: string;
+  };
+  appleRevocations: {
+    id: Generated<string>;
+    clientId: string;
+    refreshTokenSealed: string;
+    createdAt: Date;
+    dueAt: Date;
+  };
+  chores: {
+    name: string;
+    lastPeriod: number;
   };
 }

@@ -1,0 +1,30 @@
+import { DAY_MS, HOUR_MS } from "@brierly/shared/rules/days";
+
+import type { Dependencies } from "../dependencies";
+import { takeChore, type Chore } from "../repositories/chores";
+import { deleteOldRows, type DatedColumn } from "../repositories/old-rows";
+import { queueJob } from "../worker/queue";
+
+const pruning: Chore = { name: "prune", everyMs: HOUR_MS };
+const BATCH_SIZE = 5000;
+
+/** A row goes once `column`, which must be indexed, lies `keptDays` in the past. */
+const retention: (DatedColumn & { keptDays: number })[] = [
+  { table: "sessions", column: "expiresAt", keptDays: 0 },
+  { table: "appleNotifications", column: "receivedAt", keptDays: 30 },
+  { table: "appleRevocations", column: "createdAt", keptDays: 29 },
+];
+
+export async function queuePruning({ db, clock }: Dependencies): Promise<void> {
+  if (await takeChore(db, pruning, clock.now())) {
+    await queueJob(db, "prune", {}, { key: pruning.name });
+  }
+}
+
+export async function prune({ db, clock }: Dependencies): Promise<void> {
+  for (const rule of retention) {
+    const cutoff = new Date(clock.now().getTime() - rule.keptDays * DAY_MS);
+    let deleted = BATCH_SIZE;
+    while (deleted === BATCH_SIZE) deleted = await deleteOldRows(db, rule, cutoff, BATCH_SIZE);
+  }
+}

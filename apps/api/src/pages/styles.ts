@@ -1,0 +1,39 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+
+/** Embedded, so that reading a page tells no other site about it. */
+function fontFace(weight: number): string {
+  const file = `@fontsource/montserrat/files/montserrat-latin-${weight}-normal.woff2`;
+  const font = readFileSync(createRequire(import.meta.url).resolve(file), "base64");
+  return `@font-face {
+    font-family: Montserrat; font-weight: ${weight}; src: url(data:font/woff2;base64,${font});
+  }`;
+}
+
+export function pageStyles(): string {
+  return `
+    ${fontFace(500)}
+    ${fontFace(700)}
+    :root { color-scheme: dark; background: #0d100f; color: #c5ccc8; }
+    body {
+      max-width: 44rem; margin: 0 auto; padding: 16px 16px 32px;
+      font: 500 1rem/1.6 Montserrat, system-ui, sans-serif; overflow-wrap: break-word;
+    }
+    header, nav { display: flex; flex-wrap: wrap; align-items: center; gap: 0 24px; }
+    header { justify-content: space-between; }
+    header a, nav a { padding: 10px 0; }
+    nav { margin-top: 24px; }
+    .brand { display: flex; align-items: center; gap: 12px; font-size: 1.25rem; }
+    h1, h2, .brand { color: #f3f6f4; font-weight: 700; }
+    h1 { margin: 32px 0 8px; font-size: 1.75rem; line-height: 1.15; }
+    h1 + p { margin: 0 0 24px; }
+    h2 { margin: 0 0 4px; font-size: 1rem; }
+    section {
+      margin-top: 12px; padding: 16px;
+      background: #171b19; border: 1px solid #2a302d; border-radius: 16px;
+    }
+    section p { margin: 0; font-size: 0.9375rem; white-space: pre-line; }
+    a { color: #4ade9b; }
+    a[aria-current="true"] { color: #9aa39e; text-decoration: none; }
+  `;
+}

@@ -1,0 +1,20 @@
+import { subscriptionRoutes } from "@brierly/shared/routes/subscriptions";
+
+import type { Dependencies } from "../dependencies";
+import { endpoint, type Endpoint } from "../http/endpoint";
+import { guards } from "../http/guards";
+import { describeMember } from "../services/profile";
+import { receiveAppleNotification, verifyPurchase } from "../services/subscriptions";
+
+export function subscriptionEndpoints(dependencies: Dependencies): Endpoint[] {
+  return [
+    endpoint(subscriptionRoutes.verify, async ({ member, body, context }) => {
+      await verifyPurchase(dependencies, member.id, body);
+      const afterwards = await guards.member(dependencies, context);
+      return { user: describeMember(dependencies, afterwards.member) };
+    }),
+    endpoint(subscriptionRoutes.appleNotification, ({ body }) =>
+      receiveAppleNotification(dependencies, body.signedPayload),
+    ),
+  ];
+}

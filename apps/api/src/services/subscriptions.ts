@@ -1,0 +1,70 @@
+import { ApiError, hasErrorCode } from "@brierly/shared/errors";
+import type { Verification } from "@brierly/shared/routes/subscriptions";
+
+import type { Dependencies } from "../dependencies";
+import {
+  isNotificationHandled,
+  markNotificationHandled,
+} from "../repositories/apple-notifications";
+import { insertPendingReceipt } from "../repositories/purchase-checks";
+import { retryTime } from "./purchase-schedule";
+import {
+  findOwner,
+  purchaseHash,
+  requireStore,
+  syncPurchase,
+  type PurchaseReference,
+  type SyncOutcome,
+} from "./purchase-sync";
+
+/** When the store does not answer, the receipt is kept, and the worker asks again. */
+async function syncOrKeep(
+  dependencies: Dependencies,
+  reference: PurchaseReference,
+  { memberId, mayClaim }: { memberId: string; mayClaim: boolean },
+): Promise<SyncOutcome> {
+  const { db, clock, keyring, stores } = dependencies;
+  try {
+    return await syncPurchase(dependencies, reference, mayClaim ? memberId : undefined);
+  } catch (error) {
+    if (hasErrorCode(error, "upstream_unavailable") && stores[reference.store]) {
+      await insertPendingReceipt(db, {
+        memberId,
+        store: reference.store,
+        transactionHash: purchaseHash(keyring, reference),
+        transactionSealed: keyring.seal(reference.transactionId),
+        dueAt: retryTime(clock.now()),
+      });
+    }
+    throw error;
+  }
+}
+
+/** Takes only the store and the id from the receipt: the rest is for the store to say. */
+export async function verifyPurchase(
+  dependencies: Dependencies,
+  memberId: string,
+  { store, originalTransactionId: transactionId, automatic }: Verification,
+): Promise<void> {
+  const asker = { memberId, mayClaim: !automatic };
+  const outcome = await syncOrKeep(dependencies, { store, transactionId }, asker);
+  if (!outcome.known) throw new ApiError("not_found", "The store knows no such purchase.");
+  if (outcome.ownerId && outcome.ownerId !== memberId) {
+    throw new ApiError("purchase_owned", "This purchase belongs to another account.");
+  }
+}
+
+/** Notifications repeat and overtake each other, so one is only ever a prompt to ask the store. */
+export async function receiveAppleNotification(
+  dependencies: Dependencies,
+  signedPayload: string,
+): Promise<void> {
+  const { db, clock, stores } = dependencies;
+  const { id, transaction } = await requireStore(stores.apple).readNotification(signedPayload);
+  if (!transaction || (await isNotificationHandled(db, id))) return;
+
+  const reference = { store: "apple", transactionId: transaction.originalTransactionId } as const;
+  const memberId = await findOwner(dependencies, reference, transaction.appAccountToken);
+  if (memberId) await syncOrKeep(dependencies, reference, { memberId, mayClaim: false });
+  await markNotificationHandled(db, id, clock.now());
+}
