@@ -1,12 +1,16 @@
 import { Command } from "commander";
 
+import { backtestCommand } from "./commands/backtest";
 import { migrateCommand } from "./commands/migrate";
+import { predictCommand } from "./commands/predict";
 import { rotateKeyCommand } from "./commands/rotate-key";
 import { exitWithFailure } from "./operator-error";
 
 const program = new Command("brierly").description("The operator's commands.");
 
 program.addCommand(migrateCommand());
+program.addCommand(predictCommand());
+program.addCommand(backtestCommand());
 program.addCommand(rotateKeyCommand());
 
 await program.parseAsync().catch(exitWithFailure);

@@ -1,0 +1,30 @@
+import { loadHistory } from "@brierly/importers/resolution/load-history";
+import { modelNames, type ModelName } from "@brierly/shared/model-names";
+import { dayField } from "@brierly/shared/schemas/fields";
+import { InvalidArgumentError, Option } from "commander";
+
+import { withSourceOptions, type SourceFlags } from "../commands/source-options";
+import { narrowToSport, requireModel, type SportHistory } from "./sport-history";
+
+export interface ForecastFlags extends SourceFlags {
+  model?: ModelName;
+}
+
+export function parseDay(text: string): string {
+  if (dayField.safeParse(text).success) return text;
+  throw new InvalidArgumentError("Give a day as YYYY-MM-DD, such as 2018-08-01.");
+}
+
+export function modelOption(description: string): Option {
+  return new Option("--model <name>", description).choices(modelNames);
+}
+
+export async function loadSportHistory(
+  paths: readonly string[],
+  flags: ForecastFlags,
+): Promise<SportHistory> {
+  const everySport = await withSourceOptions(flags, (options) => loadHistory(paths, options));
+  const history = narrowToSport(everySport, flags.sport);
+  if (flags.model) requireModel(history.sportId, flags.model);
+  return history;
+}

@@ -1,0 +1,34 @@
+import { resources } from "@brierly/locales";
+import type { ModelName } from "@brierly/shared/model-names";
+
+/** The first column names each row, and the others are figures. */
+export interface Table {
+  headings: readonly string[];
+  rows: readonly (readonly string[])[];
+}
+
+export function modelTitle(model: ModelName): string {
+  return resources.en.metrics.models[model];
+}
+
+export function formatCount(count: number): string {
+  return count.toLocaleString("en-GB");
+}
+
+export function formatMatches(count: number): string {
+  return count === 1 ? "1 match" : `${formatCount(count)} matches`;
+}
+
+export function formatPercent(share: number): string {
+  return `${(share * 100).toFixed(1)}%`;
+}
+
+export function plainTable({ headings, rows }: Table): string {
+  const lines = [headings, ...rows];
+
+  function pad(cell: string, column: number): string {
+    const width = Math.max(...lines.map((line) => line[column]?.length ?? 0));
+    return column === 0 ? cell.padEnd(width) : cell.padStart(width);
+  }
+  return lines.map((line) => line.map(pad).join("   ")).join("\n");
+}
