@@ -34,6 +34,14 @@ function shareOnSurface({ career }: PlayerReading, { surface }: Reading): number
 export const traits: Trait[] = [
   { factor: "strength", prior: 0.7, of: ({ clutch }) => clutch.mean / MARGIN_UNIT },
   { factor: "strength", prior: 0.13, of: ({ career }) => career.oppositionLevel },
+  {
+    factor: "strength",
+    prior: 0.05,
+    of: (player) => Math.max(0, skillOf(player) / MARGIN_UNIT) ** 2,
+  },
+  { factor: "strength", prior: 0.025, of: ({ condition }) => condition.form / MARGIN_UNIT },
+  { factor: "rest", prior: -0.006, of: ({ condition }) => condition.extraGames },
+  { factor: "ranking", prior: 0, of: ({ condition }) => condition.pointsTrend },
   { factor: "surface", prior: 0.25, of: shareOnSurface },
   { factor: "ranking", prior: 0.1, of: ({ career }) => career.bestLevel },
   {

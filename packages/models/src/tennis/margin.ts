@@ -27,9 +27,13 @@ function leadOf(won: number, lost: number): number {
   return won === lost ? 0 : (won - lost) / (2 * (won + lost));
 }
 
+export function gamesWon({ periodScores = [] }: MatchSide): number {
+  return sum(periodScores);
+}
+
 function gameLead({ home, away }: PlayedMatch): number {
-  const homeGames = sum(home.periodScores ?? []);
-  const awayGames = sum(away.periodScores ?? []);
+  const homeGames = gamesWon(home);
+  const awayGames = gamesWon(away);
   if (homeGames + awayGames > 0) return leadOf(homeGames, awayGames);
   return GAME_LEAD_PER_SET_LEAD * leadOf(home.score, away.score);
 }

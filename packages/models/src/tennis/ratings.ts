@@ -6,7 +6,8 @@ import { showsStrength } from "../margin/teams";
 import { clamp } from "../maths/numbers";
 import type { PlayedMatch } from "../steps";
 import { careerAfterMatch, careerOn, type Career } from "./careers";
-import { marginOf, servePointsOf } from "./margin";
+import { conditionOn, type Condition, type RecentPlay } from "./form";
+import { gamesWon, marginOf, servePointsOf } from "./margin";
 import { MARGIN_WEIGHT, noiseSettings, partSettings } from "./settings";
 
 export interface Ratings {
@@ -14,6 +15,7 @@ export interface Ratings {
   clutch: Parts;
   surfaces: Record<Surface, Parts>;
   careers: Map<string, Career>;
+  recentPlay: Map<string, RecentPlay>;
   /** The share of points that the server wins in each player's matches. */
   serveRates: Map<string, number>;
 }
@@ -21,6 +23,7 @@ export interface Ratings {
 export interface PlayerReading {
   side: MatchSide;
   career: Career;
+  condition: Condition;
   skill: Term;
   clutch: Term;
   /** Null when the surface is not known. */
@@ -46,6 +49,7 @@ export function startRatings(): Ratings {
     clutch: new Map(),
     surfaces: { hard: new Map(), clay: new Map(), grass: new Map(), carpet: new Map() },
     careers: new Map(),
+    recentPlay: new Map(),
     serveRates: new Map(),
   };
 }
@@ -61,6 +65,7 @@ export function readPlayer(
   return {
     side,
     career: careerOn(ratings.careers.get(id), side, day),
+    condition: conditionOn(ratings.recentPlay.get(id), side, day),
     skill: termOf(ratings.skill, id, partSettings.skill, day, weight),
     clutch: termOf(ratings.clutch, id, partSettings.clutch, day, weight),
     surface: surface
@@ -113,6 +118,27 @@ function recordServeRate({ serveRates }: Ratings, { home, away }: Reading): void
   }
 }
 
+function recordPlay(
+  ratings: Ratings,
+  { home, away }: Reading,
+  surprise: number,
+  day: number,
+): void {
+  const games = gamesWon(home.side) + gamesWon(away.side);
+
+  function record({ side, condition }: PlayerReading, ownSurprise: number): void {
+    ratings.recentPlay.set(side.id, {
+      day,
+      form: condition.form + ownSurprise,
+      games,
+      rankPoints: side.rankPoints ?? null,
+      pointsTrend: condition.pointsTrend,
+    });
+  }
+  record(home, surprise);
+  record(away, -surprise);
+}
+
 export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): void {
   const reading = readFixture(ratings, match, day);
   const { home, away, surface } = reading;
@@ -124,7 +150,10 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   const terms = marginTerms(reading);
   const careerEdge = home.career.expectedSkill - away.career.expectedSkill;
   const noise = isLongMatch(reading) ? noiseSettings.bestOfFive : noiseSettings.bestOfThree;
-  observeMargin(terms, marginOf(match) - careerEdge, noise);
-  observeClutch(reading, careerEdge + predictMargin(terms).mean, outcome === "home");
+  const margin = marginOf(match);
+  const expectedMargin = careerEdge + predictMargin(terms).mean;
+  observeMargin(terms, margin - careerEdge, noise);
+  observeClutch(reading, expectedMargin, outcome === "home");
+  recordPlay(ratings, reading, margin - expectedMargin, day);
   recordServeRate(ratings, reading);
 }

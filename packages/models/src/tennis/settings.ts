@@ -34,5 +34,14 @@ export const careerSettings = {
   oppositionMatches: 50,
 };
 
+export const formSettings = {
+  /** Form fades by a factor of e in this many days. */
+  formDays: 15,
+  recoveryDays: 2,
+  usualGames: 23,
+  /** Added to a player's ranking points, so that the first few are not taken for a surge. */
+  priorRankPoints: 50,
+};
+
 /** What a margin of 1 adds to ln(P(win) / P(loss)) in a best of three. */
 export const MARGIN_WEIGHT = 12;
