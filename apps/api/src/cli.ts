@@ -1,6 +1,8 @@
 import { Command } from "commander";
 
 import { backtestCommand } from "./commands/backtest";
+import { feedKeyCommand } from "./commands/feed-key";
+import { importCommand } from "./commands/import";
 import { migrateCommand } from "./commands/migrate";
 import { predictCommand } from "./commands/predict";
 import { rotateKeyCommand } from "./commands/rotate-key";
@@ -9,6 +11,8 @@ import { exitWithFailure } from "./operator-error";
 const program = new Command("brierly").description("The operator's commands.");
 
 program.addCommand(migrateCommand());
+program.addCommand(importCommand());
+program.addCommand(feedKeyCommand());
 program.addCommand(predictCommand());
 program.addCommand(backtestCommand());
 program.addCommand(rotateKeyCommand());

@@ -1,4 +1,5 @@
 import type { Dependencies } from "../dependencies";
+import { requireFeedKey } from "../services/feed-keys";
 import { memberOfSession, signedOut, type Member } from "../services/sessions";
 import { bearerToken, type HttpContext } from "./context";
 
@@ -7,6 +8,7 @@ export interface Callers {
   public: object;
   guest: { member: Member | null };
   member: { member: Member };
+  feed: object;
 }
 
 /** `callerId` names whose rate limit the call counts toward. */
@@ -27,4 +29,8 @@ export const guards: { [Access in keyof Callers]: Guard<Callers[Access]> } = {
   guest: async (dependencies, context) =>
     bearerToken(context) ? requireMember(dependencies, context) : { member: null },
   member: requireMember,
+  feed: async (dependencies, context) => {
+    const key = await requireFeedKey(dependencies, bearerToken(context));
+    return { callerId: key.id };
+  },
 };

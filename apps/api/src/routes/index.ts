@@ -4,6 +4,7 @@ import { accountEndpoints } from "./account";
 import { analysisEndpoints } from "./analyses";
 import { authEndpoints } from "./auth";
 import { eventEndpoints } from "./events";
+import { ingestEndpoints } from "./ingest";
 import { meEndpoints } from "./me";
 import { pageEndpoints } from "./pages";
 import { subscriptionEndpoints } from "./subscriptions";
@@ -17,5 +18,6 @@ export function productEndpoints(dependencies: Dependencies): Endpoint[] {
     ...pageEndpoints(dependencies),
     ...eventEndpoints(dependencies),
     ...analysisEndpoints(dependencies),
+    ...ingestEndpoints(dependencies),
   ];
 }

@@ -1,20 +1,19 @@
+import type { Channel } from "@brierly/importers/resolution/channel";
+import type { EventDetails } from "@brierly/importers/resolution/events/event-record";
+import type { EventRef } from "@brierly/importers/resolution/events/event-set";
+import type { InjuryReport } from "@brierly/importers/resolution/injuries";
+import type { Alias } from "@brierly/importers/resolution/names/entity";
 import type {
   CompetitionKind,
   Ending,
   EventStatus,
   MatchClock,
-  MatchDetails,
-  SideDetails,
+  PlayerRating,
   Surface,
 } from "@brierly/shared/records/match";
 import type { SportId } from "@brierly/shared/sports";
 import type { TablePoints } from "@brierly/shared/sports/sport";
 import type { Generated } from "kysely";
-
-export interface EventDetails extends MatchDetails {
-  home?: SideDetails;
-  away?: SideDetails;
-}
 
 export interface SportsDataTables {
   competitions: {
@@ -34,7 +33,13 @@ export interface SportsDataTables {
     name: string;
     teamId: string | null;
     position: string | null;
+    /** The latest day on which a player was seen with `teamId`. */
+    seenOn: string | null;
   };
+  /** Of competitions and participants alike. */
+  aliases: Alias & { entityId: string };
+  teamStems: { stem: string; teamId: string };
+  competitionTeams: { teamId: string; competitionId: string; lastDay: string };
   pointDeductions: {
     competitionId: string;
     season: string;
@@ -60,9 +65,30 @@ export interface SportsDataTables {
     ending: Ending | null;
     clock: MatchClock | null;
     details: Generated<EventDetails>;
+    gameNumber: number | null;
+    /** Those who played in it, where any are known. */
+    playerIds: string[] | null;
     providerRef: string | null;
+    source: Generated<string>;
+    refs: Record<string, string> | null;
+    setBy: Generated<Channel>;
+    stamps: Record<string, string> | null;
     /** When the feed last reported on the event, by our clock. */
     reportedAt: Date | null;
     updatedAt: Date;
+  };
+  eventRefs: EventRef;
+  /** A current injury is a row without `until`. */
+  injuries: InjuryReport;
+  playerRatings: PlayerRating;
+  /** Where a merged event, team or player went. */
+  redirects: { oldId: string; newId: string };
+  feedKeys: {
+    id: Generated<string>;
+    name: string;
+    keyHash: Buffer;
+    createdAt: Date;
+    lastUsedAt: Date | null;
+    revokedAt: Date | null;
   };
 }

@@ -1,0 +1,4 @@
+import type { Reaction } from "./change";
+
+/** Each runs in this order, inside the transaction that makes the change. */
+export const reactions: readonly Reaction[] = [];

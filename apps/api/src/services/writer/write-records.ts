@@ -1,0 +1,134 @@
+import { emptyReading } from "@brierly/importers/reading";
+import type { Channel } from "@brierly/importers/resolution/channel";
+import { toInjuryReport, toPlayerRating } from "@brierly/importers/resolution/injuries";
+import { Ledger } from "@brierly/importers/resolution/ledger";
+import type { Identities } from "@brierly/importers/resolution/names/identities";
+import type { Survey } from "@brierly/importers/resolution/names/survey";
+import { placeMatches, type Placement } from "@brierly/importers/resolution/place-matches";
+import type { NameOptions } from "@brierly/importers/resolution/resolve-names";
+import { surveyReadings, type Readings } from "@brierly/importers/resolution/survey-readings";
+import type { PlayerRating } from "@brierly/shared/records/match";
+import type { SourceBatch, SourceMatch } from "@brierly/shared/records/source";
+import type { ImportReport } from "@brierly/shared/schemas/import-report";
+
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
+import { findCandidateEvents } from "../../repositories/event-records";
+import type { Reaction } from "../changes/change";
+import { reactions } from "../changes/reactions";
+import { Aftermath } from "./aftermath";
+import { inWriteTransaction, rehearse } from "./transaction";
+import { writeEvents } from "./write-events";
+import { writeInjuries, type GivenReport } from "./write-injuries";
+import { writeNames } from "./write-names";
+import { writeRatings } from "./write-ratings";
+
+/** Counted in records of matches. The total is known once everything has been checked. */
+export type WriteProgress =
+  | { phase: "checking"; done: number }
+  | { phase: "writing"; done: number; total: number };
+
+export interface WriteOptions extends NameOptions {
+  channel: Channel;
+  skipBadRows?: boolean;
+  /** Reports what would happen, and keeps none of it. */
+  dryRun?: boolean;
+  onProgress?(progress: WriteProgress): void;
+  /** The product's own unless given. */
+  reactions?: readonly Reaction[];
+}
+
+interface SideRecords {
+  injuries: GivenReport[];
+  ratings: PlayerRating[];
+}
+
+/** Yields each chunk's matches, and sets its other records aside for when the matches are in. */
+async function* matchesOf(
+  readings: Readings,
+  { identities, ledger }: { identities: Identities; ledger: Ledger },
+  aside: SideRecords,
+  { onProgress }: WriteOptions,
+): AsyncGenerator<SourceMatch[]> {
+  let done = 0;
+  for await (const reading of readings) {
+    const { matches, injuries, playerRatings } = reading.batch;
+    ledger.enterReading(reading);
+    for (const injury of injuries) {
+      aside.injuries.push({
+        report: toInjuryReport(injury, identities),
+        dated: injury.date !== undefined,
+      });
+    }
+    for (const rating of playerRatings) aside.ratings.push(toPlayerRating(rating, identities));
+    yield matches;
+    done += matches.length;
+    onProgress?.({ phase: "writing", done, total: identities.survey.matchRecords });
+  }
+}
+
+async function write(
+  aftermath: Aftermath,
+  survey: Survey,
+  readings: Readings,
+  options: WriteOptions,
+): Promise<ImportReport> {
+  const { db, channel } = aftermath.context;
+  const { resolution, absorbedPools } = await writeNames(aftermath.context, survey, options);
+  const { identities } = resolution;
+  const ledger = new Ledger();
+  ledger.enterNames(resolution);
+
+  const aside: SideRecords = { injuries: [], ratings: [] };
+  const placement: Placement = {
+    identities,
+    channel,
+    ledger,
+    skipBadRows: options.skipBadRows,
+    eventsFor: (lookups) => findCandidateEvents(db, lookups),
+  };
+  for await (const writes of placeMatches(
+    placement,
+    matchesOf(readings, placement, aside, options),
+  )) {
+    await writeEvents(aftermath, identities.directory, writes);
+  }
+
+  const injuries = await writeInjuries(aftermath, aside.injuries);
+  const playerRatings = await writeRatings(aftermath, identities.directory, aside.ratings);
+  await aftermath.finish(absorbedPools);
+  return { ...ledger.report, injuries, playerRatings };
+}
+
+/**
+ * The one writer of sports data. It reads the records twice, first to check them and their names
+ * and then to write them in one transaction, so that it never holds more than a chunk.
+ */
+export async function writeRecords(
+  { db, clock }: Storage,
+  read: () => Readings,
+  options: WriteOptions,
+): Promise<ImportReport> {
+  const { channel, dryRun, skipBadRows, onProgress } = options;
+  const survey = await surveyReadings(read(), {
+    today: clock.now().toISOString().slice(0, 10),
+    skipBadRows,
+    onProgress: (done) => onProgress?.({ phase: "checking", done }),
+  });
+
+  function work(transaction: Database): Promise<ImportReport> {
+    const context = { db: transaction, now: clock.now(), channel };
+    const aftermath = new Aftermath(context, dryRun ? [] : (options.reactions ?? reactions));
+    return write(aftermath, survey, read(), options);
+  }
+  return inWriteTransaction(db, dryRun ? (transaction) => rehearse(transaction, work) : work);
+}
+
+export function writeBatch(
+  storage: Storage,
+  batch: Partial<SourceBatch>,
+  options: WriteOptions,
+): Promise<ImportReport> {
+  const empty = emptyReading();
+  return writeRecords(storage, () => [{ ...empty, batch: { ...empty.batch, ...batch } }], options);
+}
