@@ -1,5 +1,6 @@
-import { compareSteps, compareText, stepKeyOf, type PlayedMatch } from "@brierly/models/steps";
-import { otherSide, sides, type Outcome, type Side } from "@brierly/shared/outcomes";
+import { compareSteps, stepKeyOf, type PlayedMatch } from "@brierly/models/steps";
+import { compareText, unique } from "@brierly/shared/collections";
+import { otherSide, type Outcome, type Side } from "@brierly/shared/outcomes";
 import type { Match, MatchSide } from "@brierly/shared/records/match";
 import { outcomeOfScore } from "@brierly/shared/rules/results";
 import { hasDraws } from "@brierly/shared/sports";
@@ -20,6 +21,14 @@ export function bySide<Value>(valueOf: (side: Side) => Value): Record<Side, Valu
   return { home: valueOf("home"), away: valueOf("away") };
 }
 
+export function takesPart(sideId: string, { home, away }: Match): boolean {
+  return home.id === sideId || away.id === sideId;
+}
+
+export function sideIdsOf(matches: readonly Match[]): string[] {
+  return unique(matches.flatMap(({ home, away }) => [home.id, away.id]));
+}
+
 export function appearanceIn(match: Match, side: Side): Appearance {
   return { match, side, own: match[side], opponent: match[otherSide(side)] };
 }
@@ -33,7 +42,7 @@ export function newestFirst<Played extends Match>(matches: readonly Played[]): P
 
 /** Those of the matches that a team or player took part in, newest first. */
 export function appearancesOf(sideId: string, matches: readonly PlayedMatch[]): Appearance[] {
-  const own = matches.filter((match) => sides.some((side) => match[side].id === sideId));
+  const own = matches.filter((match) => takesPart(sideId, match));
   return newestFirst(own).map((match) =>
     appearanceIn(match, match.home.id === sideId ? "home" : "away"),
   );

@@ -1,4 +1,4 @@
-import { compareText } from "@brierly/models/steps";
+import { compareText } from "@brierly/shared/collections";
 import { sides } from "@brierly/shared/outcomes";
 import { injuryStatuses } from "@brierly/shared/records/match";
 import type { ListedInjury } from "@brierly/shared/schemas/analysis";

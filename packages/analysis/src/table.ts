@@ -1,9 +1,17 @@
 import { sum } from "@brierly/models/maths/numbers";
-import { compareText, type PlayedMatch } from "@brierly/models/steps";
+import { type PlayedMatch } from "@brierly/models/steps";
+import { compareText, unique } from "@brierly/shared/collections";
 import type { Match } from "@brierly/shared/records/match";
 import type { TablePoints } from "@brierly/shared/sports/sport";
 
-import { appearancesOf, countVerdicts, formOf, verdictOf, type Appearance } from "./appearances";
+import {
+  appearancesOf,
+  countVerdicts,
+  formOf,
+  sideIdsOf,
+  verdictOf,
+  type Appearance,
+} from "./appearances";
 
 export interface TableRules {
   /** Null ranks teams by their share of wins. */
@@ -76,8 +84,7 @@ function standingOf(teamId: string, matches: readonly PlayedMatch[], rules: Tabl
  */
 export function buildTable(season: readonly PlayedMatch[], rules: TableRules): TableRow[] {
   const matches = season.filter(isRegularSeason);
-  const playing = matches.flatMap(({ home, away }) => [home.id, away.id]);
-  const teamIds = [...new Set([...playing, ...(rules.teamIds ?? [])])];
+  const teamIds = unique([...sideIdsOf(matches), ...(rules.teamIds ?? [])]);
   const standings = teamIds.map((teamId) => standingOf(teamId, matches, rules));
 
   function merit({ points, played }: Standing): number {

@@ -2,6 +2,7 @@ import type { Dependencies } from "../dependencies";
 import type { JobName, JobPayloads } from "../worker/queue";
 import { checkPurchases } from "./check-purchases";
 import { findRefunds } from "./find-refunds";
+import { forecast } from "./forecast";
 import { prune } from "./prune";
 import { revokeAppleGrant } from "./revoke-apple-grant";
 import { sweep } from "./sweep";
@@ -14,6 +15,7 @@ export type Job<Name extends JobName> = (
 /** Every job is safe to run twice. */
 export const jobs: { [Name in JobName]: Job<Name> } = {
   sweep,
+  forecast,
   checkPurchases,
   findRefunds,
   revokeAppleGrant,

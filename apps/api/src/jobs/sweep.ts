@@ -1,4 +1,5 @@
 import type { Dependencies } from "../dependencies";
+import { queueDueForecasts } from "../services/forecasts/schedule";
 import { queueDuePurchaseChecks } from "./check-purchases";
 import { queueRefundSearch } from "./find-refunds";
 import { queuePruning } from "./prune";
@@ -11,6 +12,7 @@ import { queueDueRevocations } from "./revoke-apple-grant";
 type Duty = (dependencies: Dependencies) => Promise<void>;
 
 const duties: Duty[] = [
+  queueDueForecasts,
   queueDuePurchaseChecks,
   queueRefundSearch,
   queueDueRevocations,

@@ -1,6 +1,7 @@
 import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
-import { sql, type Selectable } from "kysely";
+import type { Selectable } from "kysely";
 
+import { anyOf, insertRows } from "../database/bulk";
 import type { Database, Tables } from "../database/schema";
 import type { ProbabilityColumns } from "../database/tables/analyses";
 import { toProbabilityColumns } from "./probability-columns";
@@ -9,7 +10,10 @@ type RevisionRow = Selectable<Tables["analysisRevisions"]>;
 
 export type Revision = Pick<RevisionRow, "generatedAt" | "content">;
 export type NewRevision = Omit<RevisionRow, "id" | "reliability" | keyof ProbabilityColumns>;
-export type RevisionAnchor = Pick<RevisionRow, "eventId" | "anchor" | keyof ProbabilityColumns>;
+export type StandingForecast = Pick<
+  RevisionRow,
+  "id" | "eventId" | "beforeStart" | "anchor" | keyof ProbabilityColumns
+>;
 
 export function findStandingRevision(db: Database, eventId: string): Promise<Revision | undefined> {
   return db
@@ -19,11 +23,14 @@ export function findStandingRevision(db: Database, eventId: string): Promise<Rev
     .executeTakeFirst();
 }
 
-export function findAnchors(db: Database, eventIds: readonly string[]): Promise<RevisionAnchor[]> {
+export function findStandingForecasts(
+  db: Database,
+  eventIds: readonly string[],
+): Promise<StandingForecast[]> {
   return db
     .selectFrom("standingRevisions")
-    .select(["eventId", "anchor", "pHome", "pDraw", "pAway"])
-    .where("eventId", "=", sql<string>`any(${eventIds})`)
+    .select(["id", "eventId", "beforeStart", "anchor", "pHome", "pDraw", "pAway"])
+    .where("eventId", "=", anyOf(eventIds))
     .execute();
 }
 
@@ -36,5 +43,5 @@ export async function insertRevisions(
     ...toProbabilityColumns(probabilitiesByOutcome(revision.content.probabilities)),
     reliability: revision.content.reliability,
   }));
-  await db.insertInto("analysisRevisions").values(rows).execute();
+  await insertRows(db, "analysisRevisions", rows);
 }

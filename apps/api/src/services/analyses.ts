@@ -1,12 +1,14 @@
+import { withLiveContent } from "@brierly/analysis/live/live-content";
 import { ApiError } from "@brierly/shared/errors";
 import { gateAnalysis } from "@brierly/shared/rules/gating";
-import type { Analysis } from "@brierly/shared/schemas/analysis";
+import type { Analysis, AnalysisContent } from "@brierly/shared/schemas/analysis";
 import type { Quota } from "@brierly/shared/schemas/quota";
 import { weeklyAllowance } from "@brierly/shared/tiers";
 
 import type { Storage } from "../dependencies";
 import { findListing, type EventListing } from "../repositories/event-listings";
 import { findStandingRevision, type Revision } from "../repositories/revisions";
+import { loadReports, loadTimelines } from "../repositories/timelines";
 import { describeEvent } from "./events";
 import { requireUnlocked, spendUnlock, weekOf } from "./quota";
 import type { Member } from "./sessions";
@@ -23,18 +25,35 @@ async function loadAnalysis({ db }: Storage, analysisId: string): Promise<Stored
   return { event, revision };
 }
 
-function describeAnalysis(
+async function presentContent(
+  { db }: Storage,
   { event, revision }: StoredAnalysis,
+): Promise<AnalysisContent> {
+  if (event.status !== "live" && event.status !== "finished") return revision.content;
+  const [[report], timelines] = await Promise.all([
+    loadReports(db, [event.id]),
+    loadTimelines(db, [event.id]),
+  ]);
+  return report
+    ? withLiveContent(revision.content, report, timelines.get(event.id) ?? [])
+    : revision.content;
+}
+
+async function describeAnalysis(
+  storage: Storage,
+  stored: StoredAnalysis,
   member: Member,
-  now: Date,
-): Analysis {
+): Promise<Analysis> {
+  const { event, revision } = stored;
+  const content = await presentContent(storage, stored);
+  const now = storage.clock.now();
   const { endsAt } = weekOf(member, now);
   const lapsesEarly = weeklyAllowance[member.tier] !== null && event.startsAt >= endsAt;
   return {
     id: event.id,
     eventId: event.id,
     event: describeEvent(event, true, now),
-    ...gateAnalysis(revision.content, member.tier),
+    ...gateAnalysis(content, member.tier),
     preMatchProbabilities: revision.content.probabilities,
     generatedAt: revision.generatedAt.toISOString(),
     unlockEndsAt: lapsesEarly ? endsAt.toISOString() : null,
@@ -48,7 +67,7 @@ export async function readAnalysis(
 ): Promise<Analysis> {
   const stored = await loadAnalysis(storage, analysisId);
   await requireUnlocked(storage, member, stored.event);
-  return describeAnalysis(stored, member, storage.clock.now());
+  return describeAnalysis(storage, stored, member);
 }
 
 export async function unlockAnalysis(
@@ -58,5 +77,5 @@ export async function unlockAnalysis(
 ): Promise<{ analysis: Analysis; quota: Quota }> {
   const stored = await loadAnalysis(storage, analysisId);
   const quota = await spendUnlock(storage, member, stored.event);
-  return { analysis: describeAnalysis(stored, member, storage.clock.now()), quota };
+  return { analysis: await describeAnalysis(storage, stored, member), quota };
 }

@@ -6,6 +6,7 @@ import type { PurchaseChecks } from "../repositories/purchase-checks";
 /** Each job's payload. Payloads hold ids only, never a personal value. */
 export interface JobPayloads {
   sweep: Record<string, never>;
+  forecast: { poolId: string };
   checkPurchases: PurchaseChecks;
   findRefunds: Record<string, never>;
   revokeAppleGrant: Record<string, never>;

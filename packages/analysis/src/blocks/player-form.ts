@@ -1,5 +1,5 @@
 import { sum } from "@brierly/models/maths/numbers";
-import { compareText } from "@brierly/models/steps";
+import { compareText } from "@brierly/shared/collections";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { PlayerLine } from "@brierly/shared/records/match";
 import type { PlayerStats } from "@brierly/shared/records/stats";

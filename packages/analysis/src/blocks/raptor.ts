@@ -1,5 +1,5 @@
 import { estimateRaptor } from "@brierly/models/basketball/estimated-raptor";
-import { compareText } from "@brierly/models/steps";
+import { compareText } from "@brierly/shared/collections";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { PlayerRating } from "@brierly/shared/records/match";
 import type { Phrase, PlayersBlock } from "@brierly/shared/schemas/blocks";

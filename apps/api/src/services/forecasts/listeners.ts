@@ -1,0 +1,4 @@
+import type { ForecastListener } from "./listener";
+
+/** Each runs in this order, inside the transaction that writes what it hears of. */
+export const listeners: readonly ForecastListener[] = [];

@@ -1,0 +1,113 @@
+import { createHash } from "node:crypto";
+
+import { analyse, type PreMatchAnalysis } from "@brierly/analysis/analyse";
+import { isBeforeStart, lacksRevision, mayRevise } from "@brierly/analysis/publishing";
+import type { ReplayState } from "@brierly/models/replay";
+import { groupBy } from "@brierly/shared/collections";
+import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
+import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
+
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
+import {
+  listOpenInCompetition,
+  listOpenInPool,
+  type OpenEvent,
+} from "../../repositories/open-events";
+import type { Pool } from "../../repositories/past-results";
+import { toProbabilities } from "../../repositories/probability-columns";
+import {
+  findStandingForecasts,
+  insertRevisions,
+  type NewRevision,
+} from "../../repositories/revisions";
+import { loadReports } from "../../repositories/timelines";
+import { gatherEvidence } from "./gather-evidence";
+import { listeners } from "./listeners";
+import { whileInPool } from "./pool-transaction";
+import { advanceTimelines } from "./timelines";
+
+const BASIS_POINTS = 10_000;
+
+/** Any result in a pool moves all its forecasts a little. Less than a basis point is no change. */
+function fingerprintOf(content: AnalysisContent): string {
+  const probabilities = content.probabilities.map(({ p }) => Math.round(p * BASIS_POINTS));
+  const text = JSON.stringify({ ...content, probabilities });
+  return createHash("sha256").update(text).digest("base64url");
+}
+
+function reviseIfDue(
+  event: OpenEvent,
+  analysis: PreMatchAnalysis | undefined,
+  now: Date,
+): NewRevision[] {
+  if (!analysis || !mayRevise(event, now)) return [];
+  const fingerprint = fingerprintOf(analysis.content);
+  if (fingerprint === event.fingerprint && !lacksRevision(event, now)) return [];
+  const beforeStart = isBeforeStart(event, now);
+  return [{ eventId: event.id, generatedAt: now, beforeStart, fingerprint, ...analysis }];
+}
+
+async function storeRevisions(
+  db: Database,
+  revisions: readonly NewRevision[],
+  now: Date,
+): Promise<void> {
+  const eventIds = revisions.map(({ eventId }) => eventId);
+  const standing = await findStandingForecasts(db, eventIds);
+  const earlier = new Map(
+    standing.map((forecast) => [forecast.eventId, toProbabilities(forecast)]),
+  );
+  await insertRevisions(db, revisions);
+
+  const changes = revisions.map(({ eventId, content }) => ({
+    eventId,
+    before: earlier.get(eventId) ?? null,
+    after: probabilitiesByOutcome(content.probabilities),
+  }));
+  for (const listener of listeners) await listener.onRevisions?.({ db, now }, changes);
+}
+
+/** Reads the events and the clock again, since a match may have started while it was being analysed. */
+async function publishCompetition(
+  { db, clock }: Storage,
+  competitionId: string,
+  analyses: ReadonlyMap<string, PreMatchAnalysis>,
+): Promise<void> {
+  const now = clock.now();
+  const events = await listOpenInCompetition(db, competitionId, now);
+  const revisions = events.flatMap((event) => reviseIfDue(event, analyses.get(event.id), now));
+  if (revisions.length === 0) return;
+
+  await storeRevisions(db, revisions, now);
+  const firstSeenLive = events.filter(
+    (event) => event.status === "live" && lacksRevision(event, now),
+  );
+  await advanceTimelines(
+    db,
+    firstSeenLive.map(({ id }) => id),
+  );
+}
+
+/** Writes a revision for each of the pool's events whose analysis is missing or has changed. */
+export async function publishAnalyses(
+  { db, clock }: Storage,
+  pool: Pool,
+  state: ReplayState,
+): Promise<void> {
+  const now = clock.now();
+  const open = await listOpenInPool(db, pool.id, now);
+  const due = open.filter((event) => mayRevise(event, now));
+
+  for (const [competitionId, events] of groupBy(due, (event) => event.competitionId)) {
+    const fixtures = await loadReports(
+      db,
+      events.map(({ id }) => id),
+    );
+    const evidence = await gatherEvidence(db, pool, state, fixtures);
+    const analyses = new Map(evidence.map((known) => [known.fixture.id, analyse(known)]));
+    await whileInPool(db, pool, competitionId, (transaction) =>
+      publishCompetition({ db: transaction, clock }, competitionId, analyses),
+    );
+  }
+}
