@@ -9,7 +9,7 @@ import {
   type Reading,
 } from "./reading";
 
-const CHUNK_ENTRIES = 5000;
+const CHUNK_ENTRIES = 500;
 const MAX_FAULTY_ROWS = 100_000;
 
 /** What one row or item came to. */

@@ -1,8 +1,7 @@
-import { Buffer, isUtf8 } from "node:buffer";
+import { Buffer } from "node:buffer";
 
 import { limits } from "@brierly/shared/limits";
 import type { SportId } from "@brierly/shared/sports";
-import { decodeBuffer } from "encoding-sniffer";
 
 import type { Finding, OpenFile } from "./chunks";
 import { csvLayouts, jsonLayouts, parquetLayouts } from "./layouts/all";
@@ -15,6 +14,7 @@ import { openParquet } from "./tables/parquet-table";
 import { Row } from "./tables/row";
 import { SourceFile, type FilePlace } from "./tables/source-file";
 import type { Table } from "./tables/table";
+import { textParts } from "./text-parts";
 
 const PARQUET_SIGNATURE = "50415231";
 /** Zip (which includes .xlsx), gzip and .xls. */
@@ -45,14 +45,15 @@ export async function openFile(
     throw new FileRefusedError("unknown-layout", { file, cause });
   }
 
-  const text = decodeBuffer(buffer, { defaultEncoding: isUtf8(bytes) ? "utf-8" : "windows-1252" });
-  if (/^\s*<[!?a-z]/i.test(text)) {
+  const text = textParts(buffer);
+  const [opening = ""] = text;
+  if (/^\s*<[!?a-z]/i.test(opening)) {
     const cause = "it is a web page (HTML), not a CSV or JSON file; download the raw file";
     throw new FileRefusedError("web-page", { file, cause });
   }
-  const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(text);
+  const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(opening);
   if (!isJson) return openTable(openCsv(text, file, csvLayouts), place, options);
-  const document = parseJson(text, file);
+  const document = parseJson([...text].join(""), file);
   if (isOwnJson(document)) return openOwnJson(document, file);
   return openTable(openJson(document, file, jsonLayouts), place, options);
 }

@@ -12,3 +12,11 @@ export function remember<Value>(compute: (key: string) => Value): (key: string) 
     return value;
   };
 }
+
+/** For the few names that layouts ask for in every row, which an object finds faster than a map. */
+export function rememberByColumn(
+  findIndex: (column: string) => number,
+): (column: string) => number {
+  const known: Record<string, number> = Object.create(null);
+  return (column) => (known[column] ??= findIndex(column));
+}

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { FileRefusedError } from "../reading";
 
 /** The text is parsed this much at a time. It is also the longest that a row may be. */
-export const WINDOW_CHARACTERS = 64 * 1024;
+const WINDOW_CHARACTERS = 16 * 1024;
 
 export interface CsvLine {
   line: number;
@@ -13,7 +13,7 @@ export interface CsvLine {
   start: number;
 }
 
-export function withPlainLineEnds(text: string): string {
+function withPlainLineEnds(text: string): string {
   return text.replace(/\r\r?\n|\r/g, "\n");
 }
 
@@ -33,7 +33,7 @@ export function parseWindow(text: string, delimiter: string, firstLine: number):
   return rows;
 }
 
-export function countLineEnds(text: string, start: number, end: number): number {
+function countLineEnds(text: string, start: number, end: number): number {
   let count = 0;
   for (let from = start; from < end; count += 1) {
     from = text.indexOf("\n", from) + 1;
@@ -42,32 +42,48 @@ export function countLineEnds(text: string, start: number, end: number): number 
   return count;
 }
 
-/** Every row with its true line number, without ever holding more than a window of them. */
-export function* csvLines(text: string, delimiter: string, file: string): Generator<CsvLine> {
-  let unfinished = "";
-  let line = 1;
-  for (let start = 0; start < text.length;) {
-    const end = windowEnd(text, start);
-    // Joined files hold byte-order marks, and the parser would drop a leading one uncounted.
-    const window = unfinished + withPlainLineEnds(text.slice(start, end)).replaceAll("\uFEFF", "");
-    const rows = parseWindow(window, delimiter, line);
-    const cutShort = end < text.length ? rows.pop() : undefined;
-    for (const row of rows) {
-      if (row.hasBrokenQuotes) throw brokenRow(file, row);
-      yield row;
+export function* windowsOf(parts: Iterable<string>): Generator<string> {
+  for (const part of parts) {
+    for (let start = 0; start < part.length;) {
+      const end = windowEnd(part, start);
+      // Joined files hold byte-order marks, and the parser would drop a leading one uncounted.
+      yield withPlainLineEnds(part.slice(start, end)).replaceAll("\uFEFF", "");
+      start = end;
     }
-    unfinished = cutShort ? window.slice(cutShort.start) : "";
-    if (cutShort && unfinished.length > WINDOW_CHARACTERS) throw brokenRow(file, cutShort);
-    line = cutShort?.line ?? line;
-    start = end;
   }
 }
 
 /** Never falls inside a line end of several characters. */
 function windowEnd(text: string, start: number): number {
-  const end = start + WINDOW_CHARACTERS;
-  const [lineEnd = " "] = /^\r\r?\n/.exec(text.slice(end - 1, end + 2)) ?? [];
-  return end - 1 + lineEnd.length;
+  const last = start + WINDOW_CHARACTERS - 1;
+  const [lineEnd] = /^\r\r?\n/.exec(text.slice(last, last + 3)) ?? [];
+  return last + (lineEnd?.length ?? 1);
+}
+
+/** Every row with its true line number, without ever holding more than a window of them. */
+export function* csvLines(
+  parts: Iterable<string>,
+  delimiter: string,
+  file: string,
+): Generator<CsvLine> {
+  let unfinished = "";
+  let line = 1;
+  for (const window of windowsOf(parts)) {
+    const text = unfinished + window;
+    const rows = parseWindow(text, delimiter, line);
+    const cutShort = rows.pop();
+    yield* withSoundQuotes(rows, file);
+    unfinished = cutShort ? text.slice(cutShort.start) : "";
+    if (cutShort && unfinished.length > WINDOW_CHARACTERS) throw brokenRow(file, cutShort);
+    line = cutShort?.line ?? line;
+  }
+  yield* withSoundQuotes(parseWindow(unfinished, delimiter, line), file);
+}
+
+function withSoundQuotes(rows: CsvLine[], file: string): CsvLine[] {
+  const broken = rows.find((row) => row.hasBrokenQuotes);
+  if (broken) throw brokenRow(file, broken);
+  return rows;
 }
 
 /** A stray quotation mark swallows the rows after it, so leaving one row out would lose more. */

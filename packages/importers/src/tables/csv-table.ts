@@ -1,15 +1,9 @@
-import { remember } from "../cells/remember";
+import { rememberByColumn } from "../cells/remember";
 import { quote } from "../cells/text";
 import type { TableLayout } from "../layouts/layout";
 import { FileRefusedError } from "../reading";
-import {
-  countLineEnds,
-  csvLines,
-  parseWindow,
-  WINDOW_CHARACTERS,
-  withPlainLineEnds,
-  type CsvLine,
-} from "./csv-lines";
+import type { Text } from "../text-parts";
+import { csvLines, parseWindow, windowsOf, type CsvLine } from "./csv-lines";
 import { describeNearMiss, recognise, type Recognised } from "./header";
 import type { RawRow, Table } from "./table";
 
@@ -37,14 +31,15 @@ class CsvRow implements RawRow {
 }
 
 /** The separator and the header's line are those under which a layout knows the headings. */
-export function openCsv(text: string, file: string, layouts: readonly TableLayout[]): Table {
-  const candidates = firstRows(text);
+export function openCsv(text: Text, file: string, layouts: readonly TableLayout[]): Table {
+  const [opening = ""] = windowsOf(text);
+  const candidates = firstRows(opening);
   for (const candidate of candidates) {
     const recognised = recognise(candidate.cells, layouts);
     if (!recognised) continue;
     return {
       layout: recognised.layout,
-      rowCount: countLineEnds(text, 0, text.length),
+      rowCount: text.estimateLines(),
       has: (column) => recognised.header.has(column),
       rows: () => rowsFrom(candidate, recognised, text, file),
     };
@@ -55,8 +50,7 @@ export function openCsv(text: string, file: string, layouts: readonly TableLayou
   });
 }
 
-function firstRows(text: string): Candidate[] {
-  const opening = withPlainLineEnds(text.slice(0, WINDOW_CHARACTERS / 4));
+function firstRows(opening: string): Candidate[] {
   return DELIMITERS.flatMap((delimiter) =>
     parseWindow(opening, delimiter, 1)
       .filter(({ cells }) => cells.some(isFilled))
@@ -75,11 +69,11 @@ function describeUnknown(candidates: Candidate[], layouts: readonly TableLayout[
 function* rowsFrom(
   top: Candidate,
   { layout, header }: Recognised,
-  text: string,
+  text: Text,
   file: string,
 ): Generator<RawRow> {
   const width = top.cells.length;
-  const indexOf = remember((column) => {
+  const indexOf = rememberByColumn((column) => {
     if (!header.isRepeated(column)) return header.indexOf(column);
     const cause = "two columns have this heading; remove one";
     throw new FileRefusedError("unreadable", { file, row: top.line, column, cause });

@@ -1,4 +1,4 @@
-import { remember } from "../cells/remember";
+import { rememberByColumn } from "../cells/remember";
 import { keywordOf } from "../cells/text";
 import type { TableLayout } from "../layouts/layout";
 
@@ -10,7 +10,7 @@ export class Header {
 
   constructor(headings: readonly string[]) {
     this.keywords = headings.map(keywordOf);
-    this.indexOf = remember((column) => this.keywords.indexOf(keywordOf(column)));
+    this.indexOf = rememberByColumn((column) => this.keywords.indexOf(keywordOf(column)));
   }
 
   has(column: string): boolean {
