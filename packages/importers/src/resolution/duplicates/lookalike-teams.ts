@@ -1,0 +1,68 @@
+import { getOrCreate, unique } from "@brierly/shared/collections";
+
+import { isIndividual, spellingsOf, type Entity } from "../names/entity";
+import type { Inquiry, SpellingLead } from "./inquiry";
+import { MOST_LOOKALIKES, stemsOf } from "./words";
+
+function stemsOfTeam(team: Entity): string[] {
+  return unique(spellingsOf(team).flatMap((name) => stemsOf(team.sportId, name)));
+}
+
+/** Those who share a stem with the team, starting with its rarest stems. */
+function lookalikesOf(team: Entity, holders: Map<string, Entity[]>): Entity[] {
+  const groups = stemsOfTeam(team).map((stem) => holders.get(stem) ?? []);
+  groups.sort((first, second) => first.length - second.length);
+  const telling = groups.filter((group, place) => place === 0 || group.length <= MOST_LOOKALIKES);
+  return unique(telling.flatMap((group) => group.slice(0, MOST_LOOKALIKES)));
+}
+
+export async function lookalikeTeamLeads(inquiry: Inquiry): Promise<SpellingLead[]> {
+  const { directory } = inquiry.identities;
+  const newcomers = inquiry.newcomers("team");
+  if (newcomers.length === 0) return [];
+  directory.include(
+    await directory.catalogue.teamsWithStems(unique(newcomers.flatMap(stemsOfTeam))),
+  );
+
+  const holders = new Map<string, Entity[]>();
+  for (const team of directory.all()) {
+    if (team.kind !== "team") continue;
+    for (const stem of stemsOfTeam(team)) getOrCreate(holders, stem, () => []).push(team);
+  }
+  return newcomers.flatMap((team) =>
+    lookalikesOf(team, holders).flatMap((other) => inquiry.spellingLeads(team, other)),
+  );
+}
+
+function competitionsOf(inquiry: Inquiry, team: Entity): string[] {
+  return inquiry.competitionIdsOf(team).map((id) => inquiry.likelyId(id));
+}
+
+/** For each team, the competitions in which it or its opponents play. */
+function circlesOf(inquiry: Inquiry, teams: Entity[]): Map<Entity, Set<string>> {
+  const { identities } = inquiry;
+  const company = new Map(teams.map((team) => [team, new Set([team])]));
+  for (const match of identities.survey.log) {
+    const [home, away] = [identities.entityAt(match.home), identities.entityAt(match.away)];
+    company.get(home)?.add(away);
+    company.get(away)?.add(home);
+  }
+  return new Map(
+    [...company].map(([team, members]) => [
+      team,
+      new Set([...members].flatMap((member) => competitionsOf(inquiry, member))),
+    ]),
+  );
+}
+
+/** A weak likeness counts between teams that move in the same competitions. */
+export function amongNeighbours(inquiry: Inquiry, leads: SpellingLead[]): SpellingLead[] {
+  const open = leads.filter(({ newcomer, other }) => !inquiry.oneSourceKeepsBoth(newcomer, other));
+  if (open.length === 0) return [];
+  const circles = circlesOf(inquiry, unique(open.map((lead) => lead.newcomer)));
+  return open.filter(({ newcomer, other }) => {
+    const circle = circles.get(newcomer);
+    if (isIndividual(newcomer.sportId) || !circle?.size) return true;
+    return competitionsOf(inquiry, other).some((id) => circle.has(id));
+  });
+}

@@ -1,0 +1,46 @@
+import type { Origin } from "@brierly/shared/records/source";
+import { validate as isUuid } from "uuid";
+
+import { refuse } from "../refusal";
+import { nameKey, type Namespace } from "./entity";
+
+/** The operator's word on a name. */
+export interface Decision extends Namespace {
+  origin: Origin;
+  name: string;
+  /** The name or id of what it means; null when it is different from everything known. */
+  sameAs: string | null;
+}
+
+export class Decisions {
+  private readonly byKey: Map<string, Decision>;
+
+  constructor(readonly all: readonly Decision[]) {
+    this.byKey = new Map(all.map((decision) => [nameKey(decision, decision.name), decision]));
+  }
+
+  on(namespace: Namespace, name: string): Decision | undefined {
+    return this.byKey.size === 0 ? undefined : this.byKey.get(nameKey(namespace, name));
+  }
+
+  targetIds(): string[] {
+    return this.all.flatMap(({ sameAs }) => (sameAs && isUuid(sameAs) ? sameAs : []));
+  }
+
+  /** The name or id that a name stands for in the end, if it stands for another. */
+  meaningOf(namespace: Namespace, name: string): string | undefined {
+    const followed = new Set<Decision>();
+    let meaning: string | undefined;
+    let decision = this.on(namespace, name);
+    while (decision?.sameAs) {
+      if (followed.has(decision)) {
+        refuse(decision.origin, `the aliases of "${decision.name}" run in a circle`);
+      }
+      followed.add(decision);
+      meaning = decision.sameAs;
+      const next = this.on(namespace, meaning);
+      decision = next === decision ? undefined : next;
+    }
+    return meaning;
+  }
+}
