@@ -15,5 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       cause json,
       primary key (event_id, position)
     );
+
+    create index events_live on events (competition_id) where status = 'live';
   `.execute(db);
 }

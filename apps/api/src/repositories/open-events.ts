@@ -21,6 +21,9 @@ function listWithinReach(
   now: Date,
   condition: RawBuilder<boolean>,
 ): Promise<OpenEvent[]> {
+  const earliest = new Date(now.getTime() - LOOK_BACK_MS);
+  const latest = new Date(now.getTime() + REACH_MS);
+  const startsInReach = sql`starts_at between ${earliest} and ${latest}`;
   // The limit keeps this a look-up for each event, and not a join with the whole view.
   const revision = db
     .selectFrom("standingRevisions")
@@ -34,9 +37,7 @@ function listWithinReach(
     .select(["events.id", "events.sportId", "competitionId", "poolId"])
     .select(["status", "startsAt", "timeConfirmed", "reportedAt"])
     .select(["generatedAt", "beforeStart", "fingerprint"])
-    .where("status", "in", ["scheduled", "live"])
-    .where("startsAt", ">=", new Date(now.getTime() - LOOK_BACK_MS))
-    .where("startsAt", "<=", new Date(now.getTime() + REACH_MS))
+    .where(sql<boolean>`(status = 'live' or status = 'scheduled' and ${startsInReach})`)
     .where(condition)
     .orderBy("startsAt")
     .execute();

@@ -22,10 +22,20 @@ export function markChanges(
   let state: LiveState = { clock, ...bySide((side) => lastSeen(points, side)) };
   const marks: TimelinePoint[] = [];
 
-  function move(side: Side, kind: Cause["kind"], change: Partial<LiveSide>): void {
+  function mark(cause: Cause, change: Partial<LiveState>): void {
     marks.push(plot(state));
-    state = { ...state, [side]: { ...state[side], ...change } };
-    marks.push(plot(state, { kind, side }));
+    state = { ...state, ...change };
+    marks.push(plot(state, cause));
+  }
+
+  function move(side: Side, kind: Cause["kind"], change: Partial<LiveSide>): void {
+    mark({ kind, side }, { [side]: { ...state[side], ...change } });
+  }
+
+  // When both have scored between two reports, nothing says who was first.
+  if (sides.every((side) => now[side].score > state[side].score)) {
+    const scores = bySide((side) => ({ ...state[side], score: now[side].score }));
+    mark({ kind: "score" }, scores);
   }
 
   for (const side of sides) {
