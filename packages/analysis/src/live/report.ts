@@ -2,6 +2,7 @@ import type { LiveState } from "@brierly/models/in-play/live-state";
 import { clamp } from "@brierly/models/maths/numbers";
 import type { Side } from "@brierly/shared/outcomes";
 import type { Incident, Match, MatchClock } from "@brierly/shared/records/match";
+import { countRedCards } from "@brierly/shared/rules/red-cards";
 import { sports, type SportId } from "@brierly/shared/sports";
 
 import { bySide } from "../appearances";
@@ -47,9 +48,7 @@ function closingClock(report: Report): MatchClock {
 }
 
 function redCardsOf(report: Report, side: Side): number {
-  const shown = report.incidents?.filter((one) => one.kind === "red-card" && one.side === side);
-  const counted = Math.max(shown?.length ?? 0, report[side].stats?.redCards ?? 0);
-  return Math.min(counted, MOST_RED_CARDS);
+  return Math.min(countRedCards(side, report.incidents, report[side].stats), MOST_RED_CARDS);
 }
 
 export function stateOf(report: Report): LiveState {
