@@ -62,6 +62,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       store text not null check (store in ('apple', 'google')),
       transaction_hash bytea not null,
       transaction_sealed text not null,
+      created_at timestamptz not null,
       due_at timestamptz not null,
       unique (member_id, transaction_hash)
     );

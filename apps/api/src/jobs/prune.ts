@@ -8,9 +8,10 @@ import { queueJob } from "../worker/queue";
 const pruning: Chore = { name: "prune", everyMs: HOUR_MS };
 const BATCH_SIZE = 5000;
 
-/** A row goes once `column`, which must be indexed, lies `keptDays` in the past. */
+/** A row goes once `column` lies `keptDays` in the past. A large table needs an index on it. */
 const retention: (DatedColumn & { keptDays: number })[] = [
   { table: "sessions", column: "expiresAt", keptDays: 0 },
+  { table: "pendingReceipts", column: "createdAt", keptDays: 7 },
   { table: "appleNotifications", column: "receivedAt", keptDays: 30 },
   { table: "appleRevocations", column: "createdAt", keptDays: 29 },
 ];

@@ -16,6 +16,7 @@ import {
   takeReadingNumber,
 } from "../repositories/subscriptions";
 import type { Keyring } from "../security/keyring";
+import { nextCheckTime } from "./purchase-schedule";
 
 export interface PurchaseReference {
   store: Store;

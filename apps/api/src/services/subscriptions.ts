@@ -33,6 +33,7 @@ async function syncOrKeep(
         store: reference.store,
         transactionHash: purchaseHash(keyring, reference),
         transactionSealed: keyring.seal(reference.transactionId),
+        createdAt: clock.now(),
         dueAt: retryTime(clock.now()),
       });
     }

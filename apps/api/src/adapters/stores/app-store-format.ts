@@ -7,10 +7,11 @@ const BILLING_RETRY = 3;
 const statuses: Record<number, SubscriptionStatus> = { 1: "active", 4: "grace", 5: "revoked" };
 
 const INVALID_TRANSACTION_ID = 4_000_006;
+const ACCOUNT_NOT_FOUND = 4_040_001;
 const TRANSACTION_ID_NOT_FOUND = 4_040_010;
 
 export const unknownTransactionSchema = z.object({
-  errorCode: z.literal([INVALID_TRANSACTION_ID, TRANSACTION_ID_NOT_FOUND]),
+  errorCode: z.literal([INVALID_TRANSACTION_ID, ACCOUNT_NOT_FOUND, TRANSACTION_ID_NOT_FOUND]),
 });
 
 const lastTransactionSchema = z.object({

@@ -57,6 +57,7 @@ export interface MemberTables {
     store: Store;
     transactionHash: Buffer;
     transactionSealed: string;
+    createdAt: Date;
     dueAt: Date;
   };
   appleNotifications: {

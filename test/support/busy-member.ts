@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+
+import { analysisRoutes } from "@brierly/shared/routes/analyses";
+import { authRoutes } from "@brierly/shared/routes/auth";
+import { stores } from "@brierly/shared/schemas/user";
+import { expect } from "vitest";
+
+import { addEvent } from "./events";
+import { interfere, verify } from "./stores";
+import type { TestServer } from "./test-server";
+
+export async function signInWithAppleCode(server: TestServer, subject: string, code?: string) {
+  const { identity } = server.standIns;
+  const identityToken = await identity.issueToken({ provider: "apple", subject });
+  const authorizationCode = code ?? identity.appleGrants.issueCode(subject);
+  return server.guest.call(authRoutes.apple, { body: { identityToken, authorizationCode } });
+}
+
+/** An Elite member with a row in every personal table. `secrets` must never show in the clear. */
+export async function busyMember(server: TestServer) {
+  const subject = randomUUID();
+  const email = `${randomUUID()}@example.com`;
+  const member = await server.signIn({ subject, email });
+  const { token: secondToken } = await signInWithAppleCode(server, subject);
+  const refreshTokens = server.standIns.identity.appleGrants.inForce.keys();
+  const secrets = [subject, email, member.token, secondToken, ...refreshTokens];
+
+  const order = { productId: "brierly.elite.year", accountToken: member.user.accountToken };
+  for (const store of stores) {
+    const receipt = server.standIns.stores.buy({ ...order, store });
+    await verify(member, receipt);
+    secrets.push(receipt.originalTransactionId);
+
+    const endOutage = interfere(server);
+    await expect(verify(member, receipt)).rejects.toThrow();
+    endOutage();
+  }
+
+  const eventId = await addEvent(server);
+  await member.call(analysisRoutes.unlock, { params: { id: eventId } });
+
+  return { member, subject, email, eventId, secondToken, secrets };
+}
