@@ -24,6 +24,10 @@ export interface BackendOptions {
   logger?: Dependencies["logger"];
   /** Settings that win even over the stand-ins' addresses. */
   overrides?: Environment;
+  /** Awaited after the clock is set, before the work that has fallen due. */
+  onClockSet?(): Promise<void> | undefined;
+  /** Where the stand-in stores keep their purchases between runs. */
+  purchasesFile?: string;
 }
 
 /** The real server and worker, with stand-ins for every outside service. */
@@ -50,9 +54,14 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   const clock = createAdjustableClock();
   if (options.now) clock.set(options.now);
-  const standIns = await startStandIns({ clock, apiUrl: () => url });
+  const standIns = await startStandIns({
+    clock,
+    apiUrl: () => url,
+    purchasesFile: options.purchasesFile,
+  });
   const environment = { ...chosen, ...standIns.environment, ...options.overrides };
   const dependencies = createDependencies(readSettings(environment), clock, options.logger);
+  const worker = await options.worker(dependencies, environment);
 
   async function drainQueue(): Promise<void> {
     await worker.runReadyJobs?.();
@@ -71,6 +80,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   async function travelTo(now: Date | string): Promise<void> {
     clock.set(new Date(now));
     await worker.setClock?.(clock.now());
+    await options.onClockSet?.();
     await settle();
   }
 
@@ -78,7 +88,6 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const app = createDevApp(dependencies, standIns.controls, travelTo);
   const server = await listen(app, { host, port });
   const url: string = `http://${host === "0.0.0.0" ? "127.0.0.1" : host}:${server.port}`;
-  const worker = await options.worker(dependencies, environment);
 
   async function stop(): Promise<void> {
     await server.close();
