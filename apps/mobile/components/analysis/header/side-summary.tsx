@@ -1,0 +1,67 @@
+import type { Side } from "@brierly/shared/outcomes";
+import type { SideForm } from "@brierly/shared/schemas/analysis";
+import type { SportEvent } from "@brierly/shared/schemas/event";
+import { sports } from "@brierly/shared/sports";
+import { Crest } from "@brierly/ui/crest";
+import { Stack } from "@brierly/ui/stack";
+import { Text } from "@brierly/ui/text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../../lib/i18n/locale-provider";
+import { PageLink, sidePage } from "../../sport/page-link";
+import { RecentForm } from "../../sport/recent-form";
+import { joinDetails } from "../wording";
+
+interface SideSummaryProps {
+  event: SportEvent;
+  side: Side;
+  form: SideForm | undefined;
+  /** Puts the crest beside the name, in place of above it. */
+  wide: boolean;
+}
+
+const arrangements = {
+  stacked: { direction: "column", items: "center", text: "center" },
+  home: { direction: "row", items: "flex-start", text: "left" },
+  away: { direction: "row-reverse", items: "flex-end", text: "right" },
+} as const;
+
+function useStanding({ event, side, form }: SideSummaryProps): string {
+  const { t } = useTranslation(["analysis", "common"]);
+  const format = useFormat();
+  const { record, tablePosition, worldRank } = form ?? {};
+  return joinDetails(
+    sports[event.sportId].playedBy === "teams" && t(`common:outcomes.${side}`),
+    record ?? (tablePosition !== undefined && format.ordinal(tablePosition)),
+    worldRank !== undefined && t("ranked", { rank: worldRank }),
+  );
+}
+
+export function SideSummary(props: SideSummaryProps): ReactElement {
+  const { event, side, form, wide } = props;
+  const standing = useStanding(props);
+  const name = event[`${side}Name`];
+  const { direction, items, text } = arrangements[wide ? side : "stacked"];
+  return (
+    <PageLink
+      page={sidePage(event.sportId)}
+      id={event[`${side}Id`]}
+      flex={1}
+      flexDirection={direction}
+      alignItems="center"
+      gap={wide ? "md" : 6}
+    >
+      <Crest name={name} size={56} ring={side} />
+      <Stack flexGrow={1} flexShrink={1} maxWidth="100%" alignItems={items}>
+        <Text variant={wide ? "heading" : "cardTitle"} textAlign={text} maxWidth="100%">
+          {name}
+        </Text>
+        <Text variant="caption" textAlign={text} flexGrow={1} marginBottom={6}>
+          {standing}
+        </Text>
+        {form && <RecentForm results={form.results} />}
+      </Stack>
+    </PageLink>
+  );
+}

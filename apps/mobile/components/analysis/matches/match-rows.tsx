@@ -1,0 +1,118 @@
+import { otherSide, type Side } from "@brierly/shared/outcomes";
+import type { PastMatch } from "@brierly/shared/schemas/blocks";
+import { sports, type SportId } from "@brierly/shared/sports";
+import { Row, Stack } from "@brierly/ui/stack";
+import { Text } from "@brierly/ui/text";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../../lib/i18n/locale-provider";
+import { PageLink, sidePage } from "../../sport/page-link";
+import { RecentForm } from "../../sport/recent-form";
+import { NamedLink } from "../named-link";
+import { RuledRow } from "../ruled-row";
+import { joinDetails, useWording } from "../wording";
+import { resultFor, scoresFor, sideIn } from "./past-match";
+
+interface MatchProps {
+  match: PastMatch;
+  sportId: SportId;
+}
+
+function Scores({ match, side }: { match: PastMatch; side: Side }): ReactElement {
+  return (
+    <Row gap="xs" maxWidth={128} flexWrap="wrap" justifyContent="flex-end" paddingVertical="xs">
+      {scoresFor(match, side).map((score, index) => (
+        <Stack
+          key={index}
+          paddingHorizontal={6}
+          paddingVertical="xs"
+          borderRadius="small"
+          backgroundColor="border"
+        >
+          <Text variant="captionStrong">{score}</Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+function MeetingSide({ match, sportId, side }: MatchProps & { side: Side }): ReactElement {
+  const won = match.result === side;
+  return (
+    <PageLink page={sidePage(sportId)} id={match[`${side}Id`]} flex={1}>
+      <Text
+        variant="caption"
+        fontFamily={won ? "bold" : "medium"}
+        color={won ? "text" : "textSoft"}
+        textAlign={side === "home" ? "right" : "left"}
+      >
+        {match[`${side}Name`]}
+      </Text>
+    </PageLink>
+  );
+}
+
+/** One meeting of two sides. Players have no home side, so their row leads with the winner. */
+export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
+  const { t } = useTranslation("analysis");
+  const { metric } = useWording();
+  const month = useFormat().date(match.date, "shortMonthYear");
+
+  if (sports[sportId].playedBy === "players" && match.result !== "draw") {
+    const name = match[`${match.result}Name`];
+    return (
+      <RuledRow>
+        <NamedLink
+          page="player"
+          id={match[`${match.result}Id`]}
+          title={t("won", { name })}
+          detail={joinDetails(month, match.surface && metric(match.surface)?.name)}
+          crest={name}
+        />
+        <Scores match={match} side={match.result} />
+      </RuledRow>
+    );
+  }
+  return (
+    <RuledRow>
+      <Text variant="caption" width={64}>
+        {month}
+      </Text>
+      <MeetingSide match={match} sportId={sportId} side="home" />
+      <Scores match={match} side="home" />
+      <MeetingSide match={match} sportId={sportId} side="away" />
+    </RuledRow>
+  );
+}
+
+/** A match as one team or player lived it: against whom, by what score, won or lost. */
+export function ResultRow({
+  match,
+  sportId,
+  participantId,
+}: MatchProps & { participantId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { metric } = useWording();
+  const format = useFormat();
+  const side = sideIn(match, participantId);
+  const opponent = otherSide(side);
+  const detail = joinDetails(
+    format.date(match.date),
+    sports[sportId].playedBy === "teams" && t(`outcomes.${side}`),
+    match.surface && metric(match.surface)?.name,
+  );
+  return (
+    <RuledRow>
+      <NamedLink
+        page={sidePage(sportId)}
+        id={match[`${opponent}Id`]}
+        title={match[`${opponent}Name`]}
+        detail={detail}
+        crest={match[`${opponent}Name`]}
+      />
+      <Scores match={match} side={side} />
+      <RecentForm results={resultFor(match, side)} />
+    </RuledRow>
+  );
+}

@@ -1,0 +1,30 @@
+import { Crest } from "@brierly/ui/crest";
+import { Row, Stack } from "@brierly/ui/stack";
+import { Text } from "@brierly/ui/text";
+import type { ReactElement } from "react";
+
+import { PageLink, type PageKind } from "../sport/page-link";
+
+interface NamedLinkProps {
+  page: PageKind;
+  id: string;
+  title: string;
+  detail?: string;
+  /** Whose initials the crest carries. */
+  crest: string;
+}
+
+/** The start of a list's row: a crest, a name and a line about it, leading to its page. */
+export function NamedLink({ page, id, title, detail, crest }: NamedLinkProps): ReactElement {
+  return (
+    <PageLink page={page} id={id} flex={1} paddingVertical="sm">
+      <Row gap="md">
+        <Crest name={crest} size={28} />
+        <Stack flex={1}>
+          <Text variant="label">{title}</Text>
+          {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+        </Stack>
+      </Row>
+    </PageLink>
+  );
+}

@@ -1,0 +1,7 @@
+import { Row, type StackProps } from "@brierly/ui/stack";
+import type { ReactElement } from "react";
+
+/** A line of a list inside a card, under a thin rule. */
+export function RuledRow(props: StackProps): ReactElement {
+  return <Row gap="sm" minHeight="touch" borderTopWidth={1} borderColor="border" {...props} />;
+}
