@@ -32,25 +32,17 @@ function partOf({ progress }: TimelinePoint): number {
   return Math.floor(progress * PARTS_OF_MATCH);
 }
 
-/** The last point shows the present, and gives way to the next unless it is the first of its part. */
-function lastingPoints(points: readonly TimelinePoint[]): TimelinePoint[] {
+/** The last point was the present. It stays only if play has gone on and it is the first of its part. */
+function lastingPoints(points: readonly TimelinePoint[], present: TimelinePoint): TimelinePoint[] {
   const [previous, last] = points.slice(-2);
-  const givesWay = previous && last && !last.cause && partOf(last) === partOf(previous);
-  return givesWay ? points.slice(0, -1) : [...points];
+  if (!previous || !last) return [...points];
+  const isPast = !last.clock.inBreak && last.progress < present.progress;
+  return isPast && partOf(last) > partOf(previous) ? [...points] : points.slice(0, -1);
 }
 
-function endingAt(points: readonly TimelinePoint[], present: TimelinePoint): TimelinePoint[] {
-  const last = points.at(-1);
-  const isShown =
-    last?.progress === present.progress && last.probabilities.home === present.probabilities.home;
-  return isShown ? [...points] : [...points, present];
-}
-
-function withResult(points: TimelinePoint[], report: Report): TimelinePoint[] {
+function withResult(point: TimelinePoint, report: Report): TimelinePoint {
   const outcome = settledOutcome(report);
-  const last = points.at(-1);
-  if (!outcome || !last) return points;
-  return points.with(-1, { ...last, probabilities: { home: 0, draw: 0, away: 0, [outcome]: 1 } });
+  return outcome ? { ...point, probabilities: { home: 0, draw: 0, away: 0, [outcome]: 1 } } : point;
 }
 
 /** A clock that was put back must not make the line run backwards. */
@@ -79,7 +71,8 @@ export function advanceTimeline(
   const now = stateOf(report);
   const plot = plotterFor(report, anchor);
   const opening = openingPoint(preMatch);
-  const kept = earlier.length > 0 ? lastingPoints(earlier) : [opening];
+  const present = withResult(plot(now), report);
+  const kept = earlier.length > 0 ? lastingPoints(earlier, present) : [opening];
 
   const marksEachScore = sports[report.sportId].scoreAlerts === "each-score";
   const watched = marksEachScore
@@ -90,6 +83,6 @@ export function advanceTimeline(
   const tellsHowItWent = marksEachScore ? retold && report.incidents : report.home.periodScores;
   if (report.status === "finished" && earlier.length === 0 && !tellsHowItWent) return [];
 
-  const points = endingAt(retold ? [opening, ...retold] : watched, plot(now));
-  return withinLimit(inOrderOfProgress(withResult(points, report)));
+  const past = retold ? [opening, ...retold] : watched;
+  return withinLimit(inOrderOfProgress([...past, present]));
 }
