@@ -4,7 +4,7 @@ import { limits } from "@brierly/shared/limits";
 import type { SportId } from "@brierly/shared/sports";
 
 import type { Finding, OpenFile } from "./chunks";
-import { csvLayouts, jsonLayouts, parquetLayouts } from "./layouts/all";
+import { csvLayoutsFor, jsonLayouts, parquetLayouts } from "./layouts/all";
 import { isOwnJson, openOwnJson } from "./layouts/own/json";
 import { FileRefusedError, type ReadOptions } from "./reading";
 import { openCsv } from "./tables/csv-table";
@@ -52,7 +52,8 @@ export async function openFile(
     throw new FileRefusedError("web-page", { file, cause });
   }
   const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(opening);
-  if (!isJson) return openTable(openCsv(text, file, csvLayouts), place, options);
+  if (!isJson)
+    return openTable(openCsv(text, file, csvLayoutsFor(options.sportId)), place, options);
   const document = parseJson([...text].join(""), file);
   if (isOwnJson(document)) return openOwnJson(document, file);
   return openTable(openJson(document, file, jsonLayouts), place, options);

@@ -14,7 +14,7 @@ export function readBytes(
   return joinReadings(readBytesInChunks(bytes, path, options));
 }
 
-/** As `readBytes`, a few thousand records at a time. A refusal can follow earlier chunks. */
+/** As `readBytes`, a few hundred records at a time. A refusal can follow earlier chunks. */
 export async function* readBytesInChunks(
   bytes: Uint8Array,
   path: string,

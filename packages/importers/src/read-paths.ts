@@ -18,7 +18,7 @@ export function readPaths(paths: readonly string[], options: ReadOptions = {}): 
   return joinReadings(readPathsInChunks(paths, options));
 }
 
-/** As `readPaths`, a few thousand records at a time. A refusal can follow earlier chunks. */
+/** As `readPaths`, a few hundred records at a time. A refusal can follow earlier chunks. */
 export async function* readPathsInChunks(
   paths: readonly string[],
   options: ReadOptions = {},

@@ -2,6 +2,7 @@ import { bounds } from "@brierly/shared/records/bounds";
 import { shiftDay } from "@brierly/shared/rules/days";
 
 import type { DateOrder } from "../reading";
+import { bareDigits } from "./numbers";
 
 const MONTH_NAMES = [
   "january enero",
@@ -22,7 +23,7 @@ const LONGEST_DATE = 60;
 const LEADING_WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
 const TRAILING_TIME =
   /(?:t|,? )(\d{1,2}:\d\d(?::[\d.]+)?(?: ?[ap]m)?) ?(z|utc|[+-]\d\d(?::?\d\d)?)?$/;
-const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?|[a-z]+)[-/. ](\d\d?)$|^(\d{4})(\d\d)(\d\d)(?:\.0)?$/;
+const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?|[a-z]+)[-/. ](\d\d?)$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST =
   /^(\d\d?|[a-z]+)(?:st|nd|rd|th)?[-/., ]+(\d\d?|[a-z]+)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)$/;
 const TIME_OF_DAY = /^(\d\d?)(?:[:.h]([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?)?\s?(?:([ap])\.?m\.?)?$/i;
@@ -65,7 +66,7 @@ function toOffset(zone: string): string {
 
 function parseDays(text: string): DateCell["days"] {
   if (SPREADSHEET_DAY.test(text)) return eitherWay(shiftDay(SPREADSHEET_DAY_ZERO, Number(text)));
-  const yearFirst = YEAR_FIRST.exec(text);
+  const yearFirst = YEAR_FIRST.exec(bareDigits(text));
   if (yearFirst) {
     const [year = "", month = "", day = ""] = yearFirst.slice(1).filter(Boolean);
     return eitherWay(toDay(year, month, day));

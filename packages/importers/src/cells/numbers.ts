@@ -33,6 +33,12 @@ export function parseDigits(text: string): number {
   return value;
 }
 
+/** Undoes what spreadsheets and scripts do to a whole number: `104,053` or `104053.0`. */
+export function bareDigits(text: string): string {
+  const isFormatted = IN_THOUSANDS.test(text) || /^\d+\.0$/.test(text);
+  return isFormatted ? text.replace(/[.,]0{1,2}$|[^\d-]/g, "") : text;
+}
+
 function fits(value: number, { min, max, whole }: NumberRange): boolean {
   return value >= min && value <= max && (!whole || Number.isInteger(value));
 }
@@ -42,7 +48,7 @@ export function parseNumber(written: string, range: NumberRange): number | Fault
   const text = written.replace("−", "-");
   const decimal = DECIMAL.test(text) ? Number(text.replace(",", ".")) : Number.NaN;
   if (range.whole && IN_THOUSANDS.test(text)) {
-    const grouped = Number(text.replace(/[.,]0{1,2}$|[^\d-]/g, ""));
+    const grouped = Number(bareDigits(text));
     if (fits(grouped, range) && fits(decimal, range)) {
       return { cause: `${quote(text)} could be ${decimal} or ${grouped}; write it with no mark` };
     }

@@ -1,3 +1,5 @@
+import type { SportId } from "@brierly/shared/sports";
+
 import { hooprPlayerBox, hooprTeamBox } from "./basketball/hoopr-boxes";
 import { hooprSchedule } from "./basketball/hoopr-schedule";
 import { raptor } from "./basketball/raptor";
@@ -26,7 +28,7 @@ export const parquetLayouts: ParquetLayout[] = [hooprSchedule, hooprTeamBox, hoo
 export const jsonLayouts: JsonLayout[] = [openfootball, timelines];
 
 /** The first that fits is used, so those with the most ordinary headings come last. */
-export const csvLayouts: TableLayout[] = [
+const csvLayouts: TableLayout[] = [
   footballData,
   dataHubResults,
   footballDataExtra,
@@ -46,3 +48,8 @@ export const csvLayouts: TableLayout[] = [
   ownEvents,
   ownInjuries,
 ];
+
+/** A bare list of fixtures is taken for football only when no other sport is asked for. */
+export function csvLayoutsFor(sportId: SportId = "football"): TableLayout[] {
+  return csvLayouts.filter((layout) => layout !== dataHubFixtures || sportId === "football");
+}

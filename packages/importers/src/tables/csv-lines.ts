@@ -11,6 +11,7 @@ export interface CsvLine {
   hasBrokenQuotes: boolean;
   /** Where the row starts in the text that was parsed. */
   start: number;
+  length: number;
 }
 
 function withPlainLineEnds(text: string): string {
@@ -25,7 +26,13 @@ export function parseWindow(text: string, delimiter: string, firstLine: number):
     delimiter,
     newline: "\n",
     step: ({ data, errors, meta }) => {
-      rows.push({ line, cells: data, hasBrokenQuotes: errors.length > 0, start });
+      rows.push({
+        line,
+        cells: data,
+        hasBrokenQuotes: errors.length > 0,
+        start,
+        length: meta.cursor - start,
+      });
       line += countLineEnds(text, start, meta.cursor);
       start = meta.cursor;
     },
@@ -72,16 +79,16 @@ export function* csvLines(
     const text = unfinished + window;
     const rows = parseWindow(text, delimiter, line);
     const cutShort = rows.pop();
-    yield* withSoundQuotes(rows, file);
+    yield* unlessBroken(rows, file);
     unfinished = cutShort ? text.slice(cutShort.start) : "";
     if (cutShort && unfinished.length > WINDOW_CHARACTERS) throw brokenRow(file, cutShort);
     line = cutShort?.line ?? line;
   }
-  yield* withSoundQuotes(parseWindow(unfinished, delimiter, line), file);
+  yield* unlessBroken(parseWindow(unfinished, delimiter, line), file);
 }
 
-function withSoundQuotes(rows: CsvLine[], file: string): CsvLine[] {
-  const broken = rows.find((row) => row.hasBrokenQuotes);
+function unlessBroken(rows: CsvLine[], file: string): CsvLine[] {
+  const broken = rows.find((row) => row.hasBrokenQuotes || row.length > WINDOW_CHARACTERS);
   if (broken) throw brokenRow(file, broken);
   return rows;
 }

@@ -2,6 +2,9 @@ import { rememberByColumn } from "../cells/remember";
 import { keywordOf } from "../cells/text";
 import type { TableLayout } from "../layouts/layout";
 
+const SOUNDS_LIKE_A_SCORE =
+  /score|goals|result|winner|^(home|away)?(pts|points|runs)|^(ft)?[ha]g$|^(ftr?|res)$/;
+
 /** Finds columns by heading, whatever its case, spacing or punctuation. */
 export class Header {
   readonly keywords: readonly string[];
@@ -15,6 +18,11 @@ export class Header {
 
   has(column: string): boolean {
     return this.indexOf(column) >= 0;
+  }
+
+  /** Results under headings that a layout does not know must never pass for fixtures. */
+  hasScoresOnlyAs(column: string): boolean {
+    return this.has(column) || !this.keywords.some((keyword) => SOUNDS_LIKE_A_SCORE.test(keyword));
   }
 
   isRepeated(column: string): boolean {

@@ -47,8 +47,15 @@ export const teamStatsSchema = statsSchema(teamStatKeys);
 const TIME_AFTER_DAY =
   /^(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)?)?$/;
 
+/** Providers also write `2027-03-14 15:00:00+0100`. */
+function toIsoSpelling(text: string): string {
+  return text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+}
+
 export const startField = z
   .string()
+  .max(40)
+  .overwrite(toIsoSpelling)
   .refine(
     (text) => dayField.safeParse(text.slice(0, 10)).success && TIME_AFTER_DAY.test(text.slice(10)),
     "must be like 2027-03-14T15:00:00Z, 2027-03-14T15:00 (local) or 2027-03-14, from 1850 to 2199",

@@ -35,8 +35,8 @@ export const footballDataExtra: TableLayout = {
   sportId: "football",
   dateOrder: "day-first",
   columns: ["Country", "League", "Date", "Home", "Away"],
-  // Its fixtures have no score columns, but they do have the publisher's averages.
-  accepts: (header) => header.has("HG") || header.has("AvgH"),
+  accepts: (header) =>
+    header.has("HG") || (header.indexOf("Country") === 0 && header.hasScoresOnlyAs("HG")),
   open() {
     const competitionNamed = remember(findCompetition);
     return { read: (row) => readMatch(row, competitionNamed) };

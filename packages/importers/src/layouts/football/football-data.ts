@@ -23,6 +23,7 @@ const STAT_COLUMNS: StatColumns<TeamStatKey> = [
   ["fouls", "F"],
   ["yellowCards", "Y"],
   ["redCards", "R"],
+  ["xg", "xG"],
 ];
 
 function open(file: SourceFile): RowReader {
@@ -78,6 +79,7 @@ export const footballData: TableLayout = {
   sportId: "football",
   dateOrder: "day-first",
   columns: ["Div", ...MATCH_COLUMNS],
+  accepts: (header) => header.hasScoresOnlyAs("FTHG"),
   open,
 };
 
@@ -92,7 +94,7 @@ export const dataHubFixtures: TableLayout = {
   name: "Football fixtures",
   sportId: "football",
   columns: MATCH_COLUMNS,
-  // Any other column might hold the scores, and results must never pass for fixtures.
+  // With any other column it is more likely a file in our own layout.
   accepts: (header) => header.keywords.every((keyword) => FIXTURE_HEADING.test(keyword)),
   open,
 };

@@ -8,7 +8,7 @@ import { remember } from "../../cells/remember";
 import { capitalise } from "../../cells/text";
 import { valueAt } from "../../tables/json-table";
 import type { Row } from "../../tables/row";
-import { readSourceName, readSides } from "../columns";
+import { readSourceName, readScore, readSides } from "../columns";
 import type { JsonLayout, Layout } from "../layout";
 import { splitSeason } from "../seasons";
 import { findCompetition } from "./competitions";
@@ -29,10 +29,19 @@ function spellOut({ name, score }: SourceSide): SourceSide {
   return { name: fromSlug(name), written: name, score };
 }
 
+/** The publisher has kept a goal that was struck off. */
+function exceedsResult(row: Row, path: string): boolean {
+  const running = readScore(row, `${path}.home_score`, `${path}.away_score`);
+  const result = readScore(row, "GH", "GA");
+  if (!running || !result) return false;
+  return running.home > result.home || running.away > result.away;
+}
+
 function readKind(row: Row, path: string): IncidentKind | undefined {
   const type = row.file.keywordOf(row.text(`${path}.incident_type`) ?? "");
   // Only an incident that changed the score states it: a missed penalty has none.
   if (row.holdsValue(`${path}.home_score`)) {
+    if (exceedsResult(row, path)) return undefined;
     if (type === "owngoal") return "own-goal";
     return type.startsWith("penalty") ? "penalty-goal" : "goal";
   }

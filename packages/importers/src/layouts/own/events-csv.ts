@@ -23,8 +23,6 @@ import { OWN_SOURCE, ownHeadings, readSport } from "./common";
 
 type TeamStatsReaders = Record<Side, StatsReader<TeamStatKey>>;
 
-const SOUNDS_LIKE_A_SCORE = /score|goals|result|^(home|away)?(pts|points|runs)|^(ft)?[ha]g$|^ftr?$/;
-
 function teamStatsReader(file: SourceFile, side: Side): StatsReader<TeamStatKey> {
   return statsReader(
     file,
@@ -119,9 +117,6 @@ export const ownEvents: TableLayout = {
   name: "Brierly events",
   columns: ["startsAt", "homeName", "awayName"],
   headings: ownHeadings,
-  // Results under headings that we do not know must never pass for fixtures.
-  accepts: (header) =>
-    header.has("scoreHome") ||
-    !header.keywords.some((keyword) => SOUNDS_LIKE_A_SCORE.test(keyword)),
+  accepts: (header) => header.hasScoresOnlyAs("scoreHome"),
   open,
 };

@@ -3,7 +3,7 @@ import { isSameParticipant } from "@brierly/shared/records/names";
 import type { SourceMatch, SourceSide } from "@brierly/shared/records/source";
 import type { TeamStatKey } from "@brierly/shared/records/stats";
 
-import { ranges, wholeNumbers } from "../../cells/numbers";
+import { bareDigits, ranges, wholeNumbers } from "../../cells/numbers";
 import { remember } from "../../cells/remember";
 import type { Row } from "../../tables/row";
 import type { SourceFile } from "../../tables/source-file";
@@ -32,7 +32,7 @@ function playerReader(
   tour: Tour,
 ): (row: Row, score: TennisScore) => SourceSide {
   const readStats = countsReader(file, withPrefix(`${role[0]}_`, STAT_COLUMNS));
-  const playerId = remember((id) => (id === "" ? undefined : idOnTour(tour, id)));
+  const playerId = remember((id) => (id === "" ? undefined : idOnTour(tour, bareDigits(id))));
   const columns = {
     id: `${role}_id`,
     name: `${role}_name`,
@@ -70,7 +70,7 @@ function open(file: SourceFile): RowReader {
   const readLoser = playerReader(file, "loser", tour);
 
   function read(row: Row): SourceMatch | undefined {
-    const score = parseScore(row.text("score") ?? "");
+    const score = parseScore(row.cell("score") ?? "");
     const winner = readWinner(row, score);
     const loser = readLoser(row, score);
     if (row.isGood && isSameParticipant(winner, loser, file.foldName)) {
