@@ -4,12 +4,12 @@ import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
 import { foldName } from "@brierly/shared/records/names";
 import { isTimezone } from "@brierly/shared/schemas/fields";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
-import { SingleBar } from "cli-progress";
 import { Command } from "commander";
 
 import { OperatorError } from "../operator-error";
 import { importPaths, type ImportOptions } from "../services/import-files";
 import { formatImportReport } from "./import-report";
+import { withProgress } from "./progress";
 import {
   addSourceOptions,
   repeatable,
@@ -18,8 +18,6 @@ import {
 } from "./source-options";
 import { withStorage } from "./storage";
 
-/** A smaller import is over before its progress could be read. */
-const ROWS_BEFORE_PROGRESS = 5000;
 const ANY_COMPETITION = "";
 
 interface ImportFlags extends SourceFlags {
@@ -54,25 +52,12 @@ async function askForTimezones(competitions: string[], timezones: Timezones): Pr
   terminal.close();
 }
 
-async function importWithProgress(paths: string[], options: ImportOptions): Promise<ImportReport> {
-  const bar = new SingleBar({
-    format: "{phase} {bar} {value} rows",
-    noTTYOutput: true,
-    notTTYSchedule: 5000,
-    clearOnComplete: true,
-  });
-  const onProgress: ImportOptions["onProgress"] = (progress) => {
-    if (progress.done < ROWS_BEFORE_PROGRESS) return;
-    const phase = progress.phase === "writing" ? "Writing" : "Checking";
-    if (!bar.isActive) bar.start(Infinity, progress.done, { phase });
-    if (progress.phase === "writing") bar.setTotal(progress.total);
-    bar.update(progress.done, { phase });
-  };
-  try {
-    return await withStorage((storage) => importPaths(storage, paths, { ...options, onProgress }));
-  } finally {
-    bar.stop();
-  }
+function importWithProgress(paths: string[], options: ImportOptions): Promise<ImportReport> {
+  return withStorage((storage) =>
+    withProgress("Importing", (report) =>
+      importPaths(storage, paths, { ...options, onProgress: ({ share }) => report(share, 1) }),
+    ),
+  );
 }
 
 async function importAsking(

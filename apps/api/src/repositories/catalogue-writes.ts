@@ -5,7 +5,7 @@ import type { Resolution } from "@brierly/importers/resolution/resolve-names";
 import { sql } from "kysely";
 
 import { insertRows } from "../database/bulk";
-import type { Database } from "../database/schema";
+import type { Database, Tables } from "../database/schema";
 
 function saveCompetitions(db: Database, entities: Entity[]): Promise<void> {
   const rows = entities.flatMap(({ id, sportId, name, competition }) => {
@@ -65,7 +65,11 @@ export async function saveResolution(db: Database, resolution: Resolution): Prom
     competitionId: competition.id,
     lastDay,
   }));
-  await insertRows(db, "competitionTeams", memberships, { key: ["teamId", "competitionId"] });
+  await saveMemberships(db, memberships);
+}
+
+export function saveMemberships(db: Database, rows: Tables["competitionTeams"][]): Promise<void> {
+  return insertRows(db, "competitionTeams", rows, { key: ["teamId", "competitionId"] });
 }
 
 /** `absorbed` maps a pool to the one that takes in its competitions. */

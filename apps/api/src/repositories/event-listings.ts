@@ -3,6 +3,7 @@ import { sportIds, type SportId } from "@brierly/shared/sports";
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
 
 import type { Database, Tables } from "../database/schema";
+import { currentId } from "./redirects";
 
 type Derived = "delayed" | "awaitingResult" | "analysisId" | "unlocked";
 type Stored = Pick<Tables["events"], "startsAt" | "reportedAt" | "updatedAt" | "providerRef">;
@@ -66,7 +67,7 @@ export function selectListings(db: Database): ListingQuery {
 }
 
 export function findListing(db: Database, eventId: string): Promise<EventListing | undefined> {
-  return selectListings(db).where("events.id", "=", eventId).executeTakeFirst();
+  return selectListings(db).where("events.id", "=", currentId(eventId)).executeTakeFirst();
 }
 
 export function findListings(db: Database, eventIds: string[]): Promise<EventListing[]> {

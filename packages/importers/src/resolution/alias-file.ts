@@ -23,6 +23,7 @@ const rowSchema = z.object({
   kind: keyword.pipe(z.enum(entityKinds)).optional(),
   name: nameCell,
   same_as: nameCell.optional(),
+  source: z.string().optional(),
   decision: keyword.pipe(z.enum(["same", "different"])).optional(),
 });
 
@@ -38,11 +39,11 @@ const decisionSchema = rowSchema
 
 /** A row without a sport or a kind applies to each. */
 function toDecisions(row: z.output<typeof decisionSchema>, origin: Origin): Decision[] {
-  const { name, sameAs } = row;
+  const { name, sameAs, source } = row;
   return (row.sport ? [row.sport] : sportIds).flatMap((sportId) =>
     (row.kind ? [row.kind] : entityKinds).map((given) => {
       const kind = given === "player" && isIndividual(sportId) ? "team" : given;
-      return { origin, sportId, kind, name, sameAs };
+      return { origin, sportId, kind, name, sameAs, source };
     }),
   );
 }
@@ -84,9 +85,10 @@ export function formatAliasFile(suggestions: readonly Suggestion[]): string {
     sport: suggestion.sportId,
     kind: everydayKind(suggestion),
     name: suggestion.name,
-    same_as: suggestion.sameAs,
-    decision: "same",
+    same_as: suggestion.sameAs ?? suggestion.name,
+    decision: suggestion.sameAs === null ? "different" : "same",
     evidence: suggestion.evidence,
+    source: suggestion.source,
   }));
   return `${Papa.unparse(rows, { escapeFormulae: true, newline: "\n" })}\n`;
 }

@@ -6,14 +6,16 @@ import type { EntityKind } from "./names/entity";
 
 const LINES_SHOWN = 30;
 
-/** A likely duplicate. Handed back unchanged, it is the decision that accepts it. */
+/** A question about a name, with its likely answer. Handed back unchanged, it is a decision. */
 export interface Suggestion {
   sportId: SportId;
   kind: EntityKind;
   /** Where the name was first met. */
   origin: Origin;
   name: string;
-  sameAs: string;
+  /** Null where one source likely means another team by a name that others use too. */
+  sameAs: string | null;
+  source?: string;
   evidence: string;
 }
 
@@ -25,7 +27,8 @@ interface Reasons {
 }
 
 export function describeSuggestion({ name, sameAs, evidence }: Suggestion): string {
-  return `"${name}" may be "${sameAs}" (${evidence})`;
+  const meaning = sameAs === null ? "another team than the one so called" : `"${sameAs}"`;
+  return `"${name}" may be ${meaning} (${evidence})`;
 }
 
 /** Nothing was written, and a person must mend or decide something first. */

@@ -14,7 +14,7 @@ export type Readings = Iterable<Reading> | AsyncIterable<Reading>;
 interface SurveyOptions {
   today: string;
   skipBadRows?: boolean;
-  onProgress?(matchRecords: number): void;
+  onProgress?(shareRead: number): void;
 }
 
 /** Reads everything once before anything is written. A bad row refuses it all, unless left out. */
@@ -25,7 +25,8 @@ export async function surveyReadings(readings: Readings, options: SurveyOptions)
     if (!options.skipBadRows) problems = problems.concat(reading.problems).slice(0, MOST_PROBLEMS);
     if (problems.length === MOST_PROBLEMS) break;
     survey.add(reading.batch);
-    options.onProgress?.(survey.matchRecords);
+    if (reading.progress?.total)
+      options.onProgress?.(reading.progress.done / reading.progress.total);
     await letOthersRun();
   }
   if (problems.length > 0) throw new BadRowsError({ problems });

@@ -48,8 +48,16 @@ export class Aftermath {
     for (const reaction of this.reactions) await reaction.onMerge?.(this.context, merge);
   }
 
-  /** Marks the pools of these teams, or of whole sports, as changed from a day. */
-  async touch(among: { teamIds?: string[]; sportIds?: SportId[] }, fromDay: Day): Promise<void> {
+  reviewInjuriesOf(playerIds: Iterable<string>): void {
+    for (const playerId of playerIds) this.appearances.playerIds.add(playerId);
+    this.appearances.fromDay = FIRST_DAY;
+  }
+
+  /** Marks the pools of these competitions, teams or whole sports as changed from a day. */
+  async touch(
+    among: { ids?: string[]; teamIds?: string[]; sportIds?: SportId[] },
+    fromDay: Day,
+  ): Promise<void> {
     const wanted = { ids: [], teamIds: [], sportIds: [], ...among };
     for (const { id } of await findPooledCompetitions(this.context.db, wanted)) {
       this.touchCompetition(id, fromDay);

@@ -23,10 +23,14 @@ import { writeInjuries, type GivenReport } from "./write-injuries";
 import { writeNames } from "./write-names";
 import { writeRatings } from "./write-ratings";
 
-/** Counted in records of matches. The total is known once everything has been checked. */
-export type WriteProgress =
-  | { phase: "checking"; done: number }
-  | { phase: "writing"; done: number; total: number };
+/** About how much of an import's time the first pass takes. */
+const CHECKING_SHARE = 0.1;
+
+export interface WriteProgress {
+  phase: "checking" | "writing";
+  /** Of the whole import, from 0 to 1. */
+  share: number;
+}
 
 export interface WriteOptions extends NameOptions {
   channel: Channel;
@@ -63,7 +67,8 @@ async function* matchesOf(
     for (const rating of playerRatings) aside.ratings.push(toPlayerRating(rating, identities));
     yield matches;
     done += matches.length;
-    onProgress?.({ phase: "writing", done, total: identities.survey.matchRecords });
+    const written = done / Math.max(identities.survey.matchRecords, 1);
+    onProgress?.({ phase: "writing", share: CHECKING_SHARE + written * (1 - CHECKING_SHARE) });
   }
 }
 
@@ -113,7 +118,7 @@ export async function writeRecords(
   const survey = await surveyReadings(read(), {
     today: clock.now().toISOString().slice(0, 10),
     skipBadRows,
-    onProgress: (done) => onProgress?.({ phase: "checking", done }),
+    onProgress: (checked) => onProgress?.({ phase: "checking", share: checked * CHECKING_SHARE }),
   });
 
   function work(transaction: Database): Promise<ImportReport> {

@@ -4,6 +4,7 @@ import type { Decisions } from "../names/decisions";
 import type { Entity } from "../names/entity";
 import type { Identities } from "../names/identities";
 import type { Suggestion } from "../refusal";
+import { findHomonyms } from "./homonyms";
 import { Inquiry, type Lead } from "./inquiry";
 import { sameTeamsLeads } from "./lookalike-competitions";
 import { amongNeighbours, lookalikeTeamLeads } from "./lookalike-teams";
@@ -69,5 +70,5 @@ export async function findDuplicates(
   } while (inquiry.suggestions.length > found);
 
   inquiry.follow(await teamMateLeads(inquiry));
-  return inquiry.suggestions;
+  return [...inquiry.suggestions, ...findHomonyms(inquiry, decisions)];
 }

@@ -137,6 +137,7 @@ export class Inquiry {
       Number(this.undecided.has(first)) - Number(this.undecided.has(second)) ||
       Number(this.isFolderName(first)) - Number(this.isFolderName(second)) ||
       this.resultsOf(second) - this.resultsOf(first) ||
+      compareText(first.aliases[0]?.source ?? "", second.aliases[0]?.source ?? "") ||
       compareText(first.name, second.name)
     );
   }

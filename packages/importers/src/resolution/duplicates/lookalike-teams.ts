@@ -1,8 +1,10 @@
-import { getOrCreate, unique } from "@brierly/shared/collections";
+import { getOrCreate, groupBy, unique } from "@brierly/shared/collections";
 
 import { isIndividual, spellingsOf, type Entity } from "../names/entity";
 import type { Inquiry, SpellingLead } from "./inquiry";
 import { MOST_LOOKALIKES, stemsOf } from "./words";
+
+const SHARE_OF_COMPANY = 1 / 3;
 
 function stemsOfTeam(team: Entity): string[] {
   return unique(spellingsOf(team).flatMap((name) => stemsOf(team.sportId, name)));
@@ -38,7 +40,15 @@ function competitionsOf(inquiry: Inquiry, team: Entity): string[] {
   return inquiry.competitionIdsOf(team).map((id) => inquiry.likelyId(id));
 }
 
-/** For each team, the competitions in which it or its opponents play. */
+function commonCompetitions(inquiry: Inquiry, teams: Entity[]): Set<string> {
+  const entries = teams.flatMap((team) => unique(competitionsOf(inquiry, team)));
+  const common = [...groupBy(entries, (id) => id)].filter(
+    ([, entrants]) => entrants.length >= teams.length * SHARE_OF_COMPANY,
+  );
+  return new Set(common.map(([id]) => id));
+}
+
+/** For each team, the competitions that are common among it and its opponents. */
 function circlesOf(inquiry: Inquiry, teams: Entity[]): Map<Entity, Set<string>> {
   const { identities } = inquiry;
   const company = new Map(teams.map((team) => [team, new Set([team])]));
@@ -48,10 +58,7 @@ function circlesOf(inquiry: Inquiry, teams: Entity[]): Map<Entity, Set<string>> 
     company.get(away)?.add(home);
   }
   return new Map(
-    [...company].map(([team, members]) => [
-      team,
-      new Set([...members].flatMap((member) => competitionsOf(inquiry, member))),
-    ]),
+    [...company].map(([team, members]) => [team, commonCompetitions(inquiry, [...members])]),
   );
 }
 
@@ -62,7 +69,7 @@ export function amongNeighbours(inquiry: Inquiry, leads: SpellingLead[]): Spelli
   const circles = circlesOf(inquiry, unique(open.map((lead) => lead.newcomer)));
   return open.filter(({ newcomer, other }) => {
     const circle = circles.get(newcomer);
-    if (isIndividual(newcomer.sportId) || !circle?.size) return true;
+    if (isIndividual(newcomer.sportId) || !circle || newcomer.memberships.size === 0) return true;
     return competitionsOf(inquiry, other).some((id) => circle.has(id));
   });
 }

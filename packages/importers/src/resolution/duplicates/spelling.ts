@@ -18,11 +18,13 @@ function sharesStart(shorter: string, longer: string, letters: number): boolean 
 /** "man" for "manchester". */
 const isCutShort: WordTest = (shorter, longer) => shorter.length >= 3 && longer.startsWith(shorter);
 
-/** An initial, or "mgladbach" for "monchengladbach". */
+/** "mgladbach" for "monchengladbach". */
 const isContracted: WordTest = (shorter, longer) => {
   let found = 0;
   for (const letter of longer) if (letter === shorter[found]) found += 1;
-  return found === shorter.length && sharesStart(shorter, longer, 1);
+  return (
+    found === shorter.length && sharesStart(shorter, longer, 1) && shorter.at(-1) === longer.at(-1)
+  );
 };
 
 const isMisspelt: WordTest = (shorter, longer) => {
@@ -31,12 +33,17 @@ const isMisspelt: WordTest = (shorter, longer) => {
   return edits === 2 && sortedLetters(shorter) === sortedLetters(longer);
 };
 
-/** "wolves" and "wolverhampton", "munich" and "munchen", "ath" and "atletico". */
-const hasSameRoot: WordTest = (shorter, longer) =>
-  sharesStart(shorter, longer, shorter.length === 3 ? 2 : 4) ||
-  (sharesStart(shorter, longer, 3) && distance(shorter, longer) < longer.length / 2);
+/** "wolves" and "wolverhampton". */
+const hasSameRoot: WordTest = (shorter, longer) => sharesStart(shorter, longer, 4);
 
-const looseTests = [isContracted, isMisspelt, hasSameRoot];
+/** An initial, "ath" for "atletico", or "munich" for "munchen". */
+const startsAlike: WordTest = (shorter, longer) =>
+  shorter.length <= 3
+    ? longer.startsWith(shorter.slice(0, 2))
+    : sharesStart(shorter, longer, 3) && distance(shorter, longer) < longer.length / 2;
+
+const testsOnItsOwn = [isContracted, isMisspelt, hasSameRoot];
+const testsBesideAnEqualWord = [...testsOnItsOwn, startsAlike];
 
 function passes(test: WordTest, first: string, second: string): boolean {
   if (hasDigit(first) || hasDigit(second)) return false;
@@ -66,11 +73,13 @@ export function likenessOf(first: Words, second: Words): Likeness | null {
   const unequal = pairOff([fewer, more], (word, other) => word === other);
   const sharesWord = unequal[0].length < fewer.length && !fewer.every(isClubWord);
   const uncut = pairOff(unequal, (word, other) => passes(isCutShort, word, other));
-  if (sharesWord && uncut[0].length === 0 && uncut[1].every(isClubWord)) {
+  const addsOnlyClubWords = uncut[1].every((word) => isClubWord(word) && word !== more[0]);
+  if (sharesWord && uncut[0].length === 0 && addsOnlyClubWords) {
     const sameNumbers = first.filter(hasDigit).join() === second.filter(hasDigit).join();
     return sameNumbers ? "strong" : null;
   }
 
+  const looseTests = sharesWord ? testsBesideAnEqualWord : testsOnItsOwn;
   const [unlike, extra] = pairOff(uncut, (word, other) =>
     looseTests.some((test) => passes(test, word, other)),
   );

@@ -33,8 +33,7 @@ function lapseOf(stored: EventRecord, update: EventUpdate, channel: Channel): La
   if (channel === "feed") return "ending";
   const isCorrection =
     stored.status === "finished" && update.scoreHome !== null && !hasSameScore(stored, update);
-  if (isCorrection) return "result";
-  return channel === "staff" ? "ending" : "nothing";
+  return isCorrection ? "result" : "nothing";
 }
 
 function progressAfter(merger: PartMerger, stored: Progress, update: EventUpdate): Progress {

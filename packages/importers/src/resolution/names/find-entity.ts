@@ -14,6 +14,8 @@ export interface Claim extends Pick<
   "sportId" | "kind" | "source" | "sourceId" | "name" | "origin"
 > {
   scopes: string[];
+  /** The operator says that other sources mean someone else by this name. */
+  standsApart?: boolean;
 }
 
 function withOurId(directory: Directory, claim: Claim, id: string): Entity {
@@ -35,7 +37,10 @@ function namesakes(directory: Directory, claim: Claim): Entity[] {
   const key = nameKey(claim, claim.name);
   const candidates = directory
     .withKey(key)
-    .filter((entity) => sourceId === undefined || !hasIdFrom(entity, source));
+    .filter((entity) => sourceId === undefined || !hasIdFrom(entity, source))
+    .filter(
+      ({ aliases }) => !claim.standsApart || aliases.some((alias) => alias.source === source),
+    );
 
   const agreements: ((aliases: Alias[]) => boolean)[] = [
     (aliases) => aliases.some((alias) => scopes.includes(alias.scope) && alias.source === source),
@@ -63,7 +68,7 @@ function withName(directory: Directory, claim: Claim): Entity | undefined {
 function create(directory: Directory, claim: Claim): Entity {
   const { sportId, kind, source, sourceId, name, scopes } = claim;
   const identity = sourceId === undefined ? [foldName(name), ...scopes] : [source, sourceId];
-  const id = deriveId(sportId, kind, ...identity);
+  const id = deriveId(sportId, kind, ...identity, ...(claim.standsApart ? [source] : []));
   directory.include([
     { id, sportId, kind, name, stored: false, aliases: [], memberships: new Map() },
   ]);

@@ -44,6 +44,7 @@ function inResolvingOrder(mentions: readonly Mention[], decisions: Decisions): M
     const doubts = [
       kind === "player",
       decisions.meaningOf(mention, name) !== undefined,
+      decisions.on(mention, name)?.source !== undefined,
       teams.size === 0 && !mention.competition?.tour,
       sourceId === undefined,
       mention.competition?.fromFolder === true,
@@ -82,9 +83,12 @@ function isRenamed(team: Entity, mention: Mention): boolean {
 
 function identifyMention(mention: Mention, identities: Identities, decisions: Decisions): Entity {
   const { directory } = identities;
+  const standsApart = decisions.on(mention, mention.name)?.source !== undefined;
   const claim = claimOf(mention, identities);
   const meaning = decisions.meaningOf(mention, mention.name);
-  const entity = meaning ? findAliased(directory, claim, meaning) : findEntity(directory, claim);
+  const entity = meaning
+    ? findAliased(directory, claim, meaning)
+    : findEntity(directory, { ...claim, standsApart });
   if (!meaning && isRenamed(entity, mention)) {
     entity.name = mention.name;
     directory.changed.add(entity);
@@ -110,7 +114,7 @@ function applyInAdvance(directory: Directory, decisions: Decisions, decision: De
 /** Gives every mention its entity: a known one by id, alias or name, and otherwise a new one. */
 export async function identify(identities: Identities, decisions: Decisions): Promise<void> {
   await loadKnown(identities, decisions);
-  const unused = new Set(decisions.all);
+  const unused = new Set(decisions.all.filter((decision) => decision.source === undefined));
   for (const mention of inResolvingOrder(identities.survey.mentions.all, decisions)) {
     identities.assign(mention, identifyMention(mention, identities, decisions));
     const decision = decisions.on(mention, mention.name);
