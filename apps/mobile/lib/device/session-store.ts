@@ -6,6 +6,7 @@ import {
 } from "expo-secure-store";
 
 import type { SessionStore } from "../services/services";
+import { discardSharedFiles } from "./sharing";
 
 const KEY = "session-token";
 /** A session belongs to one device, so it is kept out of backups. */
@@ -14,5 +15,9 @@ const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 export const secureSessionStore: SessionStore = {
   read: () => getItemAsync(KEY, options),
   write: (token) => setItemAsync(KEY, token, options),
-  clear: () => deleteItemAsync(KEY, options),
+  async clear() {
+    await deleteItemAsync(KEY, options);
+    // An export must not outlive its member's session.
+    discardSharedFiles();
+  },
 };
