@@ -1,3 +1,4 @@
+import { blockKeys } from "@brierly/shared/block-catalogue";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { eventRoutes } from "@brierly/shared/routes/events";
 import { meRoutes } from "@brierly/shared/routes/me";
@@ -23,12 +24,11 @@ export function forgetEverything(queryClient: QueryClient): void {
 
 function strippedAnalysis(analysis: Analysis, tier: Tier): Analysis {
   const gated = gateAnalysis(analysis, tier);
-  return {
-    ...analysis,
-    ...gated,
-    tierRequired: analysis.tierRequired,
-    lockedBlocks: [...gated.lockedBlocks, ...analysis.lockedBlocks],
-  };
+  const lockedBlocks = [...gated.lockedBlocks, ...analysis.lockedBlocks];
+  lockedBlocks.sort(
+    (first, second) => blockKeys.indexOf(first.key) - blockKeys.indexOf(second.key),
+  );
+  return { ...analysis, ...gated, lockedBlocks, tierRequired: analysis.tierRequired };
 }
 
 /** After a downgrade: analyses lose their higher blocks, and whatever might hold any is dropped. */

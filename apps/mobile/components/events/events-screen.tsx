@@ -1,4 +1,3 @@
-import { Screen } from "@brierly/ui/screen";
 import type { ReactElement } from "react";
 
 import { SportChips } from "../sport/sport-chips";
@@ -6,6 +5,7 @@ import { DateStrip, ResultsLink } from "./date-strip";
 import { EventList } from "./event-list";
 import { EventsBanner } from "./events-banner";
 import { EventsHeader } from "./events-header";
+import { ListAndDetail } from "./list-and-detail";
 import { NoEvents } from "./no-events";
 import { useDayBrowser } from "./use-day-browser";
 
@@ -14,21 +14,26 @@ export function EventsScreen(): ReactElement {
   const { days, filter, query } = browser;
 
   return (
-    <Screen scroll={false}>
-      <EventsHeader />
-      <SportChips value={filter.sport} onChange={browser.setSport} />
-      <DateStrip
-        days={days}
-        value={filter.date}
-        onChange={browser.setDay}
-        leading={<ResultsLink />}
-      />
-      <EventList
-        key={`${filter.date} ${filter.sport}`}
-        query={query}
-        header={<EventsBanner query={query} />}
-        empty={<NoEvents browser={browser} />}
-      />
-    </Screen>
+    <ListAndDetail events={query.data}>
+      {(selection) => (
+        <>
+          <EventsHeader />
+          <SportChips value={filter.sport} onChange={browser.setSport} />
+          <DateStrip
+            days={days}
+            value={filter.date}
+            onChange={browser.setDay}
+            leading={<ResultsLink />}
+          />
+          <EventList
+            key={`${filter.date} ${filter.sport}`}
+            {...selection}
+            query={query}
+            header={<EventsBanner query={query} />}
+            empty={<NoEvents browser={browser} />}
+          />
+        </>
+      )}
+    </ListAndDetail>
   );
 }

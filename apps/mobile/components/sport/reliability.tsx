@@ -1,12 +1,15 @@
+import { HIGH_RELIABILITY } from "@brierly/shared/schemas/analysis";
 import { ReliabilityDial } from "@brierly/ui/reliability-dial";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+const GOOD_RELIABILITY = 60;
+
 export type ReliabilityBand = "high" | "good" | "low";
 
 export function reliabilityBand(index: number): ReliabilityBand {
-  if (index >= 80) return "high";
-  return index >= 60 ? "good" : "low";
+  if (index >= HIGH_RELIABILITY) return "high";
+  return index >= GOOD_RELIABILITY ? "good" : "low";
 }
 
 export function Reliability({ index, small }: { index: number; small?: boolean }): ReactElement {
