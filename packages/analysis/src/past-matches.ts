@@ -1,13 +1,13 @@
 import type { PlayedMatch } from "@brierly/models/steps";
+import type { Match } from "@brierly/shared/records/match";
 import type { PastMatch } from "@brierly/shared/schemas/blocks";
 import { sports } from "@brierly/shared/sports";
 
 import { newestFirst, resultOf } from "./appearances";
 import { lookUp, type Names } from "./names";
 
-function setsOf({ sportId, home, away }: PlayedMatch): PastMatch["sets"] {
-  if (sports[sportId].periods.kind !== "set") return undefined;
-  return home.periodScores?.map((games, set) => [games, away.periodScores?.[set] ?? 0]);
+export function periodScoresOf({ home, away }: Match): [number, number][] | undefined {
+  return home.periodScores?.map((score, period) => [score, away.periodScores?.[period] ?? 0]);
 }
 
 /** Results as a head-to-head or a match history lists them, newest first. */
@@ -22,6 +22,6 @@ export function listPastMatches(matches: readonly PlayedMatch[], names: Names): 
     awayName: lookUp(names, match.away.id).name,
     result: resultOf(match),
     surface: match.surface,
-    sets: setsOf(match),
+    sets: sports[match.sportId].periods.kind === "set" ? periodScoresOf(match) : undefined,
   }));
 }

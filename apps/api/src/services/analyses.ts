@@ -1,7 +1,7 @@
-import { withLiveContent } from "@brierly/analysis/live/live-content";
+import { withLiveContent, type PresentContent } from "@brierly/analysis/live/live-content";
 import { ApiError } from "@brierly/shared/errors";
 import { gateAnalysis } from "@brierly/shared/rules/gating";
-import type { Analysis, AnalysisContent } from "@brierly/shared/schemas/analysis";
+import type { Analysis } from "@brierly/shared/schemas/analysis";
 import type { Quota } from "@brierly/shared/schemas/quota";
 import { weeklyAllowance } from "@brierly/shared/tiers";
 
@@ -28,7 +28,7 @@ async function loadAnalysis({ db }: Storage, analysisId: string): Promise<Stored
 async function presentContent(
   { db }: Storage,
   { event, revision }: StoredAnalysis,
-): Promise<AnalysisContent> {
+): Promise<PresentContent> {
   if (event.status !== "live" && event.status !== "finished") return revision.content;
   const [[report], timelines] = await Promise.all([
     loadReports(db, [event.id]),
@@ -45,7 +45,7 @@ async function describeAnalysis(
   member: Member,
 ): Promise<Analysis> {
   const { event, revision } = stored;
-  const content = await presentContent(storage, stored);
+  const { result, periodScores, ...content } = await presentContent(storage, stored);
   const now = storage.clock.now();
   const { endsAt } = weekOf(member, now);
   const lapsesEarly = weeklyAllowance[member.tier] !== null && event.startsAt >= endsAt;
@@ -55,6 +55,8 @@ async function describeAnalysis(
     event: describeEvent(event, true, now),
     ...gateAnalysis(content, member.tier),
     preMatchProbabilities: revision.content.probabilities,
+    result,
+    periodScores,
     generatedAt: revision.generatedAt.toISOString(),
     unlockEndsAt: lapsesEarly ? endsAt.toISOString() : null,
   };

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { blockKeys } from "../block-catalogue";
 import { factorKeys, modelNames } from "../model-names";
 import { injuryStatuses } from "../records/match";
-import { blocksSchema, pastMatchSchema } from "./blocks";
+import { blocksSchema, pastMatchSchema, periodScoresSchema } from "./blocks";
 import { eventSchema } from "./event";
 import {
   idField,
@@ -77,6 +77,10 @@ export const analysisSchema = analysisContentSchema
     event: eventSchema,
     probabilities: probabilitiesSchema.describe("In play while live, else as before the start."),
     preMatchProbabilities: probabilitiesSchema,
+    result: outcomeField
+      .optional()
+      .describe("What the forecast is judged on; absent while unsettled or void."),
+    periodScores: periodScoresSchema.optional(),
     generatedAt: instantField,
     tierRequired: tierField,
     lockedBlocks: z.array(lockedBlockSchema),

@@ -72,6 +72,10 @@ const playersSchema = blockFrame.extend({
   ),
 });
 
+export const periodScoresSchema = z
+  .array(z.tuple([z.int(), z.int()]))
+  .describe("Each period's score, home first; in tennis, each set's games.");
+
 export const pastMatchSchema = z
   .object({
     date: dayField,
@@ -83,7 +87,7 @@ export const pastMatchSchema = z
     awayName: z.string(),
     result: outcomeField,
     surface: z.enum(surfaces).optional(),
-    sets: z.array(z.tuple([z.int(), z.int()])).optional(),
+    sets: periodScoresSchema.optional(),
   })
   .meta({ id: "PastMatch" });
 
