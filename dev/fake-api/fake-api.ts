@@ -2,6 +2,7 @@ import type { Api } from "@brierly/api-client/api";
 import { createHttpApi } from "@brierly/api-client/http-api";
 
 import { fakeEvents } from "./fake-events";
+import { fakeMembership } from "./fake-membership";
 import { createFakeRouter } from "./fake-router";
 import { fakeSignIn } from "./fake-sign-in";
 import { createFakeState } from "./fake-state";
@@ -9,7 +10,11 @@ import { createFakeState } from "./fake-state";
 /** The real client over an in-memory handler, for running the app with no database. */
 export function createFakeApi(): Api {
   const state = createFakeState();
-  const router = createFakeRouter(state, [...fakeSignIn(state), ...fakeEvents(state)]);
+  const router = createFakeRouter(state, [
+    ...fakeSignIn(state),
+    ...fakeMembership(state),
+    ...fakeEvents(state),
+  ]);
   return createHttpApi({
     baseUrl: "http://fake-api.invalid",
     fetch: (url, init) => router.request(url, init),
