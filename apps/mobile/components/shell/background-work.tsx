@@ -1,4 +1,5 @@
 import { useConnectivityWatch } from "../../lib/offline/connectivity";
+import { usePurchaseWatch } from "../../lib/purchases/use-purchase-watch";
 import { useServices } from "../../lib/services/services";
 import { useSessionWatch } from "../../lib/session/use-session-watch";
 
@@ -7,5 +8,6 @@ export function BackgroundWork(): null {
   const { api } = useServices();
   useConnectivityWatch(api);
   useSessionWatch();
+  usePurchaseWatch();
   return null;
 }

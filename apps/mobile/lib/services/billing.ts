@@ -1,4 +1,5 @@
 import type { Receipt } from "@brierly/shared/schemas/receipt";
+import type { Store } from "@brierly/shared/schemas/user";
 
 export interface Product {
   /** `brierly.<tier>.<period>` */
@@ -13,11 +14,15 @@ export interface Product {
 
 /** The device's store. The server, never a receipt, decides the tier. */
 export interface Billing {
+  readonly store: Store;
   getProducts(): Promise<Product[]>;
   /** Null when the member cancels; a failure is thrown. */
   purchase(productId: string): Promise<Receipt | null>;
   restore(): Promise<Receipt[]>;
-  /** Hears of renewals, expiries and refunds. Returns the way to stop listening. */
+  /**
+   * Hears of renewals, expiries, refunds, and purchases that finished while the app was closed.
+   * Returns the way to stop listening.
+   */
   onEntitlementUpdate(listener: (receipt: Receipt) => void): () => void;
 }
 
