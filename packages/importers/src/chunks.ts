@@ -10,7 +10,7 @@ import {
 } from "./reading";
 
 const CHUNK_ENTRIES = 500;
-const MAX_FAULTY_ROWS = 100_000;
+const MAX_FAULTY_ROWS = 20_000;
 
 /** What one row or item came to. */
 export type Finding = AnyRecord | { problems: Problem[] } | { skipped: Problem };

@@ -166,10 +166,12 @@ describe("a file refused whole", () => {
     ["unreadable", "row 2: a quotation mark", onDays('"2030-08-17', "2030-08-18")],
     ["unreadable", "two columns", lines(`${HEADER},FTAG`, "2030-08-17,A,B,1,0,2")],
     ["unreadable", "longer than", lines(HEADER, ",".repeat(100_000))],
-    ["unreadable", "rows are bad", lines(HEADER) + "1,1,1,1,1,1\n".repeat(100_001)],
+    ["unreadable", "rows are bad", lines(HEADER) + "1,1,1,1,1,1\n".repeat(20_001)],
     ["unreadable", "not valid JSON", '{"events": ['],
     ["unreadable", "damaged", "PAR1 and no more"],
     ["too-large", "nested", "[".repeat(100)],
+    ["too-large", "lists and objects", `[${"[],".repeat(2_000_000)}0]`],
+    ["aliases", "--aliases", "name,same_as"],
     ["forecasts", "forecasts", "season,date,team1,team2,prob1,prob1_outcome"],
   ])("%s: %s", async (reason, words, content) => {
     expect(await refusalOf(read(content))).toMatchObject({

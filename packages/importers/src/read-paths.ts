@@ -10,8 +10,11 @@ import {
   joinReadings,
   type Reading,
   type ReadOptions,
+  type RefusalReason,
 } from "./reading";
 import { ParquetDecoder } from "./tables/parquet-decoder";
+
+const NOT_WANTED: RefusalReason[] = ["aliases", "forecasts", "other-sport"];
 
 /** Reads files, and folders to any depth. Throws `FileRefusedError` for a file that is of no use. */
 export function readPaths(paths: readonly string[], options: ReadOptions = {}): Promise<Reading> {
@@ -54,5 +57,5 @@ async function openPath(
 }
 
 function isNotWanted(error: unknown): error is FileRefusedError {
-  return error instanceof FileRefusedError && ["forecasts", "other-sport"].includes(error.reason);
+  return error instanceof FileRefusedError && NOT_WANTED.includes(error.reason);
 }

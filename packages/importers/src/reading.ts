@@ -39,6 +39,7 @@ export type RefusalReason =
   | "needs-competition"
   | "needs-sport"
   | "other-sport"
+  | "aliases"
   | "forecasts";
 
 /** Nothing of the file can be used. */

@@ -1,6 +1,6 @@
-import { isUtf8, type Buffer } from "node:buffer";
+import type { Buffer } from "node:buffer";
 
-import { decodeBuffer } from "encoding-sniffer";
+import { decodeText } from "./decode-text";
 
 const PART_BYTES = 64 * 1024;
 const LINE_FEED = 0x0a;
@@ -14,7 +14,6 @@ export interface Text extends Iterable<string> {
  * to about four times what it holds, so one large string would cost several times its own size.
  */
 export function textParts(bytes: Buffer): Text {
-  const defaultEncoding = isUtf8(bytes) ? "utf-8" : "windows-1252";
   // Text with zero bytes is UTF-16, which cannot be cut at the byte of a line feed.
   const partBytes = bytes.includes(0) ? bytes.length : PART_BYTES;
   return {
@@ -26,7 +25,7 @@ export function textParts(bytes: Buffer): Text {
     *[Symbol.iterator]() {
       for (let start = 0; start < bytes.length;) {
         const end = bytes.indexOf(LINE_FEED, start + partBytes) + 1 || bytes.length;
-        yield decodeBuffer(bytes.subarray(start, end), { defaultEncoding });
+        yield decodeText(bytes.subarray(start, end));
         start = end;
       }
     },

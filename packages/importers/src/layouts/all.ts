@@ -13,7 +13,6 @@ import {
 import { openfootball } from "./football/openfootball";
 import { spi } from "./football/spi";
 import { timelines } from "./football/timelines";
-import { forecasts } from "./forecasts";
 import type { JsonLayout, ParquetLayout, TableLayout } from "./layout";
 import { hockeyReference } from "./other/hockey-reference";
 import { nflverse } from "./other/nflverse";
@@ -22,6 +21,7 @@ import { ownEvents } from "./own/events-csv";
 import { ownInjuries } from "./own/injuries-csv";
 import { ownPlayerStats } from "./own/player-stats-csv";
 import { tennisAbstract } from "./tennis/tennis-abstract";
+import { aliases, forecasts } from "./turned-away";
 
 export const parquetLayouts: ParquetLayout[] = [hooprSchedule, hooprTeamBox, hooprPlayerBox];
 
@@ -34,6 +34,7 @@ const csvLayouts: TableLayout[] = [
   footballDataExtra,
   spi,
   forecasts,
+  aliases,
   tennisAbstract,
   raptor,
   ...parquetLayouts,

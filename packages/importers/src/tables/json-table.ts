@@ -5,6 +5,7 @@ import { FileRefusedError } from "../reading";
 import { toCell, type RawRow, type Table } from "./table";
 
 const MAX_DEPTH = 32;
+const MAX_CONTAINERS = 2_000_000;
 const MAX_VALUES = 8_000_000;
 
 export function parseJson(text: string, file: string): unknown {
@@ -23,6 +24,7 @@ export function parseJson(text: string, file: string): unknown {
 function findExcess(text: string): string | undefined {
   let depth = 0;
   let values = 0;
+  let containers = 0;
   let inString = false;
   for (let index = 0; index < text.length; index += 1) {
     const character = text[index];
@@ -33,14 +35,17 @@ function findExcess(text: string): string | undefined {
     else if (character === "]" || character === "}") depth -= 1;
     else if (character === "[" || character === "{") {
       depth += 1;
-      values += 1;
+      containers += 1;
     }
     if (depth > MAX_DEPTH) return `its JSON is nested more than ${MAX_DEPTH} levels deep`;
-    if (values > MAX_VALUES) {
-      return `its JSON holds over ${MAX_VALUES.toLocaleString("en")} values; split it or use CSV`;
-    }
+    if (containers > MAX_CONTAINERS) return tooMany(MAX_CONTAINERS, "lists and objects");
+    if (values > MAX_VALUES) return tooMany(MAX_VALUES, "values");
   }
   return undefined;
+}
+
+function tooMany(limit: number, things: string): string {
+  return `its JSON holds over ${limit.toLocaleString("en")} ${things}; split it or use CSV`;
 }
 
 export function valueAt(value: unknown, ...path: string[]): unknown {

@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { pathToFileURL } from "node:url";
 
 const MAX_ROWS = 500_000;
-const MAX_MEMORY_MIB = 384;
+const MAX_MEMORY_MIB = 768;
 const MAX_SECONDS = 20;
 
 export type Decoded = { columns: Map<string, unknown[]> } | { failure: string };

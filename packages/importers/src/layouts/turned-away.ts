@@ -10,3 +10,13 @@ export const forecasts: TableLayout = {
     throw new FileRefusedError("forecasts", { file: place.path, cause });
   },
 };
+
+/** An import writes its suggested aliases to a file, which often ends up beside the data. */
+export const aliases: TableLayout = {
+  name: "Aliases",
+  columns: ["same_as"],
+  open({ place }) {
+    const cause = "it is a list of aliases, which is passed with --aliases";
+    throw new FileRefusedError("aliases", { file: place.path, cause });
+  },
+};
