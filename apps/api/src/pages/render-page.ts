@@ -1,10 +1,9 @@
-import { resources } from "@brierly/locales";
 import { languages, type Language } from "@brierly/shared/languages";
 import { pageNames, pageRoutes, type PageName } from "@brierly/shared/routes/pages";
 import { html, raw } from "hono/html";
 
 import type { MembershipSettings } from "../settings/membership";
-import { translatorFor, type Translate } from "../translate";
+import { resources, translatorFor, type Translate } from "../translate";
 import { pageStyles } from "./styles";
 
 type Markup = ReturnType<typeof html>;
