@@ -17,7 +17,7 @@ import { StoreFront } from "./store-front";
 import { TierTable } from "./tier-table";
 import { useContinueOnUpgrade } from "./use-continue-on-upgrade";
 
-const TWO_COLUMN_WIDTH = 920;
+const twoColumnWidth = { least: 720, most: 920 };
 
 function useExplanation(reason: string | undefined): string {
   const { t } = useTranslation(["paywall", "common"]);
@@ -50,16 +50,23 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ reason, next }: PaywallScreenProps): ReactElement {
   const { t } = useTranslation("paywall");
-  const { isTablet, hasLargeText } = useLayout();
+  const { width, fontScale } = useLayout();
   const suggested = suggestedTier(reason, useSession().tier);
   const explanation = useExplanation(reason);
   useContinueOnUpgrade(reason, next);
 
-  const twoColumns = isTablet && !hasLargeText;
+  const twoColumns = width / fontScale >= twoColumnWidth.least;
   const columnFlex = twoColumns ? 1 : undefined;
   return (
     <Screen wide={twoColumns} header={<CloseHeader />}>
-      <Stack width="100%" maxWidth={TWO_COLUMN_WIDTH} alignSelf="center" gap="sm">
+      <Stack
+        width="100%"
+        maxWidth={twoColumnWidth.most * fontScale}
+        flexGrow={1}
+        justifyContent={twoColumns ? "center" : "flex-start"}
+        alignSelf="center"
+        gap="sm"
+      >
         <Heading level={1} variant={twoColumns ? "display" : "title"}>
           {t("title")}
         </Heading>

@@ -4,8 +4,7 @@ import { tierReaches } from "@brierly/shared/tiers";
 import { Badge } from "@brierly/ui/badge";
 import { Button } from "@brierly/ui/button";
 import { Card } from "@brierly/ui/card";
-import { useLayout } from "@brierly/ui/layout";
-import { Stack } from "@brierly/ui/stack";
+import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
@@ -14,6 +13,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../lib/i18n/locale-provider";
 import type { Product } from "../../lib/services/billing";
 import { useSession } from "../../lib/session/session-provider";
+import { useIsCramped } from "../../lib/use-is-cramped";
 import { MONTHS_A_YEAR } from "./offer";
 
 interface PriceProps {
@@ -27,12 +27,12 @@ function Price({ tier, period, product }: PriceProps): ReactElement {
   const monthlyPrice = useFormat().money(product.price / MONTHS_A_YEAR, product.currency);
   return (
     <>
-      <Text variant="cardTitle">
-        {`${t(`common:tiers.${tier}`)} · ${product.displayPrice} `}
+      <Row flexWrap="wrap" alignItems="baseline" columnGap="xs">
+        <Text variant="cardTitle">{`${t(`common:tiers.${tier}`)} · ${product.displayPrice}`}</Text>
         <Text variant="caption" color="textSoft">
           {t(`per.${period}`)}
         </Text>
-      </Text>
+      </Row>
       <Text variant="caption">
         {period === "year" ? t("worksOutAt", { price: monthlyPrice }) : t("cancelAnyMonth")}
       </Text>
@@ -55,15 +55,15 @@ export function PlanOffer({
   ...plan
 }: PlanOfferProps): ReactElement {
   const { t } = useTranslation(["paywall", "common"]);
-  const { hasLargeText } = useLayout();
+  const isStacked = useIsCramped();
   const { user, tier: held } = useSession();
   const isCurrent = user?.plan?.productId === plan.product.productId;
   const action = tierReaches(held, plan.tier) ? "choose" : "buy";
 
   return (
     <Card
-      flexDirection={hasLargeText ? "column" : "row"}
-      alignItems={hasLargeText ? "stretch" : "center"}
+      flexDirection={isStacked ? "column" : "row"}
+      alignItems={isStacked ? "stretch" : "center"}
       gap="sm"
       minHeight={74}
       padding="md"
@@ -71,11 +71,13 @@ export function PlanOffer({
       borderColor={suggested ? "accent" : "border"}
       backgroundColor={suggested ? "accentTint" : "card"}
     >
-      <Stack flex={hasLargeText ? undefined : 1} gap="xs">
+      <Stack flex={isStacked ? undefined : 1} gap="xs">
         <Price {...plan} />
       </Stack>
       {isCurrent ? (
-        <Badge tone="accent" icon={Check} label={t("currentPlan")} />
+        <Row>
+          <Badge tone="accent" icon={Check} label={t("currentPlan")} />
+        </Row>
       ) : (
         <Button
           variant={suggested ? "solid" : "secondary"}

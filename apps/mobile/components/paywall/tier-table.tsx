@@ -19,9 +19,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSession } from "../../lib/session/session-provider";
+import { useIsCramped } from "../../lib/use-is-cramped";
 
 const CELL_WIDTH = 48;
-const NARROWEST_SIDE_BY_SIDE = 350;
 
 const benefits = [
   { name: "basics", from: "free" },
@@ -50,8 +50,8 @@ interface TableRowProps {
 }
 
 function TableRow({ label, reading, highlighted, cell }: TableRowProps): ReactElement {
-  const { width, fontScale } = useLayout();
-  const isStacked = width / fontScale < NARROWEST_SIDE_BY_SIDE;
+  const { fontScale } = useLayout();
+  const isStacked = useIsCramped();
   return (
     <Figure label={reading}>
       <Stack flexDirection={isStacked ? "column" : "row"}>
@@ -59,6 +59,7 @@ function TableRow({ label, reading, highlighted, cell }: TableRowProps): ReactEl
           flex={isStacked ? undefined : 1}
           justifyContent="center"
           paddingLeft="lg"
+          paddingRight="sm"
           paddingVertical="sm"
         >
           <Text variant="caption" color="textSoft">
@@ -72,7 +73,7 @@ function TableRow({ label, reading, highlighted, cell }: TableRowProps): ReactEl
               width={isStacked ? "25%" : CELL_WIDTH * fontScale}
               alignItems="center"
               justifyContent="center"
-              backgroundColor={tier === highlighted ? "accentTint" : "transparent"}
+              backgroundColor={tier === highlighted && !isStacked ? "accentTint" : "transparent"}
             >
               {cell(tier)}
             </Stack>

@@ -23,7 +23,7 @@ function Deletion({ memberId }: { memberId: string }): ReactElement {
         <Heading variant="heading" textAlign="center" marginTop="xs">
           {t("deletion.heading")}
         </Heading>
-        <Text color="textSoft" textAlign="center">
+        <Text color="textSoft" textAlign="center" maxWidth={400}>
           {t("deletion.message")}
         </Text>
       </Stack>

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useOutsideLinks } from "../../lib/outside-links";
 import { usePushPermission } from "../../lib/push-permission";
+import { useIsCramped } from "../../lib/use-is-cramped";
 
 const badgeLooks = {
   granted: { tone: "accent", icon: Check },
@@ -20,13 +21,16 @@ export function NotificationsRow(): ReactElement {
   const { t } = useTranslation("profile");
   const { permission, requestPermission } = usePushPermission();
   const { openSystemSettings } = useOutsideLinks();
+  const isCramped = useIsCramped();
+  if (!permission) return <ListRow icon={Bell} title={t("notifications.title")} />;
+
+  const state = t(`notifications.${permission}`);
   return (
     <ListRow
       icon={Bell}
       title={t("notifications.title")}
-      trailing={
-        permission && <Badge {...badgeLooks[permission]} label={t(`notifications.${permission}`)} />
-      }
+      subtitle={isCramped ? state : undefined}
+      trailing={!isCramped && <Badge {...badgeLooks[permission]} label={state} />}
       onPress={permission === "undetermined" ? requestPermission : openSystemSettings}
     />
   );

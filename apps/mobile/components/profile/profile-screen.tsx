@@ -7,11 +7,11 @@ import { Screen } from "@brierly/ui/screen";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import Constants from "expo-constants";
-import { router } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePaidReceipt } from "../../lib/purchases/paid-receipt";
@@ -56,6 +56,12 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation("profile");
   const { signedIn } = useSession();
   const { refreshUser } = useSessionActions();
+  useFocusEffect(
+    useCallback(() => {
+      if (signedIn) void refreshUser();
+    }, [signedIn, refreshUser]),
+  );
+
   const header = (
     <TitleHeader title={t("title")}>
       {signedIn && (
