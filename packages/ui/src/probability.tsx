@@ -17,10 +17,11 @@ interface SharesProps {
   shares: readonly OutcomeShare[];
 }
 
+/** The draw takes only the room it needs, which leaves the rest to the sides' names. */
 const figureLooks = {
-  home: { color: "home", align: "left" },
-  draw: { color: "textSoft", align: "center" },
-  away: { color: "away", align: "right" },
+  home: { color: "home", textAlign: "left", flex: 1 },
+  draw: { color: "textSoft", textAlign: "center" },
+  away: { color: "away", textAlign: "right", flex: 1 },
 } as const;
 
 /** The figures are already large, and three must fit across a small phone. */
@@ -46,25 +47,15 @@ export function ProbabilityBar({ shares }: SharesProps): ReactElement {
   );
 }
 
-function ShareFigure({ outcome, label, percent }: OutcomeShare): ReactElement {
-  const { color, align } = figureLooks[outcome];
+function ShareFigure({ outcome, percent }: OutcomeShare): ReactElement {
+  const { color, ...column } = figureLooks[outcome];
   return (
-    <Stack flex={1}>
-      <Text
-        variant="display"
-        color={color}
-        textAlign={align}
-        maxFontSizeMultiplier={FIGURE_MAX_SCALE}
-      >
-        {percent}
-        <Text variant="heading" color={color} maxFontSizeMultiplier={FIGURE_MAX_SCALE}>
-          %
-        </Text>
+    <Text variant="display" color={color} {...column} maxFontSizeMultiplier={FIGURE_MAX_SCALE}>
+      {percent}
+      <Text variant="heading" color={color} maxFontSizeMultiplier={FIGURE_MAX_SCALE}>
+        %
       </Text>
-      <Text variant="caption" color="textSoft" textAlign={align}>
-        {label}
-      </Text>
-    </Stack>
+    </Text>
   );
 }
 
@@ -73,9 +64,16 @@ export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
   const reading = shares.map(({ label, percent }) => `${label} ${percent}%`).join(", ");
   return (
     <Figure label={reading}>
-      <Row alignItems="flex-start" gap="xs" marginBottom="md">
+      <Row>
         {shares.map((share) => (
           <ShareFigure key={share.outcome} {...share} />
+        ))}
+      </Row>
+      <Row alignItems="flex-start" gap="sm" marginBottom="md">
+        {shares.map(({ outcome, label }) => (
+          <Text key={outcome} variant="caption" {...figureLooks[outcome]} color="textSoft">
+            {label}
+          </Text>
         ))}
       </Row>
       <ProbabilityBar shares={shares} />

@@ -30,19 +30,29 @@ export function useEventAccess(event: SportEvent): EventAccess {
   return event.unlocked ? "open" : "locked";
 }
 
+const badges = {
+  soon: { icon: Hourglass, tone: "neutral" },
+  open: { icon: LockOpen, tone: "accent" },
+} as const;
+
+interface AccessMarkProps {
+  access: EventAccess;
+  /** An icon without its word, where a score or a narrow display needs the room. */
+  compact: boolean;
+}
+
 export const AccessMark = memo(function AccessMark({
   access,
-}: {
-  access: EventAccess;
-}): ReactElement {
+  compact,
+}: AccessMarkProps): ReactElement {
   const { t } = useTranslation("events");
   switch (access) {
     case "soon":
-      return <Badge icon={Hourglass} label={t("access.soon")} />;
     case "open":
-      return <Badge tone="accent" icon={LockOpen} label={t("access.open")} />;
+      if (compact) return <IconTile round size={32} {...badges[access]} />;
+      return <Badge label={t(`access.${access}`)} {...badges[access]} />;
     case "locked":
-      return <IconTile round icon={Lock} size={32} />;
+      return <IconTile round size={32} icon={Lock} />;
     case "included":
       return <Icon icon={ChevronRight} size={16} color="textMuted" />;
     case "offline":

@@ -13,17 +13,21 @@ import { AccessMark, useEventAccess } from "./event-access";
 import { eventDay, scoreLabel, statusLabel } from "./event-status";
 import { EventTime } from "./event-time";
 
+/** Under this width a row drops its crests, so that long names keep their words whole. */
+const NARROW_DISPLAY = 360;
+
 interface SideLineProps {
+  withCrest: boolean;
   name: string;
   score: number | null;
   otherScore: number | null;
 }
 
-function SideLine({ name, score, otherScore }: SideLineProps): ReactElement {
+function SideLine({ withCrest, name, score, otherScore }: SideLineProps): ReactElement {
   const isBehind = score !== null && otherScore !== null && score < otherScore;
   return (
     <Row gap="sm">
-      <Crest name={name} />
+      {withCrest && <Crest name={name} />}
       <Text variant="label" flex={1}>
         {name}
       </Text>
@@ -59,7 +63,8 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactElement {
   const { t } = useTranslation("events");
   const format = useFormat();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, width } = useLayout();
+  const isNarrow = width < NARROW_DISPLAY || hasLargeText;
   const access = useEventAccess(event);
 
   const reading = [
@@ -91,10 +96,24 @@ export const EventRow = memo(function EventRow({
         <EventTime event={event} showDay={showDay} />
       </Stack>
       <Stack flex={1} gap="xs" marginLeft={2} marginRight="md">
-        <SideLine name={event.homeName} score={event.scoreHome} otherScore={event.scoreAway} />
-        <SideLine name={event.awayName} score={event.scoreAway} otherScore={event.scoreHome} />
+        <SideLine
+          withCrest={!isNarrow}
+          name={event.homeName}
+          score={event.scoreHome}
+          otherScore={event.scoreAway}
+        />
+        <SideLine
+          withCrest={!isNarrow}
+          name={event.awayName}
+          score={event.scoreAway}
+          otherScore={event.scoreHome}
+        />
       </Stack>
-      {busy ? <Spinner /> : <AccessMark access={access} />}
+      {busy ? (
+        <Spinner />
+      ) : (
+        <AccessMark access={access} compact={isNarrow || event.scoreHome !== null} />
+      )}
     </Tappable>
   );
 });

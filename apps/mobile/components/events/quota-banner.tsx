@@ -16,7 +16,7 @@ const MOST_WIDE_PIPS = 5;
 
 function QuotaPips({ limit, remaining }: Allowance): ReactElement {
   return (
-    <Row aria-hidden gap="xs">
+    <Row aria-hidden gap="xs" paddingVertical="xs">
       {Array.from({ length: limit }, (_, index) => (
         <Stack
           key={index}

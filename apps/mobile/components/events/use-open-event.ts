@@ -1,10 +1,8 @@
 import { useUnlock } from "@brierly/api-client/analyses";
 import { hasErrorCode } from "@brierly/shared/errors";
 import type { SportEvent } from "@brierly/shared/schemas/event";
-import { showToast } from "@brierly/ui/toast";
 import { router } from "expo-router";
 import { useCallback, useRef } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useShowError } from "../../lib/errors";
 import { eventPath, openSignIn } from "../../lib/navigation";
@@ -29,7 +27,6 @@ function tapUnlocks(event: SportEvent): boolean {
 
 /** What a tap on an event's row does, wherever the row is. `show` puts the event on screen. */
 export function useOpenEvent(show: (eventId: string) => void = pushEvent): EventOpener {
-  const { t } = useTranslation("events");
   const { signedIn } = useSession();
   const online = useOnline();
   const showError = useShowError();
@@ -57,11 +54,10 @@ export function useOpenEvent(show: (eventId: string) => void = pushEvent): Event
     (event: SportEvent): void => {
       if (isUnlocking.current) return;
       if (!signedIn) openSignIn(eventPath(event.id));
-      else if (!tapUnlocks(event)) show(event.id);
-      else if (!online) showToast(t("reconnectToUnlock"));
-      else void unlockAndShow(event.id);
+      else if (online && tapUnlocks(event)) void unlockAndShow(event.id);
+      else show(event.id);
     },
-    [signedIn, online, show, unlockAndShow, t],
+    [signedIn, online, show, unlockAndShow],
   );
 
   return { openEvent, openingId: isPending ? variables.params.id : undefined };

@@ -27,20 +27,24 @@ export async function openCacheDatabase(): Promise<SQLiteDatabase> {
 export function createSqlitePersister(database: SQLiteDatabase, owner: string): Persister {
   const onDisk = new Map<string, SavedAnswer["state"]>();
   const measured = new Map<string, { data: unknown; length: number }>();
+  /** Encoding a long list is the costly step, so what was just measured is not encoded again. */
+  const justEncoded = new WeakMap<SavedAnswer, string>();
 
   function lengthOf(answer: SavedAnswer): number {
     const known = measured.get(answer.queryHash);
     if (known && known.data === answer.state.data) return known.length;
-    const { length } = encodeAnswer(answer);
-    measured.set(answer.queryHash, { data: answer.state.data, length });
-    return length;
+    const content = encodeAnswer(answer);
+    justEncoded.set(answer, content);
+    measured.set(answer.queryHash, { data: answer.state.data, length: content.length });
+    return content.length;
   }
 
   async function write(answer: SavedAnswer): Promise<void> {
     const { queryHash, state } = answer;
     const saved = onDisk.get(queryHash);
     if (saved?.data !== state.data) {
-      const row = [queryHash, owner, state.dataUpdatedAt, encodeAnswer(answer)];
+      const content = justEncoded.get(answer) ?? encodeAnswer(answer);
+      const row = [queryHash, owner, state.dataUpdatedAt, content];
       await database.runAsync("REPLACE INTO answers VALUES (?, ?, ?, ?)", row);
     } else if (saved?.dataUpdatedAt !== state.dataUpdatedAt) {
       await database.runAsync("UPDATE answers SET saved_at = ? WHERE key = ?", [
