@@ -1,5 +1,5 @@
 import "@expo/metro-runtime";
-import "./browser-setup";
+import "./setup";
 import { registerRootComponent } from "expo";
 
 import { DevApp } from "./dev-app";
