@@ -17,6 +17,8 @@ export interface ChartSeries {
   line?: "solid" | "dashed" | "none";
   dots?: "all" | "last" | "none";
   area?: boolean;
+  /** A line to compare against, which a tap never reads. */
+  guide?: boolean;
 }
 
 export interface ChartTick {
@@ -50,6 +52,8 @@ export function chartRows(series: readonly ChartSeries[], ticks: readonly ChartT
 
 /** The `x` of the drawn point that lies nearest. */
 export function nearestPlace(series: readonly ChartSeries[], x: number): number | undefined {
-  const drawn = series.flatMap(({ points }) => points).filter(({ y }) => y !== null);
+  const drawn = series
+    .flatMap(({ points, guide }) => (guide ? [] : points))
+    .filter(({ y }) => y !== null);
   return drawn.sort((first, second) => Math.abs(first.x - x) - Math.abs(second.x - x))[0]?.x;
 }
