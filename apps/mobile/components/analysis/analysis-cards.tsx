@@ -35,8 +35,10 @@ function whyTile({ why, event }: Analysis, matchup: Matchup): Tile {
   return { card, rows: why.factors.length + 4 };
 }
 
-function blockTile({ key, block }: KeyedBlock, matchup: Matchup): Tile {
-  const card = <BlockCard key={key} blockKey={key} block={block} matchup={matchup} />;
+function blockTile({ key, block }: KeyedBlock, matchup: Matchup, reportedAt?: string | null): Tile {
+  const card = (
+    <BlockCard key={key} blockKey={key} block={block} matchup={matchup} reportedAt={reportedAt} />
+  );
   return { card, rows: rowsIn(block) };
 }
 
@@ -53,12 +55,13 @@ function headToHeadTile({ h2h, lockedBlocks }: Analysis, matchup: Matchup): Tile
 }
 
 function readableTiles(analysis: Analysis, matchup: Matchup): Tile[] {
+  const { status, reportedAt } = analysis.event;
   const blocks = readableBlocks(analysis);
   const inPlay = blocks.filter(({ key }) => inPlayKeys.includes(key));
   const beforeStart = blocks.filter(({ key }) => !inPlayKeys.includes(key));
   return [
     forecastTile(analysis, matchup),
-    ...inPlay.map((block) => blockTile(block, matchup)),
+    ...inPlay.map((block) => blockTile(block, matchup, status === "live" ? reportedAt : null)),
     whyTile(analysis, matchup),
     ...beforeStart.map((block) => blockTile(block, matchup)),
     ...injuryTiles(analysis, matchup),

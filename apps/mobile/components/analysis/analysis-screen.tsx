@@ -20,6 +20,7 @@ import { EventNotice } from "./header/event-notice";
 import { MatchHeader } from "./header/match-header";
 import { UnopenedAnalysis } from "./unopened-analysis";
 
+const CRAMPED_BELOW = 320;
 const TWO_COLUMNS_FROM = 660;
 
 interface AnalysisScreenProps {
@@ -40,7 +41,8 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
   const layout = useLayout();
   const taken = 2 * space.lg + (embedded ? size.rail + size.list : 0);
   const { width, onLayout } = useMeasuredWidth(layout.width - taken);
-  const wide = width >= TWO_COLUMNS_FROM * Math.max(1, layout.fontScale);
+  const room = width / Math.max(1, layout.fontScale);
+  const wide = room >= TWO_COLUMNS_FROM;
 
   function refresh(): Promise<unknown> {
     const running = [analysisQuery, eventQuery].filter(({ isEnabled }) => isEnabled);
@@ -60,7 +62,13 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
     <Screen wide header={embedded ? undefined : bar} onRefresh={refresh}>
       <View style={styles.content} onLayout={onLayout}>
         {event && (
-          <MatchHeader event={event} analysis={analysis} wide={wide} withCompetition={embedded} />
+          <MatchHeader
+            event={event}
+            analysis={analysis}
+            wide={wide}
+            cramped={room < CRAMPED_BELOW}
+            withCompetition={embedded}
+          />
         )}
         <OfflineStamp query={analysisQuery} />
         {event && <EventNotice event={event} />}

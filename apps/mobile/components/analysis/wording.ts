@@ -41,7 +41,8 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
 function writeFigure(value: number, style: NumberFormat, format: Format): string {
   switch (style) {
     case "integer":
-      return format.number(value);
+      // A rating reads 1684, with no separator.
+      return value.toFixed(0);
     case "precise":
       return format.number(value, 2);
     case "percent":

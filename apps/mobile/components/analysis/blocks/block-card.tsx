@@ -40,19 +40,31 @@ function BlockBody({ block, matchup }: BlockProps): ReactElement {
   }
 }
 
+interface BlockCardProps extends BlockProps {
+  blockKey: BlockKey;
+  /** When the feed last spoke, for a block that follows a live match. */
+  reportedAt?: string | null;
+}
+
 export const BlockCard = memo(function BlockCard({
   blockKey,
   block,
   matchup,
-}: BlockProps & { blockKey: BlockKey }): ReactElement {
-  const { t } = useTranslation("metrics");
+  reportedAt,
+}: BlockCardProps): ReactElement {
+  const { t } = useTranslation(["metrics", "analysis"]);
+  const format = useFormat();
   const { metric, phrase } = useWording();
   return (
     <ExplainedCard
       title={t(`blocks.${blockKey}.title`)}
       help={t(`blocks.${blockKey}.help`)}
       terms={metricsIn(block).flatMap(({ key }) => metric(key) ?? [])}
-      caption={phrase(block.caption)}
+      caption={
+        reportedAt
+          ? t("analysis:updated", { time: format.time(reportedAt) })
+          : phrase(block.caption)
+      }
       footnote={phrase(block.footnote)}
     >
       <BlockBody block={block} matchup={matchup} />

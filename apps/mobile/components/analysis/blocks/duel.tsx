@@ -16,9 +16,9 @@ const MOST_PLAIN_ROWS = 2;
 
 function SideNames({ matchup }: { matchup: Matchup }): ReactElement {
   return (
-    <Row gap="md" justifyContent="space-between" marginTop={-2} marginBottom={-10}>
+    <Row gap="md" marginTop={-2} marginBottom={-10}>
       {sides.map((side) => (
-        <PageLink key={side} page={sidePage(matchup.sportId)} id={matchup.ids[side]}>
+        <PageLink key={side} page={sidePage(matchup.sportId)} id={matchup.ids[side]} flex={1}>
           <Row gap="sm" flexDirection={side === "home" ? "row" : "row-reverse"}>
             <Crest name={matchup.names[side]} />
             <Text variant="captionStrong" textAlign={side === "home" ? "left" : "right"}>

@@ -15,7 +15,9 @@ import { isKnownMetric, useWording } from "../wording";
 type Column = PlayersBlock["columns"][number];
 
 /** The columns of figures share this much of a row. */
-const FIGURES_WIDTH = 144;
+const FIGURES_WIDTH = 152;
+/** On a narrower display the figures go under the name. */
+const ONE_LINE_FROM = 360;
 
 interface CellProps {
   column: Column;
@@ -45,11 +47,12 @@ export function Players({
 }): ReactElement {
   const { t } = useTranslation("analysis");
   const { metric, figure } = useWording();
-  const { hasLargeText } = useLayout();
+  const layout = useLayout();
+  const isStacked = layout.hasLargeText || layout.width < ONE_LINE_FROM;
   const columns = block.columns
     .map((column, index) => ({ ...column, index }))
     .filter(isKnownMetric);
-  const width = hasLargeText ? "100%" : FIGURES_WIDTH;
+  const width = isStacked ? "100%" : FIGURES_WIDTH;
 
   function readingOf(values: readonly (number | null)[]): string {
     return columns
@@ -60,7 +63,7 @@ export function Players({
   return (
     <Stack marginBottom={-8}>
       <Row aria-hidden paddingBottom="xs" justifyContent="space-between">
-        {!hasLargeText && (
+        {!isStacked && (
           <Text variant="small" color="textMuted">
             {t("player")}
           </Text>
@@ -82,7 +85,7 @@ export function Players({
             detail={position}
             crest={matchup.names[side]}
           />
-          <Stack width={width}>
+          <Stack width={width} paddingBottom={isStacked ? "sm" : 0}>
             <Figure label={`${matchup.names[side]}: ${readingOf(values)}`}>
               <Row>
                 {columns.map((column) => (

@@ -50,7 +50,7 @@ function Cell({ chance, highest }: { chance: number; highest: number }): ReactEl
         backgroundColor="accent"
         opacity={isBright ? heat : heat * 0.55}
       />
-      <GridText color={isBright ? "background" : "text"}>
+      <GridText position="relative" color={isBright ? "background" : "text"}>
         {chance < 0.001 ? `<${format.number(0.1, 1)}` : format.number(chance * 100, 1)}
       </GridText>
     </Stack>

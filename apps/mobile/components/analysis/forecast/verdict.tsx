@@ -3,7 +3,6 @@ import {
   probabilitiesByOutcome,
   wholePercentages,
 } from "@brierly/shared/rules/percentages";
-import { settledOutcome } from "@brierly/shared/rules/results";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import { sports } from "@brierly/shared/sports";
 import { Banner } from "@brierly/ui/banner";
@@ -26,14 +25,7 @@ export function Verdict({
   matchup: Matchup;
 }): ReactElement {
   const { t } = useTranslation("analysis");
-  const { event } = analysis;
-  const result = settledOutcome({
-    sportId: event.sportId,
-    status: event.status,
-    ending: event.ending ?? undefined,
-    home: { score: event.scoreHome },
-    away: { score: event.scoreAway },
-  });
+  const { event, result } = analysis;
   if (!result) {
     return <Banner icon={Minus} title={t("verdict.void")} message={t("verdict.notCounted")} />;
   }

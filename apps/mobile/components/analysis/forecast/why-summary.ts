@@ -42,7 +42,7 @@ function describeReasons(why: Why, factors: readonly Factor[], t: Translate): st
 
   const [main, second] = pulling(direction);
   const [against] = pulling(-direction);
-  if (!main) return t("why.reasons.none");
+  if (!main) return t(pulling(1).length > 0 ? "why.reasons.balanced" : "why.reasons.none");
   if (against) return t("why.reasons.opposed", { main, against });
   return second ? t("why.reasons.pair", { main, second }) : t("why.reasons.single", { main });
 }

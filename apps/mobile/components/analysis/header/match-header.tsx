@@ -14,12 +14,15 @@ interface MatchHeaderProps {
   /** Absent in a preview. */
   analysis: Analysis | undefined;
   wide: boolean;
+  /** With no room between the names, the score goes above them. */
+  cramped: boolean;
   withCompetition: boolean;
 }
 
 export function MatchHeader(props: MatchHeaderProps): ReactElement {
-  const { event, analysis, wide, withCompetition } = props;
+  const { event, analysis, wide, cramped, withCompetition } = props;
   const competition = withCompetition && <CompetitionLine event={event} />;
+  const scoreboard = <Scoreboard event={event} periodScores={analysis?.periodScores} />;
 
   function summaryOf(side: Side): ReactElement {
     const form = analysis?.form.find(({ teamSide }) => teamSide === side);
@@ -32,7 +35,7 @@ export function MatchHeader(props: MatchHeaderProps): ReactElement {
         {summaryOf("home")}
         <Stack maxWidth="28%" gap="xs">
           {competition}
-          <Scoreboard event={event} />
+          {scoreboard}
         </Stack>
         {summaryOf("away")}
       </Card>
@@ -41,11 +44,14 @@ export function MatchHeader(props: MatchHeaderProps): ReactElement {
   return (
     <Stack gap="lg" paddingTop="xs" paddingBottom="sm">
       {competition}
-      <Row alignItems="stretch">
+      {cramped && scoreboard}
+      <Row alignItems="stretch" gap={cramped ? "sm" : 0}>
         {summaryOf("home")}
-        <Stack maxWidth="42%" paddingTop="sm" marginHorizontal={-8}>
-          <Scoreboard event={event} />
-        </Stack>
+        {!cramped && (
+          <Stack maxWidth="42%" paddingTop="sm">
+            {scoreboard}
+          </Stack>
+        )}
         {summaryOf("away")}
       </Row>
     </Stack>

@@ -1,6 +1,8 @@
+import type { Analysis } from "@brierly/shared/schemas/analysis";
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import { sports } from "@brierly/shared/sports";
 import { Badge } from "@brierly/ui/badge";
-import { Stack } from "@brierly/ui/stack";
+import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import Radio from "lucide-react-native/icons/radio";
 import type { ReactElement } from "react";
@@ -22,8 +24,27 @@ function BigFigure({ children }: { children: string }): ReactElement {
   );
 }
 
+interface ScoreboardProps {
+  event: SportEvent;
+  periodScores: Analysis["periodScores"];
+}
+
+function PeriodScores({ event, periodScores }: ScoreboardProps): ReactElement | null {
+  // Halves say little, and nine innings do not fit between the crests.
+  const { kind } = sports[event.sportId].periods;
+  if (!periodScores || kind === "half" || kind === "inning") return null;
+  return (
+    <Row flexWrap="wrap" justifyContent="center" columnGap="sm" maxWidth={96}>
+      {periodScores.map(([home, away], period) => (
+        <Text key={period} variant="caption" color="textSoft">{`${home}–${away}`}</Text>
+      ))}
+    </Row>
+  );
+}
+
 /** The start time, or the score with the clock, or what became of the event. */
-export function Scoreboard({ event }: { event: SportEvent }): ReactElement {
+export function Scoreboard(props: ScoreboardProps): ReactElement {
+  const { event } = props;
   const { t } = useTranslation("events");
   const format = useFormat();
   const online = useOnline();
@@ -42,12 +63,14 @@ export function Scoreboard({ event }: { event: SportEvent }): ReactElement {
           tone={isCurrent ? "danger" : "neutral"}
           solid={isCurrent}
         />
+        <PeriodScores {...props} />
       </Stack>
     );
   }
   return (
     <Stack alignItems="center" gap="xs">
       {phase === "finished" && score !== null && <BigFigure>{score}</BigFigure>}
+      {phase === "finished" && <PeriodScores {...props} />}
       {phase === "upcoming" ? (
         <BigFigure>{status}</BigFigure>
       ) : (

@@ -76,7 +76,7 @@ export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
   }
   return (
     <RuledRow>
-      <Text variant="caption" width={64}>
+      <Text variant="caption" width={68}>
         {month}
       </Text>
       <MeetingSide match={match} sportId={sportId} side="home" />
