@@ -1,11 +1,14 @@
+import { compareText, groupBy } from "@brierly/shared/collections";
 import { sides } from "@brierly/shared/outcomes";
 import type { Absence, Injury, Match, MatchSide } from "@brierly/shared/records/match";
 
-import { compareText, isPlayed } from "./steps";
+import { isPlayed } from "./steps";
 
 interface Spell extends Injury {
   /** The first day after the report on which the player played. */
   comeback?: string;
+  /** The day of the player's next report, which takes this one's place. */
+  updated?: string;
 }
 
 /** Everyone known to have taken part. A side counts too, since in tennis it is the player. */
@@ -18,18 +21,8 @@ function participantsOf(match: Match): (string | undefined)[] {
   return [...named, ...(match.incidents ?? []).flatMap(({ player, assist }) => [player, assist])];
 }
 
-function groupSpells(spells: readonly Spell[], key: "playerId" | "teamId"): Map<string, Spell[]> {
-  const groups = new Map<string, Spell[]>();
-  for (const spell of spells) {
-    const group = groups.get(spell[key]) ?? [];
-    group.push(spell);
-    groups.set(spell[key], group);
-  }
-  return groups;
-}
-
 function markComebacks(spells: readonly Spell[], matches: readonly Match[]): void {
-  const byPlayer = groupSpells(spells, "playerId");
+  const byPlayer = groupBy(spells, ({ playerId }) => playerId);
   for (const match of matches.filter(isPlayed)) {
     const touched = participantsOf(match).flatMap((id) => (id && byPlayer.get(id)) || []);
     for (const spell of touched) {
@@ -39,22 +32,21 @@ function markComebacks(spells: readonly Spell[], matches: readonly Match[]): voi
   }
 }
 
-/** The comeback match itself still lists the player: before it, nobody knew that they would play. */
-function covers({ since, until, comeback }: Spell, date: string): boolean {
-  const isCleared = until !== undefined && until <= date;
-  const isBack = comeback !== undefined && comeback < date;
-  return since <= date && !isCleared && !isBack;
-}
-
-/** Each player's latest report stands in place of earlier ones. */
-function absencesOn(oldestFirst: readonly Spell[], date: string): Absence[] {
+function markUpdates(oldestFirst: readonly Spell[]): void {
   const latest = new Map<string, Spell>();
   for (const spell of oldestFirst) {
-    if (spell.since <= date) latest.set(spell.playerId, spell);
+    const earlier = latest.get(spell.playerId);
+    if (earlier) earlier.updated = spell.since;
+    latest.set(spell.playerId, spell);
   }
-  return [...latest.values()]
-    .filter((spell) => covers(spell, date))
-    .map(({ playerId, status }) => ({ playerId, status }));
+}
+
+/** The comeback match itself still lists the player: before it, nobody knew that they would play. */
+function covers({ since, until, updated, comeback }: Spell, date: string): boolean {
+  const isCleared = until !== undefined && until <= date;
+  const isReplaced = updated !== undefined && updated <= date;
+  const isBack = comeback !== undefined && comeback < date;
+  return since <= date && !isCleared && !isReplaced && !isBack;
 }
 
 /**
@@ -74,11 +66,14 @@ export function withAbsences<Fixture extends Match>(
         compareText(first.playerId, second.playerId) ||
         compareText(first.status, second.status),
     );
+  markUpdates(spells);
   markComebacks(spells, matches);
-  const byTeam = groupSpells(spells, "teamId");
+  const byTeam = groupBy(spells, ({ teamId }) => teamId);
 
   function sideOn(side: MatchSide, date: string): MatchSide {
-    const absences = absencesOn(byTeam.get(side.id) ?? [], date);
+    const absences = (byTeam.get(side.id) ?? [])
+      .filter((spell) => covers(spell, date))
+      .map(({ playerId, status }): Absence => ({ playerId, status }));
     return absences.length === 0 ? side : { ...side, absences };
   }
 

@@ -1,3 +1,4 @@
+import { compareText } from "@brierly/shared/collections";
 import type { Match, MatchSide } from "@brierly/shared/records/match";
 import { dayNumber } from "@brierly/shared/rules/days";
 
@@ -29,12 +30,6 @@ export function isPlayed(match: Match): match is PlayedMatch {
 
 export function stepKeyOf(match: Pick<Match, "date" | "roundOrder">): StepKey {
   return { date: match.date, roundOrder: match.roundOrder ?? 0 };
-}
-
-/** By code unit, so that the order is the same in every locale. */
-export function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 export function compareSteps(first: StepKey, second: StepKey): number {

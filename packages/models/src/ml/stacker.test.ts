@@ -19,11 +19,17 @@ function simulate(count: number, sideWeight: number, drawWeight: number) {
   });
 }
 
+function lossOn(settings, examples) {
+  const state = startStacker(settings);
+  teachStacker(settings, state, "2021-01-01", examples);
+  return stackerLoss(settings, state.examples);
+}
+
 describe("the stacker", () => {
   it("has a gradient that matches its loss, with and without draws", () => {
     const weights = Float64Array.of(0.7, -0.2);
-    expectTrueGradient(stackerLoss(withDraws, simulate(50, 1, 0)), weights);
-    expectTrueGradient(stackerLoss(withoutDraws, simulate(50, 1, -Infinity)), weights);
+    expectTrueGradient(lossOn(withDraws, simulate(50, 1, 0)), weights);
+    expectTrueGradient(lossOn(withoutDraws, simulate(50, 1, -Infinity)), weights);
   });
 
   it("is a logistic regression on its priors until it has history", () => {

@@ -1,8 +1,15 @@
-import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
+import type { Probabilities } from "@brierly/shared/outcomes";
 
 import { minimise, type Objective } from "../maths/lbfgs";
 import { clamp } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
+import {
+  addExample,
+  filledRows,
+  startWindow,
+  type Example,
+  type ExampleWindow,
+} from "./example-window";
 
 /** A weight starts at `prior`, and costs `ridge × (weight − prior)² / 2` away from it. */
 export interface WeightPrior {
@@ -21,20 +28,14 @@ export interface StackerSettings {
   window: number;
 }
 
-export interface Example {
-  /** The side features and then the draw features, as they stood before the match. */
-  features: number[];
-  outcome: Outcome;
-}
-
 export interface StackerState {
   weights: Float64Array;
-  examples: Example[];
+  examples: ExampleWindow;
   fittedMonth: string;
 }
 
 const LARGEST_SCORE = 200;
-const LOSS_TOLERANCE = 0.001;
+const LOSS_TOLERANCE = 0.005;
 /** About how much one match says of a score: the variance of an even outcome. */
 const TYPICAL_INFORMATION = 0.2;
 
@@ -45,12 +46,13 @@ function priorsOf(settings: StackerSettings): WeightPrior[] {
 function softmax(
   sideCount: number,
   weights: Float64Array,
-  features: readonly number[],
+  features: Float64Array,
+  offset: number,
 ): Probabilities {
   let sideScore = 0;
   let drawScore = 0;
-  for (let i = 0; i < sideCount; i++) sideScore += weights[i]! * features[i]!;
-  for (let i = sideCount; i < weights.length; i++) drawScore += weights[i]! * features[i]!;
+  for (let i = 0; i < sideCount; i++) sideScore += weights[i]! * features[offset + i]!;
+  for (let i = sideCount; i < weights.length; i++) drawScore += weights[i]! * features[offset + i]!;
 
   const hasDraws = weights.length > sideCount;
   const home = Math.exp(clamp(sideScore / 2, -LARGEST_SCORE, LARGEST_SCORE));
@@ -61,7 +63,8 @@ function softmax(
 }
 
 /** The examples' summed log loss, plus the ridge. */
-export function stackerLoss(settings: StackerSettings, examples: readonly Example[]): Objective {
+export function stackerLoss(settings: StackerSettings, examples: ExampleWindow): Objective {
+  const rows = filledRows(examples);
   const sideCount = settings.side.length;
   const priors = priorsOf(settings);
 
@@ -72,14 +75,14 @@ export function stackerLoss(settings: StackerSettings, examples: readonly Exampl
       loss += (ridge * offset ** 2) / 2;
       gradient[i] = ridge * offset;
     }
-    for (const { features, outcome } of examples) {
-      const p = softmax(sideCount, weights, features);
-      const lead = Number(outcome === "home") - Number(outcome === "away");
-      const sideError = (p.home - p.away - lead) / 2;
-      const drawError = p.draw - Number(outcome === "draw");
-      loss -= Math.log(p[outcome]);
+    for (let row = 0; row < rows.length; row += examples.width) {
+      const { home, draw, away } = softmax(sideCount, weights, rows, row);
+      const lead = rows[row + weights.length]!;
+      const drawn = Number(lead === 0);
+      const sideError = (home - away - lead) / 2;
+      loss -= Math.log(Number(lead > 0) * home + drawn * draw + Number(lead < 0) * away);
       for (let i = 0; i < weights.length; i++) {
-        gradient[i]! += (i < sideCount ? sideError : drawError) * features[i]!;
+        gradient[i]! += (i < sideCount ? sideError : draw - drawn) * rows[row + i]!;
       }
     }
     return loss;
@@ -87,11 +90,11 @@ export function stackerLoss(settings: StackerSettings, examples: readonly Exampl
 }
 
 function refit(settings: StackerSettings, state: StackerState): void {
-  state.examples = state.examples.slice(-settings.window);
+  const rows = filledRows(state.examples);
   const curvatures = Float64Array.from(priorsOf(settings), ({ ridge }) => ridge);
-  for (const { features } of state.examples) {
+  for (let row = 0; row < rows.length; row += state.examples.width) {
     for (let i = 0; i < curvatures.length; i++) {
-      curvatures[i]! += TYPICAL_INFORMATION * features[i]! * features[i]!;
+      curvatures[i]! += TYPICAL_INFORMATION * rows[row + i]! * rows[row + i]!;
     }
   }
   const loss = stackerLoss(settings, state.examples);
@@ -100,7 +103,7 @@ function refit(settings: StackerSettings, state: StackerState): void {
 
 export function startStacker(settings: StackerSettings): StackerState {
   const weights = Float64Array.from(priorsOf(settings), ({ prior }) => prior);
-  return { weights, examples: [], fittedMonth: "" };
+  return { weights, examples: startWindow(weights.length, settings.window), fittedMonth: "" };
 }
 
 /** Takes in one step's examples, and refits after the first step of each month. */
@@ -110,7 +113,7 @@ export function teachStacker(
   date: string,
   examples: readonly Example[],
 ): void {
-  for (const example of examples) state.examples.push(example);
+  for (const example of examples) addExample(state.examples, example);
   const month = date.slice(0, 7);
   if (month === state.fittedMonth) return;
   refit(settings, state);
@@ -122,6 +125,6 @@ export function stackedProbabilities(
   state: StackerState,
   features: readonly number[],
 ): Probabilities {
-  const probabilities = softmax(settings.side.length, state.weights, features);
+  const probabilities = softmax(settings.side.length, state.weights, new Float64Array(features), 0);
   return openProbabilities(probabilities, settings.draw.length > 0);
 }

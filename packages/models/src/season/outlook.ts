@@ -1,3 +1,4 @@
+import { compareText } from "@brierly/shared/collections";
 import type { Match } from "@brierly/shared/records/match";
 import { dayNumber } from "@brierly/shared/rules/days";
 import type { TablePoints } from "@brierly/shared/sports/sport";
@@ -6,7 +7,6 @@ import { sum } from "../maths/numbers";
 import { seededRandom } from "../maths/random";
 import { sportModels } from "../registry";
 import { stateOf, type ReplayState } from "../replay";
-import { compareText } from "../steps";
 import { playSeasons, type SeasonFixture, type SeasonTeam } from "./simulation";
 
 export interface Standing {
