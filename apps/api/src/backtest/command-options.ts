@@ -34,6 +34,7 @@ export async function loadSportHistory(
   paths: readonly string[],
   flags: ForecastFlags,
 ): Promise<SportHistory> {
+  if (process.stderr.isTTY) process.stderr.write("Reading the files…\n");
   const everySport = await withSourceOptions(flags, (options) => loadHistory(paths, options));
   const history = narrowToSport(everySport, flags.sport);
   if (flags.model) requireModel(history.sportId, flags.model);

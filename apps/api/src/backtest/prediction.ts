@@ -12,7 +12,7 @@ import { sports } from "@brierly/shared/sports";
 
 import type { ReportProgress } from "../commands/progress";
 import type { SportHistory } from "./sport-history";
-import { formatMatches, modelTitle, plainTable } from "./wording";
+import { formatChance, formatMatches, modelTitle, plainTable } from "./wording";
 
 export interface Prediction {
   fixture: Match;
@@ -67,7 +67,7 @@ function chances({ fixture, names, forecasts }: Prediction, models: readonly Mod
     const forecast = forecasts[model];
     if (!forecast) return [];
     const shown = wholePercentages(forecast.probabilities);
-    return [[modelTitle(model), ...outcomes.map((outcome) => `${shown[outcome]}%`)]];
+    return [[modelTitle(model), ...outcomes.map((outcome) => formatChance(shown[outcome]))]];
   });
   return plainTable({ headings: ["Model", ...outcomes.map((outcome) => names[outcome])], rows });
 }
@@ -83,7 +83,7 @@ function reasons({ names, why }: Prediction): string {
     points.toLocaleString("en-GB", { signDisplay: "always" }),
   ]);
   return plainTable({
-    headings: [`Why the app shows ${names[why.label]} at ${why.total}%`, "Points"],
+    headings: [`Why the app shows ${names[why.label]} at ${formatChance(why.total)}`, "Points"],
     rows: [["Between equal sides", String(why.baseline)], ...factors],
   });
 }

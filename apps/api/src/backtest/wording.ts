@@ -23,6 +23,12 @@ export function formatPercent(share: number): string {
   return `${(share * 100).toFixed(1)}%`;
 }
 
+/** No outcome is certain, however a whole percentage rounds. */
+export function formatChance(percent: number): string {
+  if (percent < 1) return "<1%";
+  return percent > 99 ? ">99%" : `${percent}%`;
+}
+
 export function plainTable({ headings, rows }: Table): string {
   const lines = [headings, ...rows];
 
