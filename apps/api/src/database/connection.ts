@@ -28,6 +28,8 @@ export function connect(databaseUrl: string, poolSize = 4): Connection {
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // Our queries are short, and compiling one costs far more than running it.
+    options: "-c jit=off",
   });
   pool.on("error", ignoreConnectionLoss);
   pool.on("connect", (client) => client.on("error", ignoreConnectionLoss));

@@ -11,6 +11,14 @@ it("adjusts the largest value when rounding misses 100", () => {
   });
 });
 
+it("shows nothing uncertain as 0 or 100", () => {
+  expect(wholePercentages({ home: 0.998, draw: 0, away: 0.002 })).toEqual({
+    home: 99,
+    draw: 0,
+    away: 1,
+  });
+});
+
 it("always totals 100", () => {
   const weight = fc.integer({ min: 1, max: 10_000 });
   fc.assert(

@@ -20,12 +20,17 @@ export function likeliestOutcome({ home, draw, away }: Probabilities): Outcome {
   return home >= away ? "home" : "away";
 }
 
+/** What can still happen never reads as 0%. */
+function wholePercentage(probability: number): number {
+  return probability > 0 ? Math.max(1, Math.round(probability * 100)) : 0;
+}
+
 /** Whole percentages that total 100; the largest absorbs the rounding. */
 export function wholePercentages(probabilities: Probabilities): Record<Outcome, number> {
   const shown = {
-    home: Math.round(probabilities.home * 100),
-    draw: Math.round(probabilities.draw * 100),
-    away: Math.round(probabilities.away * 100),
+    home: wholePercentage(probabilities.home),
+    draw: wholePercentage(probabilities.draw),
+    away: wholePercentage(probabilities.away),
   };
   shown[likeliestOutcome(probabilities)] += 100 - shown.home - shown.draw - shown.away;
   return shown;
