@@ -125,6 +125,35 @@ it("lists an injury until it is cleared", async () => {
   ]);
 });
 
+it("places teams by the competition's own points rule and deductions", async () => {
+  const league = smallLeague(server, "Harbour League", ["Dunmere", "Oxcombe"]);
+  const match = league.fixture("return", 2, { season: "2027" });
+  await league.send(ended(league.fixture("opener", -5, { season: "2027" }), 1, 0), match);
+  const { competitionId, homeId } = await db
+    .selectFrom("events")
+    .selectAll()
+    .where("id", "=", await idOf(match))
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable("competitions")
+    .set({ tablePoints: { win: 2, draw: 1, loss: 0 } })
+    .where("id", "=", competitionId)
+    .execute();
+  await db
+    .insertInto("pointDeductions")
+    .values({ competitionId, teamId: homeId, season: "2027", points: 6 })
+    .execute();
+  await server.settle();
+
+  const [{ content }] = await revisionsOf(match);
+  expect(content.form).toMatchObject([{ tablePosition: 2 }, { tablePosition: 1 }]);
+  expect(content.basicStats.seasonStats.rows.at(-1)).toMatchObject({
+    key: "tablePoints",
+    home: -4,
+    away: 0,
+  });
+});
+
 it("has a database that refuses every change to a revision but that of its event", async () => {
   const [table] = (await db.introspection.getTables()).filter(
     ({ name }) => name === "analysis_revisions",

@@ -24,8 +24,7 @@ import type { Evidence, Study } from "./evidence";
 import { listInjuries } from "./injuries";
 import { listPastMatches } from "./past-matches";
 import { eventReliability, trackRecordOf } from "./reliability";
-import { chooseSample } from "./sample";
-import { isRegularSeason } from "./table";
+import { chooseSample, inRegularSeason } from "./sample";
 
 export interface PreMatchAnalysis {
   content: AnalysisContent;
@@ -58,14 +57,13 @@ function studyOf(evidence: Evidence): Study {
 }
 
 function sideForm(study: Study, side: Side): SideForm {
-  const { fixture, recent, season } = study;
+  const { fixture, recent } = study;
   const ranksByWins = sports[fixture.sportId].tablePoints === null;
-  const counted = ranksByWins ? season.filter(isRegularSeason) : [];
   return {
     teamSide: side,
     results: formOf(recent[side]),
     tablePosition: tableRowOf(study, side)?.position,
-    record: describeRecord(appearancesOf(fixture[side].id, counted)),
+    record: ranksByWins ? describeRecord(inRegularSeason(study, side)) : undefined,
     worldRank: fixture[side].rank,
   };
 }

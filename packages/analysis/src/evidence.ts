@@ -52,6 +52,7 @@ export interface Study extends Evidence {
 }
 
 export const RECENT_MATCHES = 10;
+export const YEAR_DAYS = 365;
 const RAPTOR_GAMES = 40;
 const BUSIEST_YEAR_MATCHES = 120;
 

@@ -4,12 +4,12 @@ import type { Phrase } from "@brierly/shared/schemas/blocks";
 import { sports } from "@brierly/shared/sports";
 
 import { appearancesOf, bySide, type Appearance } from "./appearances";
-import { RECENT_MATCHES, type Evidence, type Sample } from "./evidence";
+import { RECENT_MATCHES, YEAR_DAYS, type Evidence, type Sample } from "./evidence";
+import { isRegularSeason } from "./table";
 import { phrase } from "./wording";
 
 type Appearances = Record<Side, Appearance[]>;
 
-const YEAR_DAYS = 365;
 const FEWEST_SEASON_MATCHES = 5;
 
 function latestYear(appearances: readonly Appearance[]): Appearance[] {
@@ -27,12 +27,16 @@ export function mostMatches({ home, away }: Appearances): number {
   return Math.max(home.length, away.length);
 }
 
+export function inRegularSeason({ fixture, season }: Evidence, side: Side): Appearance[] {
+  return appearancesOf(fixture[side].id, season).filter(({ match }) => isRegularSeason(match));
+}
+
 /** The season once both sides are well into it, and until then their latest matches. */
-export function chooseSample({ fixture, season }: Evidence, recent: Appearances): Sample {
-  if (sports[fixture.sportId].playedBy === "players") {
+export function chooseSample(evidence: Evidence, recent: Appearances): Sample {
+  if (sports[evidence.fixture.sportId].playedBy === "players") {
     return { span: "year", appearances: bySide((side) => latestYear(recent[side])) };
   }
-  const inSeason = bySide((side) => appearancesOf(fixture[side].id, season));
+  const inSeason = bySide((side) => inRegularSeason(evidence, side));
   return sides.every((side) => inSeason[side].length >= FEWEST_SEASON_MATCHES)
     ? { span: "season", appearances: inSeason }
     : { span: "latest", appearances: latestOf(recent, RECENT_MATCHES) };

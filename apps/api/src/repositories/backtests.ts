@@ -1,6 +1,7 @@
 import type { EloPoint } from "@brierly/analysis/evidence";
 import type { Belief } from "@brierly/models/ml/stacked-model";
 import type { Match } from "@brierly/shared/records/match";
+import { sql } from "kysely";
 
 import { anyOf, insertRows } from "../database/bulk";
 import type { Database, Tables } from "../database/schema";
@@ -21,6 +22,11 @@ export async function replaceBacktests(
 ): Promise<void> {
   await db.deleteFrom("backtests").where("eventId", "=", anyOf(eventIds)).execute();
   await insertRows(db, "backtests", rows);
+}
+
+/** After a large import, queries are planned badly until PostgreSQL has measured the tables again. */
+export async function refreshStatistics(db: Database): Promise<void> {
+  await sql`analyze (skip_locked) competitions, events, backtests, scored_forecasts`.execute(db);
 }
 
 function ratingsAfter(match: Match, sideId: string, row: Backtest): RatingPoint {

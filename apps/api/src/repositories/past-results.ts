@@ -1,4 +1,4 @@
-import { RECENT_MATCHES } from "@brierly/analysis/evidence";
+import { RECENT_MATCHES, YEAR_DAYS } from "@brierly/analysis/evidence";
 import type { EventDetails } from "@brierly/importers/resolution/events/event-record";
 import { isPlayed, type PlayedMatch } from "@brierly/models/steps";
 import type { Match } from "@brierly/shared/records/match";
@@ -16,6 +16,8 @@ export interface Pool {
   lastDay: string | null;
 }
 
+type MatchQuery = ReturnType<typeof selectMatches>;
+
 const wasPlayed = sql`status = 'finished' and ending is distinct from 'walkover'`;
 
 /** Nothing for a pool that has become part of another. */
@@ -32,54 +34,74 @@ export async function findPool(db: Database, poolId: string): Promise<Pool | und
   return rows[0];
 }
 
-async function loadResults(db: Database, selectIds: RawBuilder<unknown>): Promise<PlayedMatch[]> {
-  const rows = await selectMatches(db)
-    .where("events.id", "=", sql<string>`any(array(${selectIds}))`)
+/** The competitions whose results were written most lately come first. */
+export async function orderByLatestResult(
+  db: Database,
+  competitionIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ wanted: string }>`
+    select wanted from unnest(${competitionIds}::uuid[]) as wanted
+    order by (
+      select updated_at from events where competition_id = wanted and ${wasPlayed}
+      order by date desc, updated_at desc limit 1
+    ) desc nulls last
+  `.execute(db);
+  return rows.map(({ wanted }) => wanted);
+}
+
+function selectByIds(db: Database, selectIds: RawBuilder<unknown>): MatchQuery {
+  return selectMatches(db).where("events.id", "=", sql<string>`any(array(${selectIds}))`);
+}
+
+/** The players' lines are most of a match's size. */
+async function loadWithoutPlayers(db: Database, matches: MatchQuery): Promise<PlayedMatch[]> {
+  const rows = await db
+    .selectFrom(matches.as("matches"))
+    .select(["id", "sportId", "competitionId", "competitionKind", "tour", "season", "round"])
+    .select(["date", "status", "homeId", "awayId", "scoreHome", "scoreAway"])
+    .select(sql<EventDetails>`details #- '{home,players}' #- '{away,players}'`.as("details"))
     .execute();
   return rows.map(toMatch).filter(isPlayed);
 }
 
 /** Each side's latest results, in no order. Past the last ten, only its last year of play counts. */
-export function loadLatestResults(
+export async function loadLatestResults(
   db: Database,
   sideIds: readonly string[],
   count: number,
 ): Promise<PlayedMatch[]> {
-  const newest = sql`order by date desc, id desc limit ${count}`;
-  return loadResults(
-    db,
-    sql`
-      select distinct latest.id
-      from unnest(${sideIds}::uuid[]) as side (side_id) cross join lateral (
-        select id, max(date) over () - date as age, row_number() over (order by date desc, id desc) as place
-        from (
-          (select id, date from events where home_id = side_id and ${wasPlayed} ${newest})
-          union all
-          (select id, date from events where away_id = side_id and ${wasPlayed} ${newest})
-          ${newest}
-        ) own
-      ) latest
-      where place <= ${RECENT_MATCHES} or age <= 365
-    `,
-  );
+  const newest = sql`order by date desc, id desc`;
+  const latestIds = sql`
+    select distinct latest.id
+    from unnest(${sideIds}::uuid[]) as side (side_id) cross join lateral (
+      select id, max(date) over () - date as age, row_number() over (${newest}) as place
+      from (
+        (select id, date from events where home_id = side_id and ${wasPlayed} ${newest} limit ${count})
+        union all
+        (select id, date from events where away_id = side_id and ${wasPlayed} ${newest} limit ${count})
+        ${newest} limit ${count}
+      ) own
+    ) latest
+    where place <= ${RECENT_MATCHES} or age < ${YEAR_DAYS}
+  `;
+  const rows = await selectByIds(db, latestIds).execute();
+  return rows.map(toMatch).filter(isPlayed);
 }
 
-/** Every result between the two sides of each fixture, in no order. */
+/** Every result between the two sides of each fixture, in no order and without players. */
 export function loadMeetings(db: Database, fixtures: readonly Match[]): Promise<PlayedMatch[]> {
   const hosts = fixtures.flatMap(({ home, away }) => [home.id, away.id]);
   const visitors = fixtures.flatMap(({ home, away }) => [away.id, home.id]);
-  return loadResults(
-    db,
-    sql`
-      select unnest(array(select id from events where home_id = host and away_id = visitor))
-      from unnest(${hosts}::uuid[], ${visitors}::uuid[]) as pairing (host, visitor)
-      group by host, visitor
-    `,
-  );
+  const meetingIds = sql`
+    select unnest(array(select id from events where home_id = host and away_id = visitor))
+    from unnest(${hosts}::uuid[], ${visitors}::uuid[]) as pairing (host, visitor)
+    group by host, visitor
+  `;
+  return loadWithoutPlayers(db, selectByIds(db, meetingIds));
 }
 
-/** A competition's results from a day on, without the players' lines, which are most of their size. */
-export async function loadResultsSince(
+/** A competition's results from a day on, in no order and without players. */
+export function loadResultsSince(
   db: Database,
   competitionId: string,
   day: string,
@@ -88,11 +110,5 @@ export async function loadResultsSince(
     .where("events.competitionId", "=", competitionId)
     .where("events.date", ">=", day)
     .where("events.status", "=", "finished");
-  const rows = await db
-    .selectFrom(results.as("results"))
-    .select(["id", "sportId", "competitionId", "competitionKind", "tour", "season", "round"])
-    .select(["date", "status", "homeId", "awayId", "scoreHome", "scoreAway"])
-    .select(sql<EventDetails>`details #- '{home,players}' #- '{away,players}'`.as("details"))
-    .execute();
-  return rows.map(toMatch).filter(isPlayed);
+  return loadWithoutPlayers(db, results);
 }

@@ -14,7 +14,7 @@ import {
   listOpenInPool,
   type OpenEvent,
 } from "../../repositories/open-events";
-import type { Pool } from "../../repositories/past-results";
+import { orderByLatestResult, type Pool } from "../../repositories/past-results";
 import { toProbabilities } from "../../repositories/probability-columns";
 import {
   findStandingForecasts,
@@ -98,8 +98,11 @@ export async function publishAnalyses(
   const now = clock.now();
   const open = await listOpenInPool(db, pool.id, now);
   const due = open.filter((event) => mayRevise(event, now));
+  const byCompetition = groupBy(due, (event) => event.competitionId);
 
-  for (const [competitionId, events] of groupBy(due, (event) => event.competitionId)) {
+  // A league with a new result does not wait for the others in its pool, which it barely moves.
+  for (const competitionId of await orderByLatestResult(db, [...byCompetition.keys()])) {
+    const events = byCompetition.get(competitionId) ?? [];
     const fixtures = await loadReports(
       db,
       events.map(({ id }) => id),

@@ -1,6 +1,7 @@
 import { sportModels } from "@brierly/models/registry";
 import { stateOf, type ReplayedMatch, type ReplayState } from "@brierly/models/replay";
 import type { Match } from "@brierly/shared/records/match";
+import { countsInBackTest } from "@brierly/shared/rules/back-testing";
 import { dayNumber } from "@brierly/shared/rules/days";
 import { settledOutcome } from "@brierly/shared/rules/results";
 
@@ -34,10 +35,6 @@ export function toBacktest({ match, forecasts, elo }: ReplayedMatch, state: Repl
   };
 }
 
-function isBackTested({ stage }: Match): boolean {
-  return stage !== "exhibition" && stage !== "team-cup";
-}
-
 /** A forecast that members saw is always scored, whatever the kind of match. */
 function scoreMatch(
   match: Match,
@@ -45,7 +42,7 @@ function scoreMatch(
   backtest?: Backtest,
 ): NewScoredForecast[] {
   const outcome = settledOutcome(match);
-  const forecast = published ?? (isBackTested(match) ? backtest : undefined);
+  const forecast = published ?? (countsInBackTest(match) ? backtest : undefined);
   if (!outcome || !forecast) return [];
 
   const { id: eventId, sportId, competitionId, date } = match;

@@ -9,7 +9,7 @@ import { shiftDay } from "@brierly/shared/rules/days";
 
 import type { Database } from "../../database/schema";
 import { loadInjuryReportsSince } from "../../repositories/analysis-facts";
-import type { Backtest } from "../../repositories/backtests";
+import { refreshStatistics, type Backtest } from "../../repositories/backtests";
 import {
   deleteHistoryChanges,
   findHistoryChanges,
@@ -32,7 +32,10 @@ interface Run {
   /** What is stored for earlier days still holds. Undefined when all of it does. */
   changedFrom: string | undefined;
   checkpointDays: readonly string[];
+  resultsStored: number;
 }
+
+const LARGE_REPLAY_RESULTS = 10_000;
 
 /** An injury that ended because the player played was not known to be over before that match. */
 function asKnownBeforehand(reports: readonly InjuryReport[]): InjuryReport[] {
@@ -71,6 +74,8 @@ async function replayStretch(db: Database, run: Run, from: string, pause?: strin
     await setImmediate();
   }
 
+  run.resultsStored += backtests.length;
+
   // A pool bears the id of one of its competitions.
   await whileInPool(db, pool, pool.id, async (transaction) => {
     await recordResults(transaction, matches.filter(hasChanged), backtests);
@@ -94,7 +99,13 @@ export async function replayPool(db: Database, pool: Pool): Promise<ReplayState>
 
   const checkpoint = await findLatestCheckpoint(db, pool.id);
   const state = checkpoint?.state ?? startReplay(pool.sportId);
-  const run: Run = { pool, state, changedFrom, checkpointDays: checkpointDays(pool) };
+  const run: Run = {
+    pool,
+    state,
+    changedFrom,
+    checkpointDays: checkpointDays(pool),
+    resultsStored: 0,
+  };
   let from = checkpoint?.resumeDay ?? FIRST_DAY;
   for (const pause of pauseDays(pool, from)) {
     await replayStretch(db, run, from, pause);
@@ -107,5 +118,6 @@ export async function replayPool(db: Database, pool: Pool): Promise<ReplayState>
     db,
     changes.map(({ id }) => id),
   );
+  if (run.resultsStored >= LARGE_REPLAY_RESULTS) await refreshStatistics(db);
   return state;
 }
