@@ -12,21 +12,21 @@ export interface EstimatedRaptor extends Record<End, number> {
 
 /** A regression on FiveThirtyEight's published RAPTOR (CC BY 4.0): see docs/models-other-sports.md. */
 const weights: Record<RaptorInputKey, Record<End, number>> = {
-  points: { offence: 0.603, defence: -0.073 },
-  fieldGoalsAttempted: { offence: -0.501, defence: 0.011 },
-  threePointersMade: { offence: 0.617, defence: -0.137 },
-  freeThrowsAttempted: { offence: -0.108, defence: 0.016 },
-  offensiveRebounds: { offence: 0.425, defence: -0.067 },
-  defensiveRebounds: { offence: -0.029, defence: 0.143 },
-  assists: { offence: 0.484, defence: -0.093 },
-  steals: { offence: 0.347, defence: 1.49 },
-  blocks: { offence: -0.317, defence: 0.803 },
-  turnovers: { offence: -0.915, defence: -0.047 },
-  fouls: { offence: -0.049, defence: 0.029 },
-  plusMinus: { offence: 0.138, defence: 0.232 },
-  teamMargin: { offence: -0.066, defence: -0.109 },
-  role: { offence: 2.519, defence: 1.04 },
-  base: { offence: -1.463, defence: -0.571 },
+  points: { offence: 0.601, defence: -0.07 },
+  fieldGoalsAttempted: { offence: -0.5, defence: 0.01 },
+  threePointersMade: { offence: 0.635, defence: -0.15 },
+  freeThrowsAttempted: { offence: -0.108, defence: 0.014 },
+  offensiveRebounds: { offence: 0.435, defence: -0.071 },
+  defensiveRebounds: { offence: -0.029, defence: 0.142 },
+  assists: { offence: 0.489, defence: -0.095 },
+  steals: { offence: 0.332, defence: 1.492 },
+  blocks: { offence: -0.309, defence: 0.798 },
+  turnovers: { offence: -0.921, defence: -0.042 },
+  fouls: { offence: -0.057, defence: 0.03 },
+  plusMinus: { offence: 0.136, defence: 0.234 },
+  teamMargin: { offence: -0.066, defence: -0.111 },
+  role: { offence: 2.552, defence: 0.962 },
+  base: { offence: -1.484, defence: -0.523 },
 };
 
 /** From the player's box scores in these matches; null when there is none. */

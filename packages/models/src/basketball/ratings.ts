@@ -12,11 +12,13 @@ import type { PlayedMatch } from "../steps";
 import { lineUpImpact, pointsFromLineUp, pointsLostToAbsences } from "./line-ups";
 import { recordPlayers, type Impact, type Players } from "./players";
 import { expectedLineUp, recordRoster, startRosters, type Rosters } from "./rosters";
-import { marginSettings, teamSettings } from "./settings";
+import { marginSettings, overtimeFatigue, teamSettings } from "./settings";
 
 export interface Ratings extends TeamRatings {
   players: Players;
   rosters: Rosters;
+  /** The day on which each team last played overtime. */
+  overtimeDays: Map<string, number>;
 }
 
 export interface Reading {
@@ -26,7 +28,23 @@ export interface Reading {
 }
 
 export function startRatings(): Ratings {
-  return { ...startTeamRatings(), players: new Map(), rosters: startRosters() };
+  return {
+    ...startTeamRatings(),
+    players: new Map(),
+    rosters: startRosters(),
+    overtimeDays: new Map(),
+  };
+}
+
+function pairWithFatigue(ratings: Ratings, fixture: Match, day: number): Pairing {
+  function fatigueOf({ id }: MatchSide): number {
+    const daysSince = day - (ratings.overtimeDays.get(id) ?? -Infinity);
+    return daysSince <= overtimeFatigue.days ? overtimeFatigue.cost : 0;
+  }
+
+  const pairing = pairTeams(teamSettings, ratings, fixture, day);
+  const restEdge = pairing.restEdge + fatigueOf(fixture.away) - fatigueOf(fixture.home);
+  return { ...pairing, restEdge };
 }
 
 export function readFixture(ratings: Ratings, fixture: Match, day: number): Reading {
@@ -41,7 +59,7 @@ export function readFixture(ratings: Ratings, fixture: Match, day: number): Read
   const home = readSide(fixture.home);
   const away = readSide(fixture.away);
   return {
-    pairing: pairTeams(teamSettings, ratings, fixture, day),
+    pairing: pairWithFatigue(ratings, fixture, day),
     lineUpEdge: {
       boxScore: home.impact.boxScore - away.impact.boxScore,
       plusMinus: home.impact.plusMinus - away.impact.plusMinus,
@@ -68,8 +86,11 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   const margin = home.score - away.score;
   const winBonus = marginSettings.winBonus * Math.sign(margin);
   const teamMargin = margin + winBonus - explainedPoints(home) + explainedPoints(away);
-  observeTeams(teamSettings, pairTeams(teamSettings, ratings, match, day), teamMargin);
+  observeTeams(teamSettings, pairWithFatigue(ratings, match, day), teamMargin);
 
   recordPlayers(ratings.players, match);
-  for (const side of sides) recordRoster(ratings.rosters, match[side], day);
+  for (const side of sides) {
+    recordRoster(ratings.rosters, match[side], day);
+    if (match.ending === "extra-time") ratings.overtimeDays.set(match[side].id, day);
+  }
 }

@@ -5,20 +5,23 @@ import type { StackerSettings } from "../ml/stacker";
 import { OVERTIME_MINUTES } from "./efficiency";
 
 export const teamSettings: TeamSettings = {
-  noise: { deviation: 12, cap: 2.5 },
-  team: { start: 0, spread: 4, drift: 0.2, offSeason: { keep: 0.4, jump: 2 } },
+  noise: { deviation: 12, cap: 1.5 },
+  team: { start: 0, spread: 4, drift: 0.15, offSeason: { keep: 0.4, jump: 2 } },
   homeAdvantage: { start: 2.5, spread: 0.5, drift: 0.02 },
   backToBackCost: 2,
 };
 
+/** What an overtime takes off the margin of a side that plays again within `days`. */
+export const overtimeFatigue = { cost: 1.5, days: 2 };
+
 export const marginSettings = {
   /** How often each shot usually goes in, and how much of a night's difference from that is luck. */
   threePointers: { usualRate: 0.355, luck: 0.5 },
-  freeThrows: { usualRate: 0.77, luck: 0.4 },
+  freeThrows: { usualRate: 0.77, luck: 0.3 },
   /** Winning shows a little more than its margin does. */
   winBonus: 1,
   /** How much of the usual line-up's worth, and of the night's changes to it, is not the team's. */
-  lineUp: { usual: 0.3, changes: 0.7 },
+  lineUp: { usual: 0.5, changes: 0.7 },
 };
 
 /**
@@ -26,8 +29,8 @@ export const marginSettings = {
  * rate, keeps `kept` of itself each game, and `worth` turns it into points of a line-up's margin.
  */
 export const impactSettings = {
-  boxScore: { kept: 0.985, priorMinutes: 500, newcomerRate: -0.15, worth: 90 },
-  plusMinus: { kept: 0.993, priorMinutes: 2000, newcomerRate: -0.02, worth: 70 },
+  boxScore: { kept: 0.985, priorMinutes: 400, newcomerRate: -0.15, worth: 90 },
+  plusMinus: { kept: 0.993, priorMinutes: 4000, newcomerRate: -0.02, worth: 70 },
 };
 
 /** What each entry of a box score is worth, in points. */
@@ -36,8 +39,8 @@ export const boxScoreValues = {
   fieldGoalsMade: 0.4,
   fieldGoalsAttempted: -1.1,
   threePointersAttempted: 0.1,
-  freeThrowsMade: 0.4,
-  freeThrowsAttempted: -0.4,
+  freeThrowsMade: 0.2,
+  freeThrowsAttempted: -0.6,
   offensiveRebounds: 0.7,
   defensiveRebounds: 0.15,
   assists: 1.1,
@@ -74,12 +77,13 @@ export const eloSettings: MarginEloSettings = { k: 9, homeAdvantage: 70, keptOve
 export const inPlaySettings: InPlaySettings = {
   sportId: "basketball",
   swings: [
-    { points: 1, perMatch: 2 },
-    { points: 2, perMatch: 13 },
-    { points: 3, perMatch: 6 },
+    { points: 1, perMatch: 3 },
+    { points: 2, perMatch: 16 },
+    { points: 3, perMatch: 7.5 },
   ],
+  easing: 0.0025,
   clock: {
-    closingShare: 0.025,
+    closingShare: 0.02,
     overtime: { periods: 1, minutes: OVERTIME_MINUTES, isSuddenDeath: false },
   },
 };

@@ -1,9 +1,10 @@
 import type { Probabilities, Side } from "@brierly/shared/outcomes";
 import { hasDraws, type SportId } from "@brierly/shared/sports";
 
-import { anchorChances, solveEdge } from "../in-play/anchoring";
+import { solveEdge } from "../in-play/anchoring";
 import type { LiveState } from "../in-play/live-state";
 import { clamp, sum } from "../maths/numbers";
+import { openProbabilities } from "../probabilities";
 import { scoringLeft, type ClockSettings } from "./time-left";
 
 /** A way in which the margin moves, and how often an average side makes it in a match. */
@@ -20,6 +21,8 @@ export interface InPlaySettings {
   clock: ClockSettings | null;
   /** A player more on the field multiplies a side's scoring, and divides the other's, by this. */
   extraPlayerEffect?: number;
+  /** Each point of a lead slows the leader, and speeds up the chaser, by this share. */
+  easing?: number;
 }
 
 export interface MarginAnchor extends InPlaySettings {
@@ -33,7 +36,8 @@ const LARGEST_EDGE = 0.95;
 /** Overtime and shootouts keep about this much of the stronger side's edge. */
 const EDGE_KEPT_WHEN_LEVEL = 0.6;
 const MOST_EXTRA_PLAYERS = 3;
-const NEGLIGIBLE = 1e-12;
+const MOST_EASING = 0.15;
+const NEGLIGIBLE = 1e-10;
 
 /** The chance of each total from 0 up, when each kind of swing is Poisson (Panjer's recursion). */
 function pointsToCome(swings: readonly Swing[], matches: number): number[] {
@@ -80,18 +84,49 @@ function finalChances(
   return { home: home + draw * homeShare, draw: 0, away: away + draw * (1 - homeShare) };
 }
 
+function homeBoostOf(
+  { extraPlayerEffect = 1, easing = 0 }: InPlaySettings,
+  { home, away }: LiveState,
+): number {
+  const extraPlayers = (away.redCards ?? 0) - (home.redCards ?? 0);
+  const fromPlayers =
+    extraPlayerEffect ** clamp(extraPlayers, -MOST_EXTRA_PLAYERS, MOST_EXTRA_PLAYERS);
+  return (
+    fromPlayers * Math.exp(clamp(easing * (away.score - home.score), -MOST_EASING, MOST_EASING))
+  );
+}
+
+/**
+ * Closes the gap to the pre-match figure, fading with the time left. A draw is far likelier at some
+ * leads than at the next, so rescaling all three chances could make a bigger lead look worse.
+ */
+function correctedChance(
+  side: Side,
+  { now, atStart, preMatch }: Record<"now" | "atStart" | "preMatch", Probabilities>,
+  timeLeft: number,
+): number {
+  const shortfall = preMatch[side] - atStart[side];
+  if (shortfall > 0 && atStart.draw > 0) {
+    return now[side] + (timeLeft * now.draw * shortfall) / atStart.draw;
+  }
+  const winning = now[side] * (preMatch[side] / atStart[side]) ** timeLeft;
+  const notWinning = (1 - now[side]) * ((1 - preMatch[side]) / (1 - atStart[side])) ** timeLeft;
+  return winning / (winning + notWinning);
+}
+
 /** Adds the scoring still to come to the lead, at rates that give the pre-match forecast. */
 export function marginInPlay(anchor: MarginAnchor, live: LiveState): Probabilities {
-  const preMatch = anchor.probabilities;
   const chancesAtStart = (edge: number): Probabilities =>
     finalChances(anchor, edge, WHOLE_MATCH, 0);
-  const edge = solveEdge(preMatch, LARGEST_EDGE, chancesAtStart);
+  const edge = solveEdge(anchor, LARGEST_EDGE, chancesAtStart);
 
-  const extraPlayers = (live.away.redCards ?? 0) - (live.home.redCards ?? 0);
-  const homeBoost =
-    (anchor.extraPlayerEffect ?? 1) ** clamp(extraPlayers, -MOST_EXTRA_PLAYERS, MOST_EXTRA_PLAYERS);
+  const homeBoost = homeBoostOf(anchor, live);
   const left = scoringLeft(anchor.sportId, anchor.clock, live);
   const boosted = { home: left.home * homeBoost, away: left.away / homeBoost };
   const now = finalChances(anchor, edge, boosted, live.home.score - live.away.score);
-  return anchorChances({ now, atStart: chancesAtStart(edge), preMatch }, left.home);
+
+  const chances = { now, atStart: chancesAtStart(edge), preMatch: anchor.probabilities };
+  const home = correctedChance("home", chances, left.home);
+  const away = correctedChance("away", chances, left.home);
+  return openProbabilities({ home, draw: 1 - home - away, away }, hasDraws(anchor.sportId));
 }

@@ -19,11 +19,13 @@ export interface TeamSportModels {
 const EDGE_COUNT = 5;
 const RIDGE = 20;
 const WINDOW = 4000;
+/** When margins are normal, draws fall away about this fast with the squared edge. */
+const drawsInMismatch = { prior: -0.2, ridge: RIDGE };
 
 function stackerOf({ edgeWeight, drawRate }: TeamSportSettings): StackerSettings {
   return {
     side: Array.from({ length: EDGE_COUNT }, () => ({ prior: edgeWeight, ridge: RIDGE })),
-    draw: drawRate === undefined ? [] : drawModel(drawRate).draw,
+    draw: drawRate === undefined ? [] : drawModel(drawRate).draw.with(1, drawsInMismatch),
     window: WINDOW,
   };
 }

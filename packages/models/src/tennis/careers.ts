@@ -6,7 +6,7 @@ import { careerSettings } from "./settings";
 export interface Career {
   day: number;
   matches: number;
-  matchesOn: Partial<Record<Surface, number>>;
+  matchesOn: Record<Surface, number>;
   age: number | null;
   /** The world ranking on a scale where higher is better and 0 is about 150th. */
   level: number;
@@ -33,7 +33,7 @@ function newCareer({ rank = UNRANKED, age }: MatchSide, day: number): Career {
   return {
     day,
     matches: 0,
-    matchesOn: {},
+    matchesOn: { hard: 0, clay: 0, grass: 0, carpet: 0 },
     age: age ?? null,
     level,
     bestLevel: level,
@@ -59,27 +59,25 @@ export function careerOn(last: Career | undefined, side: MatchSide, day: number)
   const news = (level - last.level) * Math.min(1, days / UNSEEN_DAYS);
   const gained = careerSettings.skillPerLevel.change * news + skillFromAgeing(age, days);
   return {
-    ...last,
     day,
+    matches: last.matches,
+    matchesOn: last.matchesOn,
     age,
     level,
     bestLevel: Math.max(last.bestLevel, level),
+    oppositionLevel: last.oppositionLevel,
     practice: last.practice * Math.exp(-days / careerSettings.practiceDays),
     rust: Math.max(last.rust, Math.log(days / careerSettings.rust.days)),
     expectedSkill: last.expectedSkill + gained,
   };
 }
 
-export function careerAfterMatch(career: Career, opponent: Career, surface?: Surface): Career {
-  const { matchesOn, oppositionLevel } = career;
-  const matches = career.matches + 1;
-  const averagedOver = Math.min(matches, careerSettings.oppositionMatches);
-  return {
-    ...career,
-    matches,
-    matchesOn: surface ? { ...matchesOn, [surface]: (matchesOn[surface] ?? 0) + 1 } : matchesOn,
-    oppositionLevel: oppositionLevel + (opponent.level - oppositionLevel) / averagedOver,
-    practice: career.practice + 1,
-    rust: career.rust * careerSettings.rust.kept,
-  };
+/** Changes `career` in place. */
+export function addMatch(career: Career, opponent: Career, surface?: Surface): void {
+  career.matches += 1;
+  if (surface) career.matchesOn[surface] += 1;
+  const averagedOver = Math.min(career.matches, careerSettings.oppositionMatches);
+  career.oppositionLevel += (opponent.level - career.oppositionLevel) / averagedOver;
+  career.practice += 1;
+  career.rust *= careerSettings.rust.kept;
 }

@@ -28,17 +28,12 @@ function ageOf({ career }: PlayerReading): number {
 }
 
 function shareOnSurface({ career }: PlayerReading, { surface }: Reading): number {
-  return surface ? (career.matchesOn[surface] ?? 0) / (career.matches + MATCHES_TO_KNOW) : 0;
+  return surface ? career.matchesOn[surface] / (career.matches + MATCHES_TO_KNOW) : 0;
 }
 
 export const traits: Trait[] = [
   { factor: "strength", prior: 0.7, of: ({ clutch }) => clutch.mean / MARGIN_UNIT },
   { factor: "strength", prior: 0.13, of: ({ career }) => career.oppositionLevel },
-  {
-    factor: "strength",
-    prior: 0.05,
-    of: (player) => Math.max(0, skillOf(player) / MARGIN_UNIT) ** 2,
-  },
   { factor: "strength", prior: 0.025, of: ({ condition }) => condition.form / MARGIN_UNIT },
   { factor: "rest", prior: -0.006, of: ({ condition }) => condition.extraGames },
   { factor: "ranking", prior: 0, of: ({ condition }) => condition.pointsTrend },
@@ -46,7 +41,7 @@ export const traits: Trait[] = [
   { factor: "ranking", prior: 0.1, of: ({ career }) => career.bestLevel },
   {
     factor: "ranking",
-    prior: 0.3,
+    prior: 0.1,
     of: ({ career }) => career.level / (1 + career.matches / MATCHES_TO_KNOW),
   },
   { factor: "age", prior: -0.01, of: ageOf },

@@ -2,7 +2,7 @@ import { otherSide, sides, type Probabilities, type Side } from "@brierly/shared
 
 import { solveEdge } from "../in-play/anchoring";
 import type { LiveState } from "../in-play/live-state";
-import { sum } from "../maths/numbers";
+import { clamp, sum } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
 
 export interface TennisAnchor {
@@ -14,11 +14,13 @@ export interface TennisAnchor {
 }
 
 type BySide = Record<Side, number>;
+type SetChance = (homeGames: number, awayGames: number, server: Side) => number;
 
 const GAMES_IN_A_SET = 6;
 const POINTS_IN_A_TIE_BREAK = 7;
-const LARGEST_EDGE = 0.2;
-const LOVE_ALL: BySide = { home: 0, away: 0 };
+const LARGEST_EDGE = 0.23;
+/** Within these, no edge or form takes the chance of a point past 0 or 1. */
+const SERVE_RATES = { lowest: 0.4, highest: 0.71 };
 
 /**
  * A player's level on the day is not known beforehand, and the sets played reveal it. Without this
@@ -55,25 +57,23 @@ function tieBreakChance(homePoint: BySide): number {
 }
 
 /** The home player's chance of the set, from any score in games and either server. */
-function setChain(serveRate: number, edge: number): (games: BySide, server: Side) => number {
+function setChain(serveRate: number, edge: number): SetChance {
   const homePoint = { home: serveRate + edge, away: 1 - (serveRate - edge) };
   const homeGame = { home: holdChance(homePoint.home), away: 1 - holdChance(1 - homePoint.away) };
   const tieBreak = tieBreakChance(homePoint);
-  const known = new Map<string, number>();
+  const known: Record<Side, number[][]> = { home: [], away: [] };
 
-  return function chanceFrom({ home, away }: BySide, server: Side): number {
+  return function chanceFrom(home: number, away: number, server: Side): number {
     const isWon = Math.max(home, away) >= GAMES_IN_A_SET && Math.abs(home - away) >= 2;
     const isWonOnTieBreak = Math.min(home, away) === GAMES_IN_A_SET && home !== away;
     if (isWon || isWonOnTieBreak) return home > away ? 1 : 0;
     if (home === away && home >= GAMES_IN_A_SET) return tieBreak;
 
-    const key = `${home} ${away} ${server}`;
-    const chance =
-      known.get(key) ??
-      homeGame[server] * chanceFrom({ home: home + 1, away }, otherSide(server)) +
-        (1 - homeGame[server]) * chanceFrom({ home, away: away + 1 }, otherSide(server));
-    known.set(key, chance);
-    return chance;
+    const row = (known[server][home] ??= []);
+    row[away] ??=
+      homeGame[server] * chanceFrom(home + 1, away, otherSide(server)) +
+      (1 - homeGame[server]) * chanceFrom(home, away + 1, otherSide(server));
+    return row[away];
   };
 }
 
@@ -94,13 +94,15 @@ function chancesAt(anchor: TennisAnchor, edge: number, live: LiveState): Probabi
 
   const set = home.score + away.score;
   const games = { home: home.periodScores?.[set] ?? 0, away: away.periodScores?.[set] ?? 0 };
+  const serveRate = clamp(anchor.serveRate, SERVE_RATES.lowest, SERVE_RATES.highest);
   const servers = clock.turn ? [clock.turn] : sides;
 
   const chances = { home: 0, draw: 0, away: 0 };
   for (const { shift, weight } of FORMS_ON_THE_DAY) {
-    const chanceFrom = setChain(anchor.serveRate, edge + shift);
-    const freshSet = chanceFrom(LOVE_ALL, "home");
-    const thisSet = sum(servers.map((server) => chanceFrom(games, server))) / servers.length;
+    const chanceFrom = setChain(serveRate, edge + shift);
+    const freshSet = chanceFrom(0, 0, "home");
+    const byServer = servers.map((server) => chanceFrom(games.home, games.away, server));
+    const thisSet = sum(byServer) / byServer.length;
     const plausibility = weight * freshSet ** home.score * (1 - freshSet) ** away.score;
     const homeChance =
       thisSet * raceChance(needed.home - 1, needed.away, freshSet) +
@@ -114,8 +116,6 @@ function chancesAt(anchor: TennisAnchor, edge: number, live: LiveState): Probabi
 /** A point-by-point Markov chain, with serve rates that give the pre-match forecast. */
 export function tennisInPlay(anchor: TennisAnchor, live: LiveState): Probabilities {
   const start: LiveState = { clock: {}, home: { score: 0 }, away: { score: 0 } };
-  const edge = solveEdge(anchor.probabilities, LARGEST_EDGE, (candidate) =>
-    chancesAt(anchor, candidate, start),
-  );
+  const edge = solveEdge(anchor, LARGEST_EDGE, (candidate) => chancesAt(anchor, candidate, start));
   return openProbabilities(chancesAt(anchor, edge, live), false);
 }

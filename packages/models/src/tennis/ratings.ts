@@ -5,7 +5,7 @@ import { observeMargin, predictMargin, termOf, type Parts, type Term } from "../
 import { showsStrength } from "../margin/teams";
 import { clamp } from "../maths/numbers";
 import type { PlayedMatch } from "../steps";
-import { careerAfterMatch, careerOn, type Career } from "./careers";
+import { addMatch, careerOn, type Career } from "./careers";
 import { conditionOn, type Condition, type RecentPlay } from "./form";
 import { gamesWon, marginOf, servePointsOf } from "./margin";
 import { MARGIN_WEIGHT, noiseSettings, partSettings } from "./settings";
@@ -142,8 +142,9 @@ function recordPlay(
 export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): void {
   const reading = readFixture(ratings, match, day);
   const { home, away, surface } = reading;
-  ratings.careers.set(match.home.id, careerAfterMatch(home.career, away.career, surface));
-  ratings.careers.set(match.away.id, careerAfterMatch(away.career, home.career, surface));
+  addMatch(home.career, away.career, surface);
+  addMatch(away.career, home.career, surface);
+  for (const { side, career } of [home, away]) ratings.careers.set(side.id, career);
 
   const outcome = settledOutcome(match);
   if (outcome === null || !showsStrength(match)) return;

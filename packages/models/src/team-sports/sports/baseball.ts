@@ -60,12 +60,12 @@ export const baseballSettings: TeamSportSettings = {
     sportId: "baseball",
     // A swing is an inning in which a side scores.
     swings: [
-      { points: 1, perMatch: 1.33 },
-      { points: 2, perMatch: 0.62 },
-      { points: 3, perMatch: 0.28 },
-      { points: 4, perMatch: 0.13 },
-      { points: 5, perMatch: 0.05 },
-      { points: 6, perMatch: 0.035 },
+      { points: 1, perMatch: 1.15 },
+      { points: 2, perMatch: 0.53 },
+      { points: 3, perMatch: 0.24 },
+      { points: 4, perMatch: 0.11 },
+      { points: 5, perMatch: 0.04 },
+      { points: 6, perMatch: 0.03 },
     ],
     clock: null,
   },
