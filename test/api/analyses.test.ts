@@ -1,3 +1,4 @@
+import { importUpload } from "@brierly/api/services/import-files";
 import { sampleFeed } from "@brierly/dev/samples/sample-feed";
 import { blockCatalogue } from "@brierly/shared/block-catalogue";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
@@ -7,15 +8,16 @@ import { tierReaches } from "@brierly/shared/tiers";
 import { expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { daysFromTestNow, importDocument } from "../support/small-league";
+import { daysFromTestNow } from "../support/small-league";
 
 const server = await serverForFile();
 const { events, injuries } = sampleFeed({ now: server.clock.now() });
 const [earliest, latest] = [daysFromTestNow(-30), daysFromTestNow(4)];
-await importDocument(server, {
+const file = JSON.stringify({
   events: events.filter(({ startsAt }) => startsAt > earliest && startsAt < latest),
   injuries: injuries.filter(({ date }) => date > earliest),
 });
+await importUpload(server.dependencies, { name: "events.json", bytes: Buffer.from(file) });
 await server.settle();
 
 const analysed = await server.db

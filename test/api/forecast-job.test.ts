@@ -8,7 +8,7 @@ import { sql } from "kysely";
 import { expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { daysFromTestNow, importDocument, smallLeague } from "../support/small-league";
+import { daysFromTestNow, smallLeague } from "../support/small-league";
 
 const RESULTS = 70;
 
@@ -29,8 +29,7 @@ const results = league.history(RESULTS).map((result) => {
   };
   return { ...result, incidents: Array(result.scoreHome).fill(goal) };
 });
-await importDocument(server, { events: [...results, league.fixture("next", 2)] });
-await server.settle();
+await league.report(...results, league.fixture("next", 2));
 
 const poolOf = () => db.selectFrom("competitions").select("poolId").executeTakeFirstOrThrow();
 

@@ -1,17 +1,11 @@
-import { importUpload } from "@brierly/api/services/import-files";
 import { ingestFeed } from "@brierly/api/services/ingest";
 import { DAY_MS } from "@brierly/shared/rules/days";
-import type { Feed, FeedEvent } from "@brierly/shared/schemas/feed";
+import type { FeedEvent } from "@brierly/shared/schemas/feed";
 
 import { TEST_NOW, type TestServer } from "./test-server";
 
 export const daysFromTestNow = (days: number) =>
   new Date(Date.parse(TEST_NOW) + days * DAY_MS).toISOString();
-
-export function importDocument({ dependencies }: TestServer, document: Feed) {
-  const bytes = Buffer.from(JSON.stringify(document));
-  return importUpload(dependencies, { name: "events.json", bytes });
-}
 
 /** A football league that goes through the real writer, job and models. */
 export function smallLeague(server: TestServer, competition: string, teams: string[]) {
