@@ -17,7 +17,7 @@ export const identityTokenRoute = defineRoute({
   summary: "An identity token for a test login",
   access: "public",
   body: loginSchema,
-  response: z.object({ identityToken: z.string() }),
+  response: z.object({ identityToken: z.string(), authorizationCode: z.string().optional() }),
 });
 
 export function testLoginSubject(tier: Tier): string {

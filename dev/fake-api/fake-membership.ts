@@ -4,17 +4,16 @@ import { accountRoutes } from "@brierly/shared/routes/account";
 import { subscriptionRoutes } from "@brierly/shared/routes/subscriptions";
 import type { User } from "@brierly/shared/schemas/user";
 
-import { createLedger } from "../purchases/ledger";
 import { isInForce, receiptOf, type Purchase } from "../purchases/purchase";
 import { purchaseRoutes } from "../purchases/routes";
 import { fake, type FakeEndpoint } from "./fake-router";
 import type { FakeState } from "./fake-state";
 
-function entitlementOf(purchase: Purchase): Pick<User, "tier" | "tierExpiresAt" | "plan"> {
-  const { store, productId, willRenew } = purchase;
-  const plan = isInForce(purchase) && planOf(productId);
+export function entitlementOf(purchase?: Purchase): Pick<User, "tier" | "tierExpiresAt" | "plan"> {
+  const plan = purchase && isInForce(purchase) && planOf(purchase.productId);
   if (!plan) return { tier: "free", tierExpiresAt: null, plan: null };
 
+  const { store, productId, willRenew } = purchase;
   const status = purchase.status === "grace" ? "grace" : "active";
   return {
     tier: plan.tier,
@@ -23,8 +22,7 @@ function entitlementOf(purchase: Purchase): Pick<User, "tier" | "tierExpiresAt" 
   };
 }
 
-export function fakeMembership({ members, sessions, events }: FakeState): FakeEndpoint[] {
-  const ledger = createLedger({ now: () => new Date() });
+export function fakeMembership({ members, sessions, events, ledger }: FakeState): FakeEndpoint[] {
   let storesAreDown = false;
 
   function verify(user: User, transactionId: string): User {

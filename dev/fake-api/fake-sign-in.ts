@@ -1,26 +1,33 @@
 import { ApiError } from "@brierly/shared/errors";
+import { paidTiers, productIdOf } from "@brierly/shared/products";
 import { authRoutes } from "@brierly/shared/routes/auth";
 import { meRoutes } from "@brierly/shared/routes/me";
 import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/user";
-import { tiers } from "@brierly/shared/tiers";
 
 import { identityTokenRoute, testLoginSubject, type Login } from "../test-logins";
+import { entitlementOf } from "./fake-membership";
 import { fake, type FakeEndpoint } from "./fake-router";
 import type { FakeMember, FakeState } from "./fake-state";
 import { fixedId } from "./sample-events";
 
-function newMember(number: number, login: Login, request: SignInRequest): FakeMember {
+function newMember(state: FakeState, login: Login, request: SignInRequest): FakeMember {
+  const number = state.nextNumber();
+  const accountToken = fixedId(5, number);
+  const tier = paidTiers.find((paid) => testLoginSubject(paid) === login.subject);
+  const order = tier && {
+    productId: productIdOf(tier, "year"),
+    accountToken,
+    store: login.provider,
+  };
   return {
     unlockedIds: new Set(),
     user: {
       id: fixedId(4, number),
-      accountToken: fixedId(5, number),
+      accountToken,
       authProvider: login.provider,
       email: login.email ?? null,
       createdAt: new Date().toISOString(),
-      tier: tiers.find((tier) => testLoginSubject(tier) === login.subject) ?? "free",
-      tierExpiresAt: null,
-      plan: null,
+      ...entitlementOf(order && state.ledger.buy(order)),
       timezone: request.timezone ?? "UTC",
       locale: request.locale ?? "en",
     },
@@ -37,7 +44,7 @@ export function fakeSignIn(state: FakeState): FakeEndpoint[] {
     }
 
     const key = `${provider}:${login.subject}`;
-    const member = state.members.get(key) ?? newMember(state.nextNumber(), login, request);
+    const member = state.members.get(key) ?? newMember(state, login, request);
     const token = `session-${state.nextNumber()}`;
     state.members.set(key, member);
     state.sessions.set(token, member);

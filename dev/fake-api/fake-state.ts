@@ -2,6 +2,7 @@ import { dayInZone } from "@brierly/shared/rules/days";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import type { User } from "@brierly/shared/schemas/user";
 
+import { createLedger, type Ledger } from "../purchases/ledger";
 import { sampleEvents } from "./sample-events";
 
 export interface FakeMember {
@@ -15,6 +16,7 @@ export interface FakeState {
   members: Map<string, FakeMember>;
   /** By session token. */
   sessions: Map<string, FakeMember>;
+  ledger: Ledger;
   nextNumber(): number;
 }
 
@@ -24,6 +26,7 @@ export function createFakeState(): FakeState {
     events: sampleEvents(dayInZone(new Date(), "UTC")),
     members: new Map(),
     sessions: new Map(),
+    ledger: createLedger({ now: () => new Date() }),
     nextNumber: () => ++issued,
   };
 }
