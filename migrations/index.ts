@@ -4,6 +4,7 @@ import * as members from "./001-members";
 import * as sportsData from "./002-sports-data";
 import * as analyses from "./003-analyses";
 import * as live from "./004-live";
+import * as followsAndAlerts from "./005-follows-and-alerts";
 
 /** Listed by hand so that the server's bundle carries them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, Migration> = {
   "002-sports-data": sportsData,
   "003-analyses": analyses,
   "004-live": live,
+  "005-follows-and-alerts": followsAndAlerts,
 };

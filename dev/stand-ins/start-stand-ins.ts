@@ -3,12 +3,14 @@ import type { Environment } from "@brierly/api/settings/environment";
 import { Hono } from "hono";
 
 import { createIdentityProviders, type IdentityProviders } from "./identity-providers";
+import { createStandInGateway, type StandInGateway } from "./push-gateway";
 import type { StandIn } from "./stand-in";
 import { createStores, type Stores, type StoresContext } from "./stores/stores";
 
 interface StandIns {
   identity: IdentityProviders;
   stores: Stores;
+  gateway: StandInGateway;
 }
 
 export interface RunningStandIns extends StandIns {
@@ -23,6 +25,7 @@ export async function startStandIns(context: StoresContext): Promise<RunningStan
   const standIns: StandIns = {
     identity,
     stores: await createStores(context, identity.rsaKeys),
+    gateway: createStandInGateway(),
   };
 
   const all: StandIn[] = Object.values(standIns);

@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 
 import { createAppleGrants, type AppleGrants } from "./adapters/apple-grants";
 import { createIdentityVerifiers, type IdentityVerifier } from "./adapters/identity-verifier";
+import { createPushGateway, type PushGateway } from "./adapters/push-gateway";
 import { createAppStore, type AppStore } from "./adapters/stores/app-store";
 import { createGooglePlay, type GooglePlay } from "./adapters/stores/google-play";
 import type { Clock } from "./clock";
@@ -21,6 +22,8 @@ export interface Dependencies extends Connection {
   /** Null, like each store, until its credentials are set. */
   appleGrants: AppleGrants | null;
   stores: { apple: AppStore | null; google: GooglePlay | null };
+  /** Without one, messages reach the inbox only. */
+  pushGateway: PushGateway | null;
 }
 
 /** All that work on sports data needs, so that commands can do it without keys. */
@@ -40,5 +43,6 @@ export function createDependencies(
     identity: createIdentityVerifiers(settings, clock),
     appleGrants: createAppleGrants(settings, clock),
     stores: { apple: createAppStore(settings, clock), google: createGooglePlay(settings, clock) },
+    pushGateway: createPushGateway(settings, clock),
   };
 }

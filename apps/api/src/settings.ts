@@ -4,6 +4,7 @@ import { parseEnvironment, type Environment } from "./settings/environment";
 import { portSetting } from "./settings/fields";
 import { keySettings } from "./settings/keys";
 import { membershipSettings } from "./settings/membership";
+import { pushSettings } from "./settings/push";
 import { signInSettings } from "./settings/sign-in";
 
 const settingsSchema = z.object({
@@ -21,6 +22,7 @@ const settingsSchema = z.object({
   ...keySettings.shape,
   ...signInSettings.shape,
   ...membershipSettings.shape,
+  ...pushSettings.shape,
 });
 
 export type Settings = z.output<typeof settingsSchema>;

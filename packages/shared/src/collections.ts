@@ -30,3 +30,8 @@ export function compareText(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {
+  const length = Math.ceil(items.length / size);
+  return Array.from({ length }, (_, chunk) => items.slice(chunk * size, (chunk + 1) * size));
+}

@@ -1,11 +1,12 @@
 import type { Kysely } from "kysely";
 
+import type { AlertTables } from "./tables/alerts";
 import type { AnalysisTables } from "./tables/analyses";
 import type { MemberTables } from "./tables/members";
 import type { SportsDataTables } from "./tables/sports-data";
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = MemberTables & SportsDataTables & AnalysisTables;
+export type Tables = MemberTables & SportsDataTables & AnalysisTables & AlertTables;
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;

@@ -5,6 +5,8 @@ import { findRefunds } from "./find-refunds";
 import { forecast } from "./forecast";
 import { prune } from "./prune";
 import { revokeAppleGrant } from "./revoke-apple-grant";
+import { sendPushes } from "./send-pushes";
+import { sendSummaries } from "./send-summaries";
 import { sweep } from "./sweep";
 
 export type Job<Name extends JobName> = (
@@ -20,4 +22,6 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   findRefunds,
   revokeAppleGrant,
   prune,
+  sendPushes,
+  sendSummaries,
 };

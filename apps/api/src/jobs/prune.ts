@@ -14,6 +14,9 @@ const retention: (DatedColumn & { keptDays: number })[] = [
   { table: "pendingReceipts", column: "createdAt", keptDays: 7 },
   { table: "appleNotifications", column: "receivedAt", keptDays: 30 },
   { table: "appleRevocations", column: "createdAt", keptDays: 29 },
+  { table: "inboxMessages", column: "createdAt", keptDays: 90 },
+  // After the messages, which are written from them.
+  { table: "alerts", column: "createdAt", keptDays: 91 },
 ];
 
 export async function queuePruning({ db, clock }: Dependencies): Promise<void> {

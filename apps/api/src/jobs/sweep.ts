@@ -4,6 +4,8 @@ import { queueDuePurchaseChecks } from "./check-purchases";
 import { queueRefundSearch } from "./find-refunds";
 import { queuePruning } from "./prune";
 import { queueDueRevocations } from "./revoke-apple-grant";
+import { queuePushRetries } from "./send-pushes";
+import { queueDueSummaries } from "./send-summaries";
 
 /**
  * Work whose deadline lives in our tables. A duty runs every few seconds, so it finds what is due
@@ -12,6 +14,8 @@ import { queueDueRevocations } from "./revoke-apple-grant";
 type Duty = (dependencies: Dependencies) => Promise<void>;
 
 const duties: Duty[] = [
+  queuePushRetries,
+  queueDueSummaries,
   queueDueForecasts,
   queueDuePurchaseChecks,
   queueRefundSearch,

@@ -45,4 +45,8 @@ export const mergeReferences: readonly MergeReference[] = [
   { table: "backtests", column: "eventId", to: "events", derived: true },
   { table: "scoredForecasts", column: "eventId", to: "events", derived: true },
   { table: "timelinePoints", column: "eventId", to: "events", uniqueWith: ["position"] },
+  { table: "follows", column: "eventId", to: "events", uniqueWith: ["memberId", "inForce"] },
+  { table: "favourites", column: "participantId", to: "participants", uniqueWith: ["memberId"] },
+  { table: "alertRules", column: "eventId", to: "events", uniqueWith: ["memberId"] },
+  { table: "alerts", column: "eventId", to: "events" },
 ];

@@ -1,4 +1,5 @@
 import type { Database, Tables } from "../database/schema";
+import { exportMessages } from "./inbox";
 
 export type Row = Record<string, unknown>;
 
@@ -24,6 +25,11 @@ const personalTables: { [Table in keyof Tables]?: RowReader } = {
   subscriptions: ownRows("subscriptions"),
   pendingReceipts: ownRows("pendingReceipts"),
   unlocks: ownRows("unlocks"),
+  follows: ownRows("follows"),
+  favourites: ownRows("favourites"),
+  alertRules: ownRows("alertRules"),
+  devices: ownRows("devices"),
+  inboxMessages: exportMessages,
 };
 
 export async function readPersonalRows(

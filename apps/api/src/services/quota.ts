@@ -1,4 +1,5 @@
 import { ApiError } from "@brierly/shared/errors";
+import type { EventStatus } from "@brierly/shared/records/match";
 import { quotaFor } from "@brierly/shared/rules/quota";
 import { currentWeek, type QuotaWeek } from "@brierly/shared/rules/weeks";
 import type { Quota } from "@brierly/shared/schemas/quota";
@@ -12,13 +13,19 @@ import { signedOut, type Member } from "./sessions";
 
 type UnlockableEvent = Pick<EventListing, "id" | "status">;
 
-export function weekOf({ quotaWeek, quotaWeekEndsAt, timezone }: Member, now: Date): QuotaWeek {
+export type WeekKeeper = Pick<Member, "quotaWeek" | "quotaWeekEndsAt" | "timezone">;
+
+export function weekOf({ quotaWeek, quotaWeekEndsAt, timezone }: WeekKeeper, now: Date): QuotaWeek {
   const started =
     quotaWeek && quotaWeekEndsAt ? { label: quotaWeek, endsAt: quotaWeekEndsAt } : null;
   return currentWeek(started, now, timezone);
 }
 
 /** An unlock lasts for its week, and for good once the event has finished. */
+export function isUnlockInForce(isoWeek: string, week: QuotaWeek, status?: EventStatus): boolean {
+  return isoWeek === week.label || status === "finished";
+}
+
 export async function findUnlockedIds(
   db: Database,
   memberId: string,
@@ -27,8 +34,8 @@ export async function findUnlockedIds(
 ): Promise<Set<string>> {
   const statuses = new Map(events.map((event) => [event.id, event.status]));
   const unlocks = await findUnlocks(db, memberId, [...statuses.keys()]);
-  const inForce = unlocks.filter(
-    ({ eventId, isoWeek }) => isoWeek === week.label || statuses.get(eventId) === "finished",
+  const inForce = unlocks.filter(({ eventId, isoWeek }) =>
+    isUnlockInForce(isoWeek, week, statuses.get(eventId)),
   );
   return new Set(inForce.map((unlock) => unlock.eventId));
 }

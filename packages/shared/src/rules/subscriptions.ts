@@ -2,6 +2,8 @@ import type { SubscriptionStatus } from "../schemas/user";
 import { tiers, type Tier } from "../tiers";
 import { DAY_MS } from "./days";
 
+export const RENEWAL_WAIT_MS = DAY_MS;
+
 export interface SubscriptionState {
   tier: Tier;
   status: SubscriptionStatus;
@@ -18,7 +20,7 @@ export function grantsAccess(subscription: SubscriptionState, now: Date): boolea
 
   // The renewal is due and the store has not been heard since: an outage drops nobody for a day.
   const awaitsRenewal = willRenew && checkedAt < expiresAt;
-  return awaitsRenewal && now.getTime() < expiresAt.getTime() + DAY_MS;
+  return awaitsRenewal && now.getTime() < expiresAt.getTime() + RENEWAL_WAIT_MS;
 }
 
 /** The highest subscription in force; of equals, the one that lasts longest. */
