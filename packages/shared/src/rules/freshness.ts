@@ -22,3 +22,8 @@ export function isAwaitingResult(event: EventTiming, now: Date): boolean {
   const latestStart = event.startsAt.getTime() + (event.timeConfirmed ? 0 : DAY_MS);
   return now.getTime() > latestStart + sports[event.sportId].overdueAfterMinutes * MINUTE_MS;
 }
+
+/** A fixture without a time may be under way from the first minute of its day. */
+export function isBeforeStart(event: Pick<EventTiming, "status" | "startsAt">, now: Date): boolean {
+  return event.status === "scheduled" && event.startsAt > now;
+}
