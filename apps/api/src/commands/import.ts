@@ -93,7 +93,7 @@ async function runImport(paths: string[], flags: ImportFlags): Promise<void> {
       : error;
   });
 
-  console.log(formatImportReport(report));
+  console.log(paths.length > 0 ? formatImportReport(report) : "The aliases are accepted.");
   if (dryRun) console.log("This was a dry run: nothing was stored.");
   else if (report.added + report.changed > 0)
     console.log("Forecasts are queued for any running worker.");

@@ -4,7 +4,12 @@ import type { Database, Tables } from "./schema";
 
 const ROWS_AT_ONCE = 5000;
 
-type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
+type OrIsoText<Value> = Value extends Date ? Date | string : Value;
+type WithIsoText<Row> = { [Key in keyof Row]: OrIsoText<Row[Key]> };
+
+/** A row to insert, whose instants may be ISO text already. */
+export type BulkRow<Table extends keyof Tables> = WithIsoText<Insertable<Tables[Table]>>;
+
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
 
 export interface OnConflict<Table extends keyof Tables> {
@@ -47,7 +52,7 @@ function toJson(rows: readonly Record<string, unknown>[], columns: string[]): st
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
-  rows: readonly Row<Table>[],
+  rows: readonly BulkRow<Table>[],
   onConflict?: OnConflict<Table>,
 ): Promise<void> {
   if (!rows[0]) return;

@@ -1,6 +1,5 @@
 import { toMatch, type MatchSource } from "@brierly/importers/resolution/events/to-match";
-import { toInjuries } from "@brierly/importers/resolution/injuries";
-import type { Injury, Match, PlayerRating } from "@brierly/shared/records/match";
+import type { Match, PlayerRating } from "@brierly/shared/records/match";
 import type { SelectQueryBuilder } from "kysely";
 
 import type { Database, Tables } from "../database/schema";
@@ -43,23 +42,6 @@ export async function loadPoolMatches(
   if (until) query = query.where("events.date", "<=", until);
   const rows = await query.orderBy("events.date").orderBy("events.id").execute();
   return rows.map(toMatch);
-}
-
-/** Past and present injuries of the pool's teams, oldest first. */
-export async function loadPoolInjuries(db: Database, poolId: string): Promise<Injury[]> {
-  const teamIds = db
-    .selectFrom("competitionTeams")
-    .innerJoin("competitions", "competitions.id", "competitionTeams.competitionId")
-    .select("competitionTeams.teamId")
-    .where("competitions.poolId", "=", poolId);
-  const reports = await db
-    .selectFrom("injuries")
-    .selectAll()
-    .where("teamId", "in", teamIds)
-    .orderBy("since")
-    .orderBy("playerId")
-    .execute();
-  return toInjuries(reports);
 }
 
 /** A published rating names no team, so a pool gets all those of its sport. */

@@ -61,7 +61,7 @@ export function readAliasFile(bytes: Buffer, file: string): Decision[] {
     throw new ImportRefusedError({ problems: [{ file, cause }] });
   }
 
-  const rows = [...csvLines(text, delimiter, file)].filter(({ cells }) => cells.join("").trim());
+  const rows = [...csvLines([text], delimiter, file)].filter(({ cells }) => cells.join("").trim());
   const headerPlace = rows.findIndex(({ cells }) => new Header(cells).has("same_as"));
   const problems: Problem[] = [];
   const decisions = rows.slice(headerPlace + 1).flatMap(({ line, cells }) => {

@@ -1,6 +1,7 @@
 import { compareText } from "@brierly/shared/collections";
 import type { Injury, PlayerRating } from "@brierly/shared/records/match";
 import type { SourceInjury, SourcePlayerRating } from "@brierly/shared/records/source";
+import { shiftDay } from "@brierly/shared/rules/days";
 
 import type { Identities } from "./names/identities";
 
@@ -46,7 +47,9 @@ export function settleReports(reports: InjuryReport[], daysPlayed: string[]): In
   const played = daysPlayed.toSorted();
   return ordered.map((report, place) => {
     if (report.status === "cleared") return { ...report, until: report.since };
-    const ends = [ordered[place + 1]?.since, played.find((day) => day > report.since)];
+    const comeback = played.find((day) => day > report.since);
+    // That the player would take part was not known before the match, so it counts from the next day.
+    const ends = [ordered[place + 1]?.since, comeback && shiftDay(comeback, 1)];
     return { ...report, until: ends.filter((day) => day !== undefined).sort()[0] ?? null };
   });
 }

@@ -2,6 +2,7 @@ import type { Problem } from "@brierly/shared/records/source";
 import type { ImportCounts, ImportNote, ImportReport } from "@brierly/shared/schemas/import-report";
 
 import type { Reading } from "../reading";
+import { fingerprintOf, NumberTable } from "./number-table";
 import type { Resolution } from "./resolve-names";
 
 const NOTES_OF_A_KIND = 100;
@@ -9,16 +10,11 @@ const NOTES_OF_A_KIND = 100;
 /** `held` is an event of which the import said only what was outdated or overruled. */
 export type EventOutcome = "held" | keyof ImportCounts;
 
-const outcomesByWeight: EventOutcome[] = ["held", "unchanged", "changed", "added"];
+const outcomesByWeight: (EventOutcome | null)[] = [null, "held", "unchanged", "changed", "added"];
 
 const counters = { conflict: "conflicts", skipped: "skipped", duplicate: "duplicates" } as const;
 
 const noCounts = (): ImportCounts => ({ added: 0, changed: 0, unchanged: 0 });
-
-/** An id's last 52 bits. A million of these take a third of the memory that the ids would. */
-function fingerprint(id: string): number {
-  return Number.parseInt(id.slice(-14).replace("-", ""), 16);
-}
 
 /** Keeps the report of one import, in which each event counts once however many rows it has. */
 export class Ledger {
@@ -33,19 +29,27 @@ export class Ledger {
     newTeams: [],
     notes: [],
   };
-  private readonly outcomes = new Map<number, EventOutcome>();
+  /** Each event's outcome, as its place in `outcomesByWeight`. */
+  private readonly weights: NumberTable;
+
+  constructor(matchRecords: number) {
+    this.weights = new NumberTable(matchRecords);
+  }
 
   has(eventId: string): boolean {
-    return this.outcomes.has(fingerprint(eventId));
+    return this.weights.get(fingerprintOf(eventId)) > 0;
   }
 
   enter(eventId: string, outcome: EventOutcome): void {
-    const key = fingerprint(eventId);
-    const earlier = this.outcomes.get(key);
-    if (earlier && outcomesByWeight.indexOf(earlier) >= outcomesByWeight.indexOf(outcome)) return;
+    const key = fingerprintOf(eventId);
+    const earlierWeight = this.weights.get(key);
+    const weight = outcomesByWeight.indexOf(outcome);
+    if (earlierWeight >= weight) return;
+
+    const earlier = outcomesByWeight[earlierWeight];
     if (earlier && earlier !== "held") this.report[earlier] -= 1;
     if (outcome !== "held") this.report[outcome] += 1;
-    this.outcomes.set(key, outcome);
+    this.weights.set(key, weight);
   }
 
   note(kind: ImportNote["kind"], problem: Problem): void {

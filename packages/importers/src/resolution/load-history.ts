@@ -9,10 +9,11 @@ import { readPaths } from "../read-paths";
 import type { Reading, ReadOptions } from "../reading";
 import type { EventRecord } from "./events/event-record";
 import { EventSet } from "./events/event-set";
-import { playersIn, toMatch } from "./events/to-match";
+import { matchOf, playersIn } from "./events/to-match";
 import { findTeam, type TeamSearch } from "./find-team";
 import { settleReports, toInjuries, toInjuryReport, toPlayerRating } from "./injuries";
 import { Ledger } from "./ledger";
+import type { Directory } from "./names/directory";
 import { emptyCatalogue } from "./names/entity";
 import type { Identities } from "./names/identities";
 import { placeMatches } from "./place-matches";
@@ -57,11 +58,15 @@ function labelOf(record: SourceMatch, event: EventRecord): MatchLabel {
   };
 }
 
-/** The name behind a code that a file uses for a team, such as "LAN". */
-function spellOut(typedName: string, records: SourceMatch[]): string {
-  const code = typedName.trim().toLowerCase();
-  const teams = records.flatMap(({ home, away }) => [home, away]);
-  return teams.find(({ written }) => written?.toLowerCase() === code)?.name ?? typedName;
+/** Also finds a team by the code that a file uses for it, such as "LAN". */
+function teamFinder(directory: Directory, records: SourceMatch[]): History["findTeam"] {
+  const namesByCode = new Map<string, string>();
+  for (const { home, away } of records) {
+    for (const { written, name } of [home, away])
+      if (written) namesByCode.set(written.toLowerCase(), name);
+  }
+  return (sportId, typedName) =>
+    findTeam(directory, sportId, namesByCode.get(typedName.trim().toLowerCase()) ?? typedName);
 }
 
 function injuriesOf(
@@ -83,8 +88,8 @@ function injuriesOf(
 
 function matchesOf(events: EventRecord[], { directory }: Identities): Match[] {
   const matches = events.map((event) => {
-    const { kind = "league", tour = null } = directory.get(event.competitionId).competition ?? {};
-    return toMatch({ ...event, competitionKind: kind, tour });
+    const { kind = "league", tour } = directory.get(event.competitionId).competition ?? {};
+    return matchOf(event, kind, tour);
   });
   return matches.sort(
     (first, second) => compareText(first.date, second.date) || compareText(first.id, second.id),
@@ -106,7 +111,6 @@ export async function resolveHistory(
 ): Promise<History> {
   const { matches, injuries, playerRatings } = reading.batch;
   const { skipBadRows, decisions } = options;
-  const ledger = new Ledger();
   const survey = await surveyReadings([reading], { today: lastResultDay(matches), skipBadRows });
   // Models read only the match day, so a local time needs no zone.
   const resolution = await resolveNames(survey, emptyCatalogue, {
@@ -114,20 +118,20 @@ export async function resolveHistory(
     timezoneFor: () => "UTC",
   });
   const { identities } = resolution;
+  const ledger = new Ledger(survey.matchRecords);
   ledger.enterReading(reading);
   ledger.enterNames(resolution);
 
   const events = new EventSet();
   const labels = new Map<string, MatchLabel>();
-  const eventsFor = async (): Promise<EventSet> => events;
-  for await (const writes of placeMatches(
-    { identities, channel: "file", ledger, skipBadRows, eventsFor },
-    [matches],
-  )) {
-    for (const { before, after, record } of writes) {
-      if (!before) labels.set(after.id, labelOf(record, after));
-    }
-  }
+  await placeMatches({ identities, channel: "file", ledger, skipBadRows }, [matches], {
+    find: async () => events,
+    async save(writes) {
+      for (const { before, after, record } of writes) {
+        if (!before) labels.set(after.id, labelOf(record, after));
+      }
+    },
+  });
 
   return {
     matches: matchesOf(events.all(), identities),
@@ -136,8 +140,7 @@ export async function resolveHistory(
     names: new Map(identities.directory.all().map(({ id, name }) => [id, name])),
     labels,
     notes: ledger.report.notes,
-    findTeam: (sportId, typedName) =>
-      findTeam(identities.directory, sportId, spellOut(typedName, matches)),
+    findTeam: teamFinder(identities.directory, matches),
   };
 }
 

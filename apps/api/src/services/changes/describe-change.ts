@@ -1,6 +1,7 @@
 import { hasSameScore, type EventState } from "@brierly/importers/resolution/events/event-record";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import { DAY_MS } from "@brierly/shared/rules/days";
+import { countRedCards } from "@brierly/shared/rules/red-cards";
 
 import type { ChangeKind, EventChange } from "./change";
 
@@ -17,13 +18,8 @@ function scoreOf(event: EventState | null, side: Side): number {
   return (side === "home" ? event?.scoreHome : event?.scoreAway) ?? 0;
 }
 
-/** A feed may give red cards as incidents, as a statistic, or as both. */
-export function redCardsOf(event: EventState | null, side: Side): number {
-  const { incidents = [], [side]: ofSide } = event?.details ?? {};
-  const shown = incidents.filter(
-    (incident) => incident.kind === "red-card" && incident.side === side,
-  );
-  return Math.max(shown.length, ofSide?.stats?.redCards ?? 0);
+function redCardsOf(event: EventState | null, side: Side): number {
+  return countRedCards(side, event?.details.incidents, event?.details[side]?.stats);
 }
 
 function periodsEnded(event: EventState): number {

@@ -1,26 +1,28 @@
-import { isDeepStrictEqual } from "node:util";
-
-import type { EventRecord } from "@brierly/importers/resolution/events/event-record";
+import {
+  hasSameFacts,
+  isSameRecord,
+  type EventRecord,
+} from "@brierly/importers/resolution/events/event-record";
 import type { EventRef } from "@brierly/importers/resolution/events/event-set";
+import { startOfLocalDay } from "@brierly/importers/resolution/local-times";
 import type { Directory } from "@brierly/importers/resolution/names/directory";
-import { hasSameFacts, type EventWrite } from "@brierly/importers/resolution/place-matches";
-import { getOrCreate } from "@brierly/shared/collections";
-import { startOfDayInZone } from "@brierly/shared/rules/days";
+import type { EventWrite } from "@brierly/importers/resolution/place-matches";
 
-import { insertRows } from "../../database/bulk";
+import { insertRows, type BulkRow } from "../../database/bulk";
 import { toEventRow } from "../../repositories/event-records";
 import { describeChange } from "../changes/describe-change";
 import type { Aftermath } from "./aftermath";
 
 type Write = Omit<EventWrite, "record">;
 
-function dayStartsBy(directory: Directory): (event: EventRecord) => Date {
-  const known = new Map<string, Date>();
-  return ({ competitionId, date }) => {
-    const timezone = directory.get(competitionId).competition?.timezone;
-    if (!timezone) return new Date(date);
-    return getOrCreate(known, timezone + date, () => startOfDayInZone(date, timezone));
-  };
+/** Where the time is not confirmed, the start of the day in the competition's zone stands in. */
+function storedStartOf(
+  { startsAt, competitionId, date }: EventRecord,
+  directory: Directory,
+): string {
+  return (
+    startsAt ?? startOfLocalDay(date, directory.get(competitionId).competition?.timezone ?? "UTC")
+  );
 }
 
 function newRefsOf({ before, after }: Write): EventRef[] {
@@ -40,18 +42,17 @@ export async function writeEvents(
   const isReport = channel !== "file";
   const needed = writes.filter(
     ({ before, after, heeded }) =>
-      (isReport && heeded && after.status === "live") || !isDeepStrictEqual(before, after),
+      (isReport && heeded && after.status === "live") || !isSameRecord(before, after),
   );
   await directory.loadIds(needed.map(({ after }) => after.competitionId));
 
-  const startOfDay = dayStartsBy(directory);
-  const times = isReport ? { updatedAt: now, reportedAt: now } : { updatedAt: now };
-  const added = needed
-    .filter(({ before }) => !before)
-    .map(({ after }) => toEventRow(after, startOfDay, times));
-  const changed = needed
-    .filter(({ before }) => before)
-    .map(({ after }) => toEventRow(after, startOfDay, times));
+  const updatedAt = now.toISOString();
+  const toRow = ({ after }: Write): BulkRow<"events"> => {
+    const row = toEventRow(after, storedStartOf(after, directory), updatedAt);
+    return isReport ? { ...row, reportedAt: updatedAt } : row;
+  };
+  const added = needed.filter(({ before }) => !before).map(toRow);
+  const changed = needed.filter(({ before }) => before).map(toRow);
   await insertRows(db, "events", added);
   await insertRows(db, "events", changed, { key: ["id"] });
   await insertRows(db, "eventRefs", needed.flatMap(newRefsOf), {

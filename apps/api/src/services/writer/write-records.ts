@@ -1,10 +1,11 @@
 import { emptyReading } from "@brierly/importers/reading";
 import type { Channel } from "@brierly/importers/resolution/channel";
+import { FirstMeetings } from "@brierly/importers/resolution/events/first-meetings";
 import { toInjuryReport, toPlayerRating } from "@brierly/importers/resolution/injuries";
 import { Ledger } from "@brierly/importers/resolution/ledger";
-import type { Identities } from "@brierly/importers/resolution/names/identities";
 import type { Survey } from "@brierly/importers/resolution/names/survey";
 import { placeMatches, type Placement } from "@brierly/importers/resolution/place-matches";
+import { refuse } from "@brierly/importers/resolution/refusal";
 import type { NameOptions } from "@brierly/importers/resolution/resolve-names";
 import { surveyReadings, type Readings } from "@brierly/importers/resolution/survey-readings";
 import type { PlayerRating } from "@brierly/shared/records/match";
@@ -13,7 +14,7 @@ import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
 import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
-import { findCandidateEvents } from "../../repositories/event-records";
+import { analyseEvents, findCandidateEvents } from "../../repositories/event-records";
 import type { Reaction } from "../changes/change";
 import { reactions } from "../changes/reactions";
 import { Aftermath } from "./aftermath";
@@ -25,6 +26,7 @@ import { writeRatings } from "./write-ratings";
 
 /** About how much of an import's time the first pass takes. */
 const CHECKING_SHARE = 0.1;
+const ROWS_WORTH_ANALYSING = 10_000;
 
 export interface WriteProgress {
   phase: "checking" | "writing";
@@ -50,7 +52,7 @@ interface SideRecords {
 /** Yields each chunk's matches, and sets its other records aside for when the matches are in. */
 async function* matchesOf(
   readings: Readings,
-  { identities, ledger }: { identities: Identities; ledger: Ledger },
+  { identities, ledger }: Placement,
   aside: SideRecords,
   { onProgress }: WriteOptions,
 ): AsyncGenerator<SourceMatch[]> {
@@ -65,6 +67,8 @@ async function* matchesOf(
       });
     }
     for (const rating of playerRatings) aside.ratings.push(toPlayerRating(rating, identities));
+    const unchecked = matches[identities.survey.matchRecords - done];
+    if (unchecked) refuse(unchecked.origin, "the files changed while they were being read");
     yield matches;
     done += matches.length;
     const written = done / Math.max(identities.survey.matchRecords, 1);
@@ -81,26 +85,20 @@ async function write(
   const { db, channel } = aftermath.context;
   const { resolution, absorbedPools } = await writeNames(aftermath.context, survey, options);
   const { identities } = resolution;
-  const ledger = new Ledger();
+  const ledger = new Ledger(survey.matchRecords);
   ledger.enterNames(resolution);
 
   const aside: SideRecords = { injuries: [], ratings: [] };
-  const placement: Placement = {
-    identities,
-    channel,
-    ledger,
-    skipBadRows: options.skipBadRows,
-    eventsFor: (lookups) => findCandidateEvents(db, lookups),
-  };
-  for await (const writes of placeMatches(
-    placement,
-    matchesOf(readings, placement, aside, options),
-  )) {
-    await writeEvents(aftermath, identities.directory, writes);
-  }
+  const firstMeetings = new FirstMeetings(identities);
+  const placement = { identities, channel, ledger, skipBadRows: options.skipBadRows };
+  await placeMatches(placement, matchesOf(readings, placement, aside, options), {
+    find: (lookups) => findCandidateEvents(db, lookups, firstMeetings),
+    save: (writes) => writeEvents(aftermath, identities.directory, writes),
+  });
 
   const injuries = await writeInjuries(aftermath, aside.injuries);
   const playerRatings = await writeRatings(aftermath, identities.directory, aside.ratings);
+  if (ledger.report.added >= ROWS_WORTH_ANALYSING && !options.dryRun) await analyseEvents(db);
   await aftermath.finish(absorbedPools);
   return { ...ledger.report, injuries, playerRatings };
 }

@@ -43,7 +43,9 @@ export class Inquiry {
     decisions: Decisions,
   ) {
     const isDifferent = (entity: Entity): boolean =>
-      spellingsOf(entity).some((name) => decisions.on(entity, name)?.sameAs === null);
+      [entity, ...identities.mentionsOf(entity)].some(
+        (named) => decisions.on(named, named.name)?.sameAs === null,
+      );
     const added = [...identities.directory.changed].filter((entity) => !entity.stored);
     this.undecided = new Set(added.filter((entity) => !isDifferent(entity)));
   }
@@ -134,7 +136,7 @@ export class Inquiry {
   /** The name to keep comes first: a known one, then one that is no folder's, then the most used. */
   private compareStanding(first: Entity, second: Entity): number {
     return (
-      Number(this.undecided.has(first)) - Number(this.undecided.has(second)) ||
+      Number(second.stored) - Number(first.stored) ||
       Number(this.isFolderName(first)) - Number(this.isFolderName(second)) ||
       this.resultsOf(second) - this.resultsOf(first) ||
       compareText(first.aliases[0]?.source ?? "", second.aliases[0]?.source ?? "") ||

@@ -1,7 +1,8 @@
 import { getOrCreate } from "@brierly/shared/collections";
 import { dayNumber } from "@brierly/shared/rules/days";
 
-import type { Entity } from "../names/entity";
+import { remember } from "../../cells/remember";
+import { hasIdFrom, type Entity } from "../names/entity";
 import type { Inquiry, Lead } from "./inquiry";
 
 /** Teams whose last matches in a league lie this close together played its same season. */
@@ -52,7 +53,14 @@ export async function sameTeamsLeads(inquiry: Inquiry): Promise<Lead[]> {
   const entrants = new Set([...fields.values()].flat());
   await directory.loadIds([...entrants].flatMap((team) => inquiry.competitionIdsOf(team)));
 
-  return [...fields].flatMap(([id, teams]) =>
+  const competitions = directory.all().filter((entity) => entity.kind === "competition");
+  const identifiesAll = remember((source) =>
+    competitions.every((competition) => hasIdFrom(competition, source)),
+  );
+  const inDoubt = [...fields].filter(
+    ([id]) => !directory.get(id).aliases.some(({ source }) => identifiesAll(source)),
+  );
+  return inDoubt.flatMap(([id, teams]) =>
     [...lastDaysElsewhere(inquiry, teams)].flatMap(([otherId, lastDays]) => {
       const [newcomer, other] = [directory.get(id), directory.get(otherId)];
       if (newcomer === other || inquiry.areDifferent(newcomer, other)) return [];

@@ -15,11 +15,40 @@ export interface Applied {
 type Start = Pick<EventRecord, "date" | "startsAt">;
 type Progress = Pick<EventRecord, "scoreHome" | "scoreAway" | "clock">;
 
-export function refsOf({ source, ref }: EventUpdate): EventRecord["refs"] {
+function refsOf({ source, ref }: EventUpdate): EventRecord["refs"] {
   return ref === undefined || source === STAFF_SOURCE ? {} : { [source]: ref };
 }
 
-function startAfter(stored: EventRecord, update: EventUpdate, keepsStored: boolean): Start {
+export function newEvent(
+  update: EventUpdate,
+  id: string,
+  competitionId: string,
+  setBy: Channel,
+): EventRecord {
+  return {
+    id,
+    sportId: update.sportId,
+    competitionId,
+    homeId: update.homeId,
+    awayId: update.awayId,
+    date: update.date,
+    startsAt: update.startsAt,
+    gameNumber: update.gameNumber,
+    season: update.season,
+    round: update.round,
+    status: update.status,
+    scoreHome: update.scoreHome,
+    scoreAway: update.scoreAway,
+    clock: update.clock,
+    details: update.details,
+    source: update.source,
+    refs: refsOf(update),
+    setBy,
+    stamps: null,
+  };
+}
+
+function startAfter(stored: Start, update: Start, keepsStored: boolean): Start {
   const [first, second] = keepsStored ? [stored, update] : [update, stored];
   const sameInstant = update.startsAt !== null && update.startsAt === stored.startsAt;
   return {
@@ -64,7 +93,9 @@ function merge(
   const label = <Value>(part: string, known: Value, given: Value | null): Value =>
     isOwner || known === null ? merger.pick(part, known, given) : known;
   const keepsStart = fillsOnly || (channel === "file" && !isOwner && hasStarted(stored));
-  const start = merger.isNewest("status") ? startAfter(stored, update, keepsStart) : {};
+  // The feed can take back a time of its own by sending the day alone.
+  const knownStart = channel === "feed" && isOwner ? { date: stored.date, startsAt: null } : stored;
+  const start = merger.isNewest("status") ? startAfter(knownStart, update, keepsStart) : {};
   const lapse = fillsOnly ? "nothing" : lapseOf(stored, update, channel);
 
   const event: EventRecord = {
@@ -86,6 +117,10 @@ function merge(
 
 /** The stored event once an update has had its say, by the rules of precedence. */
 export function applyUpdate(known: EventRecord, update: EventUpdate, arrival: Arrival): Applied {
+  if (update.homeId !== known.homeId || update.awayId !== known.awayId) {
+    return { event: known, conflict: `its id belongs to another pairing on ${known.date}` };
+  }
+
   const stored = { ...known, refs: { ...refsOf(update), ...known.refs } };
   if (update.competitionId === null) {
     const merger = new PartMerger(null, undefined, stored.setBy === "staff");

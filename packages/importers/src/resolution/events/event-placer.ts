@@ -2,7 +2,7 @@ import { STAFF_SOURCE, type Channel } from "../channel";
 import { deriveId } from "../ids";
 import type { Ledger } from "../ledger";
 import type { Identities } from "../names/identities";
-import { applyUpdate, refsOf, type Applied } from "./apply-update";
+import { applyUpdate, newEvent, type Applied } from "./apply-update";
 import { hasStarted, type EventRecord, type EventUpdate } from "./event-record";
 import type { EventSet } from "./event-set";
 import { Listing } from "./listing";
@@ -107,20 +107,12 @@ export class EventPlacer {
   }
 
   private add(events: EventSet, update: EventUpdate, firstId: string): Applied | null {
-    const { origin: _origin, ref: _ref, reportedAt, competitionId, ...facts } = update;
+    const { competitionId, reportedAt } = update;
     if (competitionId === null) return null;
     let id = firstId;
     while (events.withId(id)) id = nextIdAfter(id);
 
-    const { channel } = this;
-    const event = {
-      ...facts,
-      id,
-      competitionId,
-      refs: refsOf(update),
-      setBy: channel,
-      stamps: null,
-    };
+    const event = newEvent(update, id, competitionId, this.channel);
     // Applying a timed update to its own event stamps each part that it states.
     return reportedAt ? this.change(event, update) : { event };
   }

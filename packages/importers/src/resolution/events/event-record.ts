@@ -6,6 +6,7 @@ import type {
 } from "@brierly/shared/records/match";
 import type { Origin } from "@brierly/shared/records/source";
 import type { SportId } from "@brierly/shared/sports";
+import { dequal } from "dequal/lite";
 
 import type { Channel } from "../channel";
 
@@ -67,6 +68,16 @@ export function hasStarted({ status }: Pick<EventFacts, "status">): boolean {
 
 export function hasSameScore(first: Scored, second: Scored): boolean {
   return first.scoreHome === second.scoreHome && first.scoreAway === second.scoreAway;
+}
+
+/** Bookkeeping aside, the two say the same of the match. */
+export function hasSameFacts(first: EventRecord, second: EventRecord): boolean {
+  const { refs, setBy, stamps } = first;
+  return dequal(first, { ...second, refs, setBy, stamps });
+}
+
+export function isSameRecord(first: EventRecord | null, second: EventRecord): boolean {
+  return dequal(first, second);
 }
 
 export function describeScore({ scoreHome, scoreAway }: Scored): string {

@@ -5,7 +5,7 @@ import type { Listing } from "./listing";
 import { hasOtherRef, playsSeries } from "./same-match";
 
 /** How far a fixture may move when something shows that it did, and when nothing does. */
-const EVIDENT_MOVE_DAYS = 300;
+export const EVIDENT_MOVE_DAYS = 300;
 const PLAUSIBLE_MOVE_DAYS = 120;
 /** A result from longer before a fixture than this is an earlier meeting. */
 const BROUGHT_FORWARD_DAYS = 4;

@@ -4,28 +4,34 @@ import type { CompetitionKind, Match } from "@brierly/shared/records/match";
 import { isIndividual } from "../names/entity";
 import { hasStarted, type EventState } from "./event-record";
 
-export interface MatchSource extends Omit<EventState, "startsAt" | "gameNumber" | "clock"> {
+type MatchFacts = Omit<EventState, "startsAt" | "gameNumber" | "clock">;
+
+export interface MatchSource extends MatchFacts {
   competitionKind: CompetitionKind;
   tour: string | null;
 }
 
 /** An event as models and analyses read it. */
-export function toMatch(event: MatchSource): Match {
-  const { home, away, ...details } = event.details;
+export function matchOf(event: MatchFacts, competitionKind: CompetitionKind, tour?: string): Match {
+  const { details } = event;
   return {
     id: event.id,
     sportId: event.sportId,
     competitionId: event.competitionId,
-    competitionKind: event.competitionKind,
-    tour: event.tour ?? undefined,
+    competitionKind,
+    tour,
     season: event.season ?? undefined,
     round: event.round ?? undefined,
     date: event.date,
     status: event.status,
-    home: { id: event.homeId, score: event.scoreHome, ...home },
-    away: { id: event.awayId, score: event.scoreAway, ...away },
     ...details,
+    home: { id: event.homeId, score: event.scoreHome, ...details.home },
+    away: { id: event.awayId, score: event.scoreAway, ...details.away },
   };
+}
+
+export function toMatch(row: MatchSource): Match {
+  return matchOf(row, row.competitionKind, row.tour ?? undefined);
 }
 
 /** Everyone whom the event shows to have played in it. */

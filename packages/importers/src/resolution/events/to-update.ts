@@ -1,9 +1,8 @@
 import type { Side } from "@brierly/shared/outcomes";
 import type { Incident, SideDetails } from "@brierly/shared/records/match";
 import type { SourceMatch, SourceName } from "@brierly/shared/records/source";
-import { dayInZone } from "@brierly/shared/rules/days";
-import { fromZonedTime } from "date-fns-tz";
 
+import { instantOfLocalTime, localDayOf } from "../local-times";
 import type { Identities } from "../names/identities";
 import { sideOfPlayerIn } from "../people";
 import { refuse } from "../refusal";
@@ -69,12 +68,11 @@ function detailsOf(match: SourceMatch, playerId: PlayerId): EventDetails {
 function startOf(match: SourceMatch, zone: string): Pick<EventUpdate, "date" | "startsAt"> {
   const { date, time, startsAt } = match;
   if (startsAt) {
-    const instant = new Date(startsAt);
-    return { date: date ?? dayInZone(instant, zone), startsAt: instant.toISOString() };
+    return { date: date ?? localDayOf(startsAt, zone), startsAt: new Date(startsAt).toISOString() };
   }
   if (!date) return refuse(match.origin, "the match has no date");
   if (!time) return { date, startsAt: null };
-  return { date, startsAt: fromZonedTime(`${date}T${time}`, match.timezone ?? zone).toISOString() };
+  return { date, startsAt: instantOfLocalTime(`${date}T${time}`, match.timezone ?? zone) };
 }
 
 /** A source's record with ids in place of its names. */

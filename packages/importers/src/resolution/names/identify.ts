@@ -1,6 +1,7 @@
-import { compareText } from "@brierly/shared/collections";
+import { compareText, groupBy } from "@brierly/shared/collections";
 
 import { STAFF_SOURCE } from "../channel";
+import { refuse } from "../refusal";
 import type { Decision, Decisions } from "./decisions";
 import type { Directory } from "./directory";
 import { idKey, nameKey, type Entity } from "./entity";
@@ -97,18 +98,22 @@ function identifyMention(mention: Mention, identities: Identities, decisions: De
   return entity;
 }
 
-/** A decision on a name that no record uses yet, such as one that the feed was refused for. */
-function applyInAdvance(directory: Directory, decisions: Decisions, decision: Decision): void {
+/**
+ * A decision on a name that no record uses yet, such as one that the feed was refused for.
+ * False when it points to nothing known.
+ */
+function applyInAdvance(directory: Directory, decisions: Decisions, decision: Decision): boolean {
   const claim: Claim = { ...decision, source: OPERATOR_SOURCE, scopes: [""] };
   const meaning = decisions.meaningOf(decision, decision.name);
-  if (meaning && !findMeant(directory, claim, meaning)) return;
+  if (meaning && !findMeant(directory, claim, meaning)) return false;
 
   const entity = meaning ? findAliased(directory, claim, meaning) : findEntity(directory, claim);
   const scopes = entity.aliases.filter((alias) => alias.name !== null).map((alias) => alias.scope);
   remember(directory, entity, scopes.length > 0 ? { ...claim, scopes } : claim, [decision.name]);
-  if (entity.stored || meaning) return;
+  if (entity.stored || meaning) return true;
   if (entity.kind === "competition") entity.competition ??= { kind: "league", poolId: entity.id };
   directory.changed.add(entity);
+  return true;
 }
 
 /** Gives every mention its entity: a known one by id, alias or name, and otherwise a new one. */
@@ -120,5 +125,14 @@ export async function identify(identities: Identities, decisions: Decisions): Pr
     const decision = decisions.on(mention, mention.name);
     if (decision) unused.delete(decision);
   }
-  for (const decision of unused) applyInAdvance(identities.directory, decisions, decision);
+
+  for (const [origin, ofRow] of groupBy(unused, (decision) => decision.origin)) {
+    const applied = ofRow.filter((decision) =>
+      applyInAdvance(identities.directory, decisions, decision),
+    );
+    // Beside other files, a list of aliases may well speak of teams that are not in them.
+    if (applied.length === 0 && identities.survey.mentions.all.length === 0) {
+      refuse(origin, `nothing is known as "${ofRow[0]?.sameAs}"`);
+    }
+  }
 }

@@ -27,7 +27,10 @@ export class Identities {
   }
 
   entityOf(mention: Mention): Entity {
-    return this.entities.get(mention) ?? refuse(mention.origin, "changed while it was being read");
+    return (
+      this.entities.get(mention) ??
+      refuse(mention.origin, "the file changed while it was being read")
+    );
   }
 
   entityAt(place: number): Entity {

@@ -33,10 +33,15 @@ export interface Mention extends Namespace {
   position?: string;
 }
 
+/** A source's ids hold everywhere, and its names within a scope. */
+const BY_ID = Symbol("by id");
+type Scope = string | number | typeof BY_ID;
+type Register = Record<EntityKind, Map<Scope, Map<string, Mention>>>;
+
 /** Finds the mention behind each name in a record, and starts one for a name not met before. */
 export class Mentions {
   readonly all: Mention[] = [];
-  private readonly byIdentity = new Map<string, Mention>();
+  private readonly registers = new Map<SportId, Map<string, Register>>();
   private readonly foldedNames = new Map<string, string>();
 
   at(place: number): Mention {
@@ -68,29 +73,46 @@ export class Mentions {
   }
 
   private mention(
+    speaker: Speaker,
+    kind: EntityKind,
+    named: SourceName,
+    scope: Scope = "",
+  ): Mention {
+    const { name, sourceId } = named;
+    const ofKind = this.registerOf(speaker)[kind];
+    const known = getOrCreate(ofKind, sourceId === undefined ? scope : BY_ID, () => new Map());
+    return getOrCreate(known, sourceId ?? this.fold(name), () => this.start(speaker, kind, named));
+  }
+
+  private registerOf({ sportId, source }: Speaker): Register {
+    const ofSport = getOrCreate(this.registers, sportId, () => new Map());
+    return getOrCreate(ofSport, source, () => ({
+      competition: new Map(),
+      team: new Map(),
+      player: new Map(),
+    }));
+  }
+
+  private start(
     { origin, source, sportId }: Speaker,
     kind: EntityKind,
-    { name, sourceId }: SourceName,
-    scope: string | number = "",
+    named: SourceName,
   ): Mention {
-    const label = sourceId === undefined ? `name ${scope}\n${this.fold(name)}` : `id ${sourceId}`;
-    return getOrCreate(this.byIdentity, `${sportId} ${kind} ${source} ${label}`, () => {
-      const mention: Mention = {
-        place: this.all.length,
-        sportId,
-        kind,
-        source,
-        sourceId,
-        name,
-        origin,
-        spellings: new Map(),
-        files: new Set(),
-        teams: new Set(),
-        lastDay: "",
-        results: 0,
-      };
-      this.all.push(mention);
-      return mention;
-    });
+    const mention: Mention = {
+      place: this.all.length,
+      sportId,
+      kind,
+      source,
+      sourceId: named.sourceId,
+      name: named.name,
+      origin,
+      spellings: new Map(),
+      files: new Set(),
+      teams: new Set(),
+      lastDay: "",
+      results: 0,
+    };
+    this.all.push(mention);
+    return mention;
   }
 }
