@@ -1,11 +1,15 @@
 import { randomUUID } from "node:crypto";
 
+import { sendMessage } from "@brierly/api/services/messages/send";
+import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { authRoutes } from "@brierly/shared/routes/auth";
+import { followRoutes } from "@brierly/shared/routes/follows";
 import { stores } from "@brierly/shared/schemas/user";
 import { expect } from "vitest";
 
 import { addEvent } from "./events";
+import { addFavourite } from "./match-day";
 import { interfere, verify } from "./stores";
 import type { TestServer } from "./test-server";
 
@@ -38,6 +42,14 @@ export async function busyMember(server: TestServer) {
 
   const eventId = await addEvent(server);
   await member.call(analysisRoutes.unlock, { params: { id: eventId } });
+
+  const { follow } = await member.call(followRoutes.save, { body: { analysisId: eventId } });
+  await addFavourite(server, member, { participantId: follow.event.homeId });
+  await member.call(alertRoutes.save, { body: { rules: [{ eventId, kinds: ["kickoff"] }] } });
+  const pushToken = randomUUID();
+  await member.call(alertRoutes.registerDevice, { body: { token: pushToken, platform: "ios" } });
+  await sendMessage(server, member.id, { kind: "support-reply", ticketId: randomUUID() });
+  secrets.push(pushToken);
 
   return { member, subject, email, eventId, secondToken, secrets };
 }

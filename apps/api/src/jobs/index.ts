@@ -1,9 +1,11 @@
 import type { Dependencies } from "../dependencies";
 import type { JobName, JobPayloads } from "../worker/queue";
 import { checkPurchases } from "./check-purchases";
+import { fanOutAlerts } from "./fan-out-alerts";
 import { findRefunds } from "./find-refunds";
 import { forecast } from "./forecast";
 import { prune } from "./prune";
+import { reviewShifts } from "./review-shifts";
 import { revokeAppleGrant } from "./revoke-apple-grant";
 import { sendPushes } from "./send-pushes";
 import { sendSummaries } from "./send-summaries";
@@ -22,6 +24,8 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   findRefunds,
   revokeAppleGrant,
   prune,
+  fanOutAlerts,
+  reviewShifts,
   sendPushes,
   sendSummaries,
 };

@@ -1,8 +1,10 @@
 import type { Dependencies } from "../dependencies";
+import { announceDueKickoffs } from "../services/alerts/kickoffs";
 import { queueDueForecasts } from "../services/forecasts/schedule";
 import { queueDuePurchaseChecks } from "./check-purchases";
 import { queueRefundSearch } from "./find-refunds";
 import { queuePruning } from "./prune";
+import { queueShiftReviews } from "./review-shifts";
 import { queueDueRevocations } from "./revoke-apple-grant";
 import { queuePushRetries } from "./send-pushes";
 import { queueDueSummaries } from "./send-summaries";
@@ -14,6 +16,8 @@ import { queueDueSummaries } from "./send-summaries";
 type Duty = (dependencies: Dependencies) => Promise<void>;
 
 const duties: Duty[] = [
+  announceDueKickoffs,
+  queueShiftReviews,
   queuePushRetries,
   queueDueSummaries,
   queueDueForecasts,

@@ -1,9 +1,12 @@
 import type { Dependencies } from "../dependencies";
 import type { Endpoint } from "../http/endpoint";
 import { accountEndpoints } from "./account";
+import { alertEndpoints } from "./alerts";
 import { analysisEndpoints } from "./analyses";
 import { authEndpoints } from "./auth";
 import { eventEndpoints } from "./events";
+import { followEndpoints } from "./follows";
+import { inboxEndpoints } from "./inbox";
 import { ingestEndpoints } from "./ingest";
 import { meEndpoints } from "./me";
 import { pageEndpoints } from "./pages";
@@ -18,6 +21,9 @@ export function productEndpoints(dependencies: Dependencies): Endpoint[] {
     ...pageEndpoints(dependencies),
     ...eventEndpoints(dependencies),
     ...analysisEndpoints(dependencies),
+    ...followEndpoints(dependencies),
+    ...alertEndpoints(dependencies),
+    ...inboxEndpoints(dependencies),
     ...ingestEndpoints(dependencies),
   ];
 }

@@ -11,6 +11,8 @@ export interface JobPayloads {
   findRefunds: Record<string, never>;
   revokeAppleGrant: Record<string, never>;
   prune: Record<string, never>;
+  fanOutAlerts: { alertIds: number[] };
+  reviewShifts: { eventIds: string[] };
   sendPushes: { batchId: number };
   sendSummaries: Record<string, never>;
 }

@@ -1,7 +1,9 @@
+import { ApiError } from "../errors";
 import type { Outcome } from "../outcomes";
 import type { EventStatus } from "../records/match";
 import type { CalledOffStatus, FollowOutcome, FollowRecord, SportRecord } from "../schemas/follow";
-import { sportIds, type SportId } from "../sports";
+import { sportIds, sports, type SportId } from "../sports";
+import { isBeforeStart, type EventTiming } from "./freshness";
 
 /** Some follows of one sport that have the same outcome. */
 export interface FollowTally {
@@ -13,6 +15,21 @@ export interface FollowTally {
 
 export function isCalledOff(status: EventStatus): status is CalledOffStatus {
   return status === "postponed" || status === "cancelled";
+}
+
+/** A follow can be made, changed or removed only before the start. */
+export function requireFollowable(
+  event: Pick<EventTiming, "status" | "startsAt">,
+  now: Date,
+): void {
+  if (isCalledOff(event.status)) throw new ApiError("conflict", `This event is ${event.status}.`);
+  if (!isBeforeStart(event, now)) throw new ApiError("event_started", "This event has started.");
+}
+
+export function requireOutcomeOf(sportId: SportId, label: Outcome): void {
+  const { outcomes } = sports[sportId];
+  if (outcomes.includes(label)) return;
+  throw new ApiError("invalid_request", `predictedLabel: must be ${outcomes.join(" or ")}.`);
 }
 
 /** `result` is null for an event that ended with nothing to judge. */

@@ -1,0 +1,77 @@
+import { sql, type RawBuilder } from "kysely";
+
+import type { Database } from "../database/schema";
+import type { Alert } from "./alerts";
+import { holdsFeature } from "./entitlements";
+import { batchingOf } from "./push-batches";
+
+/**
+ * The members with a favourite in the row of `events` that is in scope: a side, a player of a
+ * side, or the competition.
+ */
+export const fansOfEvent = sql`
+  select member_id from favourites
+  where participant_id = any(array[events.home_id, events.away_id] || array(
+    select id from participants where team_id in (events.home_id, events.away_id)
+  ))
+  union all
+  select member_id from favourites where favourites.competition_id = events.competition_id
+`;
+
+function endsFollows({ content }: Alert): boolean {
+  return content.kind === "result" || content.kind === "called-off";
+}
+
+/** Everyone whom the event concerns, with the outcome they had followed if the alert settles it. */
+function concernedMembers(alert: Alert): RawBuilder<unknown> {
+  const { eventId, createdAt } = alert;
+  return sql`
+    select member_id, max(predicted_label) as predicted_label
+    from (
+      select member_id,
+        case when ${endsFollows(alert)} and outcome <> 'pending' then predicted_label end as predicted_label
+      from follows where event_id = ${eventId} and (in_force or settled_at >= ${createdAt})
+      union all
+      select member_id, null from alert_rules where event_id = ${eventId}
+      union all
+      select member_id, null from events, lateral (${fansOfEvent}) fans where events.id = ${eventId}
+    ) everyone
+    group by member_id
+  `;
+}
+
+/**
+ * Puts the alert in the inbox of each member whose rule and tier let it through, and answers with
+ * the batches of pushes that this makes. A follower without such a rule is still told their
+ * outcome, in the inbox alone. Run again, it adds nothing.
+ */
+export async function fanOut(db: Database, alert: Alert, now: Date): Promise<number[]> {
+  const alerted = sql`select id, member_id from stored join audience using (member_id) where is_alerted`;
+  const { rows } = await sql<{ id: number }>`
+    with audience as materialized (
+      select concerned.*,
+        coalesce(rule.kinds && ${alert.kinds}::text[], false)
+          and ${holdsFeature("members.id", "alerts", now)} as is_alerted
+      from (${concernedMembers(alert)}) concerned
+      join members on members.id = concerned.member_id
+      left join lateral (
+        select kinds from alert_rules
+        where member_id = members.id and (event_id is null or event_id = ${alert.eventId})
+        order by event_id nulls last
+        limit 1
+      ) rule on true
+      -- Passes over a member who is being deleted, where the foreign key would fail everyone.
+      for key share of members
+    ), stored as (
+      insert into inbox_messages (member_id, news_id, alert_id, predicted_label, created_at)
+      select member_id, ${alert.newsId}, ${alert.id}, predicted_label, ${alert.createdAt}
+      from audience
+      where is_alerted
+        or (predicted_label is not null and ${holdsFeature("audience.memberId", "tracking", now)})
+      on conflict (news_id, member_id) do nothing
+      returning id, member_id
+    )
+    ${batchingOf(alerted, now)}
+  `.execute(db);
+  return rows.map(({ id }) => id);
+}
