@@ -1,9 +1,11 @@
 import { deserialize, serialize } from "node:v8";
 
-import { STATE_VERSION, type ReplayState } from "@brierly/models/replay";
+import type { ReplayState } from "@brierly/models/replay";
 
 import { anyOf, insertRows } from "../database/bulk";
 import type { Database } from "../database/schema";
+import { checkpointVersion } from "./checkpoint-version";
+import type { Pool } from "./past-results";
 
 export interface Checkpoint {
   /** The state has learnt every result before this day. */
@@ -42,12 +44,12 @@ export async function deleteHistoryChanges(db: Database, ids: readonly number[])
 }
 
 /** The days from which these models can resume, earliest first. */
-export async function listCheckpointDays(db: Database, poolId: string): Promise<string[]> {
+export async function listCheckpointDays(db: Database, pool: Pool): Promise<string[]> {
   const rows = await db
     .selectFrom("poolCheckpoints")
     .select("resumeDay")
-    .where("poolId", "=", poolId)
-    .where("version", "=", STATE_VERSION)
+    .where("poolId", "=", pool.id)
+    .where("version", "=", checkpointVersion(pool.sportId))
     .orderBy("resumeDay")
     .execute();
   return rows.map(({ resumeDay }) => resumeDay);
@@ -55,13 +57,13 @@ export async function listCheckpointDays(db: Database, poolId: string): Promise<
 
 export async function findLatestCheckpoint(
   db: Database,
-  poolId: string,
+  pool: Pool,
 ): Promise<Checkpoint | undefined> {
   const row = await db
     .selectFrom("poolCheckpoints")
     .select(["resumeDay", "state"])
-    .where("poolId", "=", poolId)
-    .where("version", "=", STATE_VERSION)
+    .where("poolId", "=", pool.id)
+    .where("version", "=", checkpointVersion(pool.sportId))
     .orderBy("resumeDay", "desc")
     .limit(1)
     .executeTakeFirst();
@@ -70,12 +72,17 @@ export async function findLatestCheckpoint(
 
 export async function insertCheckpoint(
   db: Database,
-  poolId: string,
+  pool: Pool,
   { resumeDay, state }: Checkpoint,
 ): Promise<void> {
   await db
     .insertInto("poolCheckpoints")
-    .values({ poolId, resumeDay, version: STATE_VERSION, state: serialize(state) })
+    .values({
+      poolId: pool.id,
+      resumeDay,
+      version: checkpointVersion(pool.sportId),
+      state: serialize(state),
+    })
     .execute();
 }
 

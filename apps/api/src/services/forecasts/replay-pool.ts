@@ -80,14 +80,14 @@ async function replayStretch(db: Database, run: Run, from: string, pause?: strin
   await whileInPool(db, pool, pool.id, async (transaction) => {
     await recordResults(transaction, matches.filter(hasChanged), backtests);
     if (pause && run.checkpointDays.includes(pause)) {
-      await insertCheckpoint(transaction, pool.id, { resumeDay: pause, state });
+      await insertCheckpoint(transaction, pool, { resumeDay: pause, state });
     }
   });
 }
 
 /** Brings a pool's back-tests, ratings and scored forecasts up to date, and answers with its models' state. */
 export async function replayPool(db: Database, pool: Pool): Promise<ReplayState> {
-  const storedDays = await listCheckpointDays(db, pool.id);
+  const storedDays = await listCheckpointDays(db, pool);
   // Without a checkpoint, nothing shows that the stored rows came from these models.
   if (storedDays.length === 0)
     await insertHistoryChanges(db, [{ poolId: pool.id, fromDay: FIRST_DAY }]);
@@ -97,7 +97,7 @@ export async function replayPool(db: Database, pool: Pool): Promise<ReplayState>
   const soundDays = storedDays.filter((day) => changedFrom === undefined || day <= changedFrom);
   await keepOnlyCheckpoints(db, pool.id, soundDays);
 
-  const checkpoint = await findLatestCheckpoint(db, pool.id);
+  const checkpoint = await findLatestCheckpoint(db, pool);
   const state = checkpoint?.state ?? startReplay(pool.sportId);
   const run: Run = {
     pool,
