@@ -1,3 +1,4 @@
+import { subscribe } from "@brierly/dev/backend/subscribe";
 import { purchaseRoutes } from "@brierly/dev/purchases/routes";
 import { accountRoutes } from "@brierly/shared/routes/account";
 import { DAY_MS, MINUTE_MS } from "@brierly/shared/rules/days";
@@ -164,4 +165,14 @@ it("gives the highest tier among the subscriptions in force", async () => {
 
   await server.guest.call(purchaseRoutes.change, { params: { id }, body: { status: "revoked" } });
   expect(await tierOf(member)).toBe("starter");
+});
+
+it("renews more subscriptions than one batch holds", async () => {
+  const member = await server.signIn();
+  const payer = { ...member.user, authProvider: "google" } as const;
+  await Promise.all(Array.from({ length: 50 }, () => subscribe(server, payer, PRO)));
+  await passTime(server, 32 * DAY_MS);
+
+  const rows = await server.db.selectFrom("subscriptions").select("expiresAt").execute();
+  expect(rows.filter(({ expiresAt }) => expiresAt > server.clock.now())).toHaveLength(50);
 });

@@ -1,6 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises";
 
-import { SingleBar } from "cli-progress";
 import { Command } from "commander";
 
 import { OperatorError } from "../operator-error";
@@ -8,6 +7,7 @@ import { createKeyring } from "../security/keyring";
 import { countValuesToRotate, rotateValues, type Vault } from "../services/key-rotation";
 import { loadEnvironment, parseEnvironment } from "../settings/environment";
 import { keySettings } from "../settings/keys";
+import { withProgress, type ReportProgress } from "./progress";
 import { withStorage } from "./storage";
 
 /** A pass leaves out the rows that the server is busy with; a later one finds them. */
@@ -22,18 +22,17 @@ Steps:
   4. Remove the old key, but keep a copy for as long as you keep older backups.`;
 
 /** Returns how many values still use an older key. */
-async function rotateWithProgress(vault: Vault): Promise<number> {
-  let remaining = await countValuesToRotate(vault);
-  const progress = new SingleBar({ format: "Re-encrypting {bar} {value}/{total}" });
-  progress.start(remaining, 0);
-  try {
-    for (let pass = 0; pass < PASSES && remaining > 0; pass++) {
-      await pause(pass * PAUSE_BETWEEN_PASSES_MS);
-      for await (const rotated of rotateValues(vault)) progress.increment(rotated);
-      remaining = await countValuesToRotate(vault);
+async function rotateInPasses(vault: Vault, report: ReportProgress): Promise<number> {
+  const total = await countValuesToRotate(vault);
+  let remaining = total;
+  let done = 0;
+  for (let pass = 0; pass < PASSES && remaining > 0; pass++) {
+    await pause(pass * PAUSE_BETWEEN_PASSES_MS);
+    for await (const rotated of rotateValues(vault)) {
+      done += rotated;
+      report(done, total);
     }
-  } finally {
-    progress.stop();
+    remaining = await countValuesToRotate(vault);
   }
   return remaining;
 }
@@ -44,7 +43,9 @@ export function rotateKeyCommand(): Command {
     .addHelpText("after", STEPS)
     .action(async () => {
       const keyring = createKeyring(parseEnvironment(keySettings, loadEnvironment()));
-      const remaining = await withStorage(({ db }) => rotateWithProgress({ db, keyring }));
+      const remaining = await withStorage(({ db }) =>
+        withProgress("Re-encrypting", (report) => rotateInPasses({ db, keyring }, report)),
+      );
       if (remaining > 0) {
         throw new OperatorError(
           `Values still under an older key: ${remaining}. Check that every server and worker has "${keyring.currentKeyId}" first in ENCRYPTION_KEYS, then run this again.`,

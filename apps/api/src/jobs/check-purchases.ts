@@ -76,5 +76,5 @@ export async function checkPurchases(
 
   const failure = results.find((result) => result.status === "rejected");
   if (failure) logger.warn({ err: failure.reason }, "some purchases could not be checked");
-  else if (batch.length === BATCH_SIZE) await queueChecks(dependencies, checks);
+  else if (batch.length >= BATCH_SIZE) await queueChecks(dependencies, checks);
 }
