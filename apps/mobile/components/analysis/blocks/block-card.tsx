@@ -6,6 +6,7 @@ import { LockedPlaceholder } from "@brierly/ui/locked-placeholder";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../../lib/i18n/locale-provider";
 import { openPaywall } from "../../../lib/navigation";
 import { ExplainedCard } from "../explained-card";
 import { MatchHistory } from "../matches/match-history";

@@ -38,7 +38,13 @@ export function CompetitionBar({ event }: { event: SportEvent }): ReactElement {
 export function CompetitionLine({ event }: { event: SportEvent }): ReactElement {
   const stage = useStage(event);
   return (
-    <PageLink page="competition" id={event.competitionId} marginVertical={-14} zIndex={1}>
+    <PageLink
+      page="competition"
+      id={event.competitionId}
+      marginVertical={-14}
+      paddingVertical={14}
+      zIndex={1}
+    >
       <Text variant="caption" textAlign="center">
         {joinDetails(event.competition, stage)}
       </Text>

@@ -4,7 +4,7 @@ import type { SportEvent } from "@brierly/shared/schemas/event";
 import { sports } from "@brierly/shared/sports";
 import { Crest } from "@brierly/ui/crest";
 import { Stack } from "@brierly/ui/stack";
-import { Text } from "@brierly/ui/text";
+import { Text, type TextProps } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,6 +26,17 @@ const arrangements = {
   home: { direction: "row", items: "flex-start", text: "left" },
   away: { direction: "row-reverse", items: "flex-end", text: "right" },
 } as const;
+
+const nameSizes = ["heading", "cardTitle", "label", "captionStrong"] as const;
+/** A word longer than each of these takes the names down a size, so that it does not break. */
+const LONG_WORD_LENGTHS = [11, 13];
+
+function nameSize({ homeName, awayName }: SportEvent, wide: boolean): TextProps["variant"] {
+  const words = `${homeName} ${awayName}`.split(/[\s-]/);
+  const longest = Math.max(...words.map((word) => word.length));
+  const stepsDown = LONG_WORD_LENGTHS.filter((length) => longest > length).length;
+  return nameSizes[wide ? stepsDown : stepsDown + 1];
+}
 
 function useStanding({ event, side, form }: SideSummaryProps): string {
   const { t } = useTranslation(["analysis", "common"]);
@@ -54,7 +65,7 @@ export function SideSummary(props: SideSummaryProps): ReactElement {
     >
       <Crest name={name} size={56} ring={side} />
       <Stack flexGrow={1} flexShrink={1} maxWidth="100%" alignItems={items}>
-        <Text variant={wide ? "heading" : "cardTitle"} textAlign={text} maxWidth="100%">
+        <Text variant={nameSize(event, wide)} textAlign={text} maxWidth="100%">
           {name}
         </Text>
         <Text variant="caption" textAlign={text} flexGrow={1} marginBottom={6}>
