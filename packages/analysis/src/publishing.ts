@@ -1,6 +1,6 @@
 import { limits } from "@brierly/shared/limits";
 import { DAY_MS, HOUR_MS } from "@brierly/shared/rules/days";
-import { isAwaitingResult, type EventTiming } from "@brierly/shared/rules/freshness";
+import { isAwaitingResult, isBeforeStart, type EventTiming } from "@brierly/shared/rules/freshness";
 
 /** The revision that members see now. Both are null while an event has none. */
 export interface RevisionStatus {
@@ -12,11 +12,6 @@ const WIDEST_GAP_BETWEEN_ZONES_MS = 26 * HOUR_MS;
 
 /** How far ahead an event can start and still be on some member's date strip. */
 export const REACH_MS = limits.daysAhead * DAY_MS + WIDEST_GAP_BETWEEN_ZONES_MS;
-
-/** A fixture without a time may be under way from the first minute of its day. */
-export function isBeforeStart({ status, startsAt }: EventTiming, now: Date): boolean {
-  return status === "scheduled" && startsAt > now;
-}
 
 function isWithinReach({ startsAt }: EventTiming, instant: Date): boolean {
   return startsAt.getTime() - instant.getTime() <= REACH_MS;

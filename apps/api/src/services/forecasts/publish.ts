@@ -1,9 +1,10 @@
 import { createHash } from "node:crypto";
 
 import { analyse, type PreMatchAnalysis } from "@brierly/analysis/analyse";
-import { isBeforeStart, lacksRevision, mayRevise } from "@brierly/analysis/publishing";
+import { lacksRevision, mayRevise } from "@brierly/analysis/publishing";
 import type { ReplayState } from "@brierly/models/replay";
 import { groupBy } from "@brierly/shared/collections";
+import { isBeforeStart } from "@brierly/shared/rules/freshness";
 import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
 
