@@ -5,6 +5,7 @@ import * as sportsData from "./002-sports-data";
 import * as analyses from "./003-analyses";
 import * as live from "./004-live";
 import * as followsAndAlerts from "./005-follows-and-alerts";
+import * as support from "./007-support";
 
 /** Listed by hand so that the server's bundle carries them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, Migration> = {
   "003-analyses": analyses,
   "004-live": live,
   "005-follows-and-alerts": followsAndAlerts,
+  "007-support": support,
 };

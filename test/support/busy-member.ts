@@ -5,6 +5,7 @@ import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { authRoutes } from "@brierly/shared/routes/auth";
 import { followRoutes } from "@brierly/shared/routes/follows";
+import { ticketRoutes } from "@brierly/shared/routes/tickets";
 import { stores } from "@brierly/shared/schemas/user";
 import { expect } from "vitest";
 
@@ -50,6 +51,12 @@ export async function busyMember(server: TestServer) {
   await member.call(alertRoutes.registerDevice, { body: { token: pushToken, platform: "ios" } });
   await sendMessage(server, member.id, { kind: "support-reply", ticketId: randomUUID() });
   secrets.push(pushToken);
+
+  const question = { subject: randomUUID(), message: randomUUID() };
+  const addition = { message: randomUUID() };
+  const { ticket } = await member.call(ticketRoutes.create, { body: question });
+  await member.call(ticketRoutes.reply, { params: { id: ticket.id }, body: addition });
+  secrets.push(question.subject, question.message, addition.message);
 
   return { member, subject, email, eventId, secondToken, secrets };
 }

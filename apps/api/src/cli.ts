@@ -6,6 +6,7 @@ import { importCommand } from "./commands/import";
 import { migrateCommand } from "./commands/migrate";
 import { predictCommand } from "./commands/predict";
 import { rotateKeyCommand } from "./commands/rotate-key";
+import { staffCommand } from "./commands/staff";
 import { exitWithFailure } from "./operator-error";
 
 const program = new Command("brierly").description("The operator's commands.");
@@ -15,6 +16,7 @@ program.addCommand(importCommand());
 program.addCommand(feedKeyCommand());
 program.addCommand(predictCommand());
 program.addCommand(backtestCommand());
+program.addCommand(staffCommand());
 program.addCommand(rotateKeyCommand());
 
 await program.parseAsync().catch(exitWithFailure);

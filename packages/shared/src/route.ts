@@ -25,6 +25,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The body is a file, which the handler streams and limits once the caller is known. */
+  fileBody?: true;
   /** Absent when the answer is 204. */
   response?: z.ZodType;
   /** The media type of an answer that is text rather than JSON. */

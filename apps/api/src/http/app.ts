@@ -5,6 +5,7 @@ import { Registry } from "prom-client";
 import type { Dependencies } from "../dependencies";
 import { productEndpoints } from "../routes";
 import { operationsEndpoints } from "../routes/operations";
+import { mountConsole } from "./console-files";
 import type { HttpEnv } from "./context";
 import { answerFailure } from "./failures";
 import { mountEndpoints } from "./mount";
@@ -22,6 +23,7 @@ export function createApp(
   const product = productEndpoints(dependencies);
   const operations = operationsEndpoints(dependencies, metrics, product);
   mountEndpoints(app, dependencies, [...product, ...operations]);
+  mountConsole(app);
 
   app.notFound((context) =>
     answerFailure(new ApiError("not_found", "There is no such route."), context, logger),

@@ -1,7 +1,10 @@
+import type { Staff } from "@brierly/shared/schemas/staff";
+
 import type { Dependencies } from "../dependencies";
 import { requireFeedKey } from "../services/feed-keys";
 import { memberOfSession, signedOut, type Member } from "../services/sessions";
 import { bearerToken, type HttpContext } from "./context";
+import { requireAgent, requireOperator } from "./staff-access";
 
 /** What a handler learns of its caller, for each kind of access. */
 export interface Callers {
@@ -9,6 +12,8 @@ export interface Callers {
   guest: { member: Member | null };
   member: { member: Member };
   feed: object;
+  agent: { staff: Staff };
+  operator: { staff: Staff };
 }
 
 /** `callerId` names whose rate limit the call counts toward. */
@@ -29,6 +34,8 @@ export const guards: { [Access in keyof Callers]: Guard<Callers[Access]> } = {
   guest: async (dependencies, context) =>
     bearerToken(context) ? requireMember(dependencies, context) : { member: null },
   member: requireMember,
+  agent: requireAgent,
+  operator: requireOperator,
   feed: async (dependencies, context) => {
     const key = await requireFeedKey(dependencies, bearerToken(context));
     return { callerId: key.id };

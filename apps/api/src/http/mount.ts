@@ -66,7 +66,7 @@ export function mountEndpoints(
     const { route } = endpoint;
     const reads = route.method === "get";
     const rateLimit = rateLimits[route.rateGroup ?? (reads ? "read" : "write")];
-    if (!reads) app.on(route.method, routerPath(route), limitBody(route));
+    if (!reads && !route.fileBody) app.on(route.method, routerPath(route), limitBody(route));
     app.on(route.method, routerPath(route), handlerFor(dependencies, endpoint, rateLimit));
   }
 }

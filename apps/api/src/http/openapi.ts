@@ -3,6 +3,8 @@ import type { Access, Route } from "@brierly/shared/route";
 import { errorAnswerSchema } from "@brierly/shared/schemas/error";
 import { OpenAPIHono, type RouteConfig } from "@hono/zod-openapi";
 
+import { STAFF_COOKIE } from "./staff-access";
+
 const JSON_TYPE = "application/json";
 
 const securityByAccess: Record<Access, RouteConfig["security"]> = {
@@ -43,6 +45,11 @@ function responsesOf(route: Route): RouteConfig["responses"] {
   return responses;
 }
 
+function bodyOf({ body, fileBody }: Route): NonNullable<RouteConfig["request"]>["body"] {
+  if (fileBody) return { required: true, content: { "application/octet-stream": { schema: {} } } };
+  return body && { required: true, content: { [JSON_TYPE]: { schema: body } } };
+}
+
 function operationOf(route: Route): RouteConfig {
   return {
     method: route.method,
@@ -52,7 +59,7 @@ function operationOf(route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
-      body: route.body && { required: true, content: { [JSON_TYPE]: { schema: route.body } } },
+      body: bodyOf(route),
     },
     responses: responsesOf(route),
   };
@@ -66,7 +73,7 @@ export function describeApi(routes: readonly Route[]): object {
   registry.registerComponent("securitySchemes", "staffCookie", {
     type: "apiKey",
     in: "cookie",
-    name: "__Host-brierly-staff",
+    name: STAFF_COOKIE,
   });
   for (const route of routes) registry.registerPath(operationOf(route));
 

@@ -4,6 +4,7 @@ import { checkPurchases } from "./check-purchases";
 import { fanOutAlerts } from "./fan-out-alerts";
 import { findRefunds } from "./find-refunds";
 import { forecast } from "./forecast";
+import { processUpload } from "./process-upload";
 import { prune } from "./prune";
 import { reviewShifts } from "./review-shifts";
 import { revokeAppleGrant } from "./revoke-apple-grant";
@@ -23,6 +24,7 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   checkPurchases,
   findRefunds,
   revokeAppleGrant,
+  processUpload,
   prune,
   fanOutAlerts,
   reviewShifts,

@@ -11,6 +11,8 @@ const BATCH_SIZE = 5000;
 /** A row goes once `column` lies `keptDays` in the past. A large table needs an index on it. */
 const retention: (DatedColumn & { keptDays: number })[] = [
   { table: "sessions", column: "expiresAt", keptDays: 0 },
+  { table: "staffSessions", column: "expiresAt", keptDays: 0 },
+  { table: "uploads", column: "createdAt", keptDays: 7 },
   { table: "pendingReceipts", column: "createdAt", keptDays: 7 },
   { table: "appleNotifications", column: "receivedAt", keptDays: 30 },
   { table: "appleRevocations", column: "createdAt", keptDays: 29 },

@@ -1,5 +1,6 @@
 import type { Database, Tables } from "../database/schema";
 import { exportMessages } from "./inbox";
+import { listRepliesToMember } from "./tickets";
 
 export type Row = Record<string, unknown>;
 
@@ -25,6 +26,8 @@ const personalTables: { [Table in keyof Tables]?: RowReader } = {
   subscriptions: ownRows("subscriptions"),
   pendingReceipts: ownRows("pendingReceipts"),
   unlocks: ownRows("unlocks"),
+  tickets: ownRows("tickets"),
+  ticketReplies: listRepliesToMember,
   follows: ownRows("follows"),
   favourites: ownRows("favourites"),
   alertRules: ownRows("alertRules"),

@@ -10,7 +10,13 @@ import { inboxEndpoints } from "./inbox";
 import { ingestEndpoints } from "./ingest";
 import { meEndpoints } from "./me";
 import { pageEndpoints } from "./pages";
+import { staffDataEndpoints } from "./staff/data";
+import { oversightEndpoints } from "./staff/oversight";
+import { staffSessionEndpoints } from "./staff/session";
+import { staffTicketEndpoints } from "./staff/tickets";
+import { uploadEndpoints } from "./staff/uploads";
 import { subscriptionEndpoints } from "./subscriptions";
+import { ticketEndpoints } from "./tickets";
 
 export function productEndpoints(dependencies: Dependencies): Endpoint[] {
   return [
@@ -25,5 +31,11 @@ export function productEndpoints(dependencies: Dependencies): Endpoint[] {
     ...alertEndpoints(dependencies),
     ...inboxEndpoints(dependencies),
     ...ingestEndpoints(dependencies),
+    ...ticketEndpoints(dependencies),
+    ...staffSessionEndpoints(dependencies),
+    ...staffTicketEndpoints(dependencies),
+    ...staffDataEndpoints(dependencies),
+    ...uploadEndpoints(dependencies),
+    ...oversightEndpoints(dependencies),
   ];
 }

@@ -10,6 +10,7 @@ export interface JobPayloads {
   checkPurchases: PurchaseChecks;
   findRefunds: Record<string, never>;
   revokeAppleGrant: Record<string, never>;
+  processUpload: { uploadId: string };
   prune: Record<string, never>;
   fanOutAlerts: { alertIds: number[] };
   reviewShifts: { eventIds: string[] };

@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import { defineRoute } from "../route";
+import { nextCursorField, pageQuery } from "../schemas/fields";
+import { auditEntrySchema, credentialsSchema, staffSchema } from "../schemas/staff";
+
+const sessionAnswer = z.object({ staff: staffSchema });
+
+export const staffRoutes = {
+  signIn: defineRoute({
+    method: "post",
+    path: "/staff/session",
+    summary: "Sign in to the console",
+    access: "public",
+    rateGroup: "signIn",
+    body: credentialsSchema,
+    response: sessionAnswer,
+    errors: ["unauthenticated", "forbidden"],
+  }),
+  session: defineRoute({
+    method: "get",
+    path: "/staff/session",
+    summary: "Who is signed in to the console",
+    access: "agent",
+    response: sessionAnswer,
+  }),
+  signOut: defineRoute({
+    method: "delete",
+    path: "/staff/session",
+    summary: "Sign out of the console",
+    access: "agent",
+  }),
+  audit: defineRoute({
+    method: "get",
+    path: "/staff/audit",
+    summary: "What staff have done, newest first",
+    access: "operator",
+    query: pageQuery,
+    response: z.object({ entries: z.array(auditEntrySchema), nextCursor: nextCursorField }),
+  }),
+};
