@@ -4,6 +4,7 @@ import { isPlayed } from "@brierly/models/steps";
 import type { ModelName } from "@brierly/shared/model-names";
 import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
 import type { Match } from "@brierly/shared/records/match";
+import { countsInBackTest } from "@brierly/shared/rules/back-testing";
 import { settledOutcome } from "@brierly/shared/rules/results";
 
 import type { ReportProgress } from "../commands/progress";
@@ -33,10 +34,9 @@ export interface Backtest extends BacktestPlan {
 }
 
 function rowOf({ match, forecasts }: ReplayedMatch, models: readonly ModelName[]): BacktestRow {
-  const isScored = match.stage !== "exhibition" && match.stage !== "team-cup";
   return {
     match,
-    outcome: isScored ? settledOutcome(match) : null,
+    outcome: countsInBackTest(match) ? settledOutcome(match) : null,
     probabilities: Object.fromEntries(models.map((name) => [name, forecasts[name]?.probabilities])),
   };
 }
