@@ -2,6 +2,7 @@ import type { Api } from "@brierly/api-client/api";
 import { createHttpApi } from "@brierly/api-client/http-api";
 
 import { fakeEvents } from "./fake-events";
+import { fakeMatchDay } from "./fake-match-day";
 import { fakeMembership } from "./fake-membership";
 import { createFakeRouter } from "./fake-router";
 import { fakeSignIn } from "./fake-sign-in";
@@ -14,6 +15,7 @@ export function createFakeApi(): Api {
     ...fakeSignIn(state),
     ...fakeMembership(state),
     ...fakeEvents(state),
+    ...fakeMatchDay(state),
   ]);
   return createHttpApi({
     baseUrl: "http://fake-api.invalid",

@@ -3,9 +3,10 @@ import type { Analysis } from "@brierly/shared/schemas/analysis";
 import { sports } from "@brierly/shared/sports";
 import { Footnote } from "@brierly/ui/banner";
 import { Stack } from "@brierly/ui/stack";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnalysisActions } from "../tracking/analysis-actions";
 import { BlockCard, LockedCard } from "./blocks/block-card";
 import { lockedCards, readableBlocks, rowsIn, type KeyedBlock } from "./blocks/readable-blocks";
 import { Columns, type Tile } from "./columns";
@@ -16,15 +17,16 @@ import { InjuriesCard } from "./injuries-card";
 import { HeadToHeadCard } from "./matches/head-to-head-card";
 import { useMatchup, type Matchup } from "./matchup";
 import { FIRST_ROWS } from "./short-list";
+import { useGradualCount } from "./use-gradual-count";
 
 /** These tell of the match itself, so they come before the reasons for the forecast. */
 const inPlayKeys: readonly BlockKey[] = ["timeline", "liveStats", "liveXg"];
-const CARDS_IN_FIRST_FRAME = 2;
 
 function forecastTile(analysis: Analysis, matchup: Matchup): Tile {
   const card = (
     <Stack key="forecast" gap="md">
       <ForecastCard analysis={analysis} matchup={matchup} />
+      <AnalysisActions analysis={analysis} />
     </Stack>
   );
   return { card, rows: 6 };
@@ -85,13 +87,13 @@ export function AnalysisCards({
 }): ReactElement {
   const { t } = useTranslation("analysis");
   const matchup = useMatchup(analysis.event);
-  // The top of the screen opens at once, and what lies below is drawn straight after.
-  const isComplete = useDeferredValue(true, false);
   const tiles = readableTiles(analysis, matchup);
+  const drawn = useGradualCount(tiles.length);
+  const isComplete = drawn === Infinity;
   return (
     <>
       {analysis.unlockEndsAt !== null && <UnlockEndsNotice endsAt={analysis.unlockEndsAt} />}
-      <Columns tiles={isComplete ? tiles : tiles.slice(0, CARDS_IN_FIRST_FRAME)} wide={wide} />
+      <Columns tiles={tiles.slice(0, drawn)} wide={wide} />
       {isComplete && <Columns tiles={lockedTiles(analysis)} wide={wide} />}
       {isComplete && <Footnote>{t("estimates")}</Footnote>}
     </>

@@ -7,12 +7,15 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InboxBell } from "../inbox/inbox-bell";
+
 export function EventsHeader(): ReactElement {
   const { t } = useTranslation("events");
   const { isTablet } = useLayout();
   return (
     <TitleHeader title={t("title")} leading={!isTablet && <Logo />}>
       <IconButton icon={Search} label={t("search")} onPress={() => router.push("/search")} />
+      <InboxBell />
     </TitleHeader>
   );
 }

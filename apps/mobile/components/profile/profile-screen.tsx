@@ -2,13 +2,11 @@ import type { User } from "@brierly/shared/schemas/user";
 import { Button } from "@brierly/ui/button";
 import { TitleHeader } from "@brierly/ui/header";
 import { IconTile } from "@brierly/ui/icon";
-import { IconButton } from "@brierly/ui/icon-button";
 import { Screen } from "@brierly/ui/screen";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import Constants from "expo-constants";
-import { router, useFocusEffect } from "expo-router";
-import Bell from "lucide-react-native/icons/bell";
+import { useFocusEffect } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
 import { useCallback, type ReactElement } from "react";
@@ -16,6 +14,7 @@ import { useTranslation } from "react-i18next";
 
 import { usePaidReceipt } from "../../lib/purchases/paid-receipt";
 import { useSession, useSessionActions } from "../../lib/session/session-provider";
+import { InboxBell } from "../inbox/inbox-bell";
 import { LegalLinks } from "../legal/legal-links";
 import { UnverifiedBanner } from "../paywall/unverified-banner";
 import { Gate } from "../shell/gate";
@@ -64,9 +63,7 @@ export function ProfileScreen(): ReactElement {
 
   const header = (
     <TitleHeader title={t("title")}>
-      {signedIn && (
-        <IconButton icon={Bell} label={t("inbox")} onPress={() => router.push("/inbox")} />
-      )}
+      <InboxBell />
     </TitleHeader>
   );
 

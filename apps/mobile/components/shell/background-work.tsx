@@ -2,6 +2,7 @@ import { useConnectivityWatch } from "../../lib/offline/connectivity";
 import { usePurchaseWatch } from "../../lib/purchases/use-purchase-watch";
 import { useServices } from "../../lib/services/services";
 import { useSessionWatch } from "../../lib/session/use-session-watch";
+import { usePushWatch } from "../../lib/use-push-watch";
 
 /** What runs for as long as the app is open, whichever screen is on show. */
 export function BackgroundWork(): null {
@@ -9,5 +10,6 @@ export function BackgroundWork(): null {
   useConnectivityWatch(api);
   useSessionWatch();
   usePurchaseWatch();
+  usePushWatch();
   return null;
 }

@@ -1,6 +1,7 @@
 import { ApiError } from "../errors";
 import type { Outcome } from "../outcomes";
 import type { EventStatus } from "../records/match";
+import type { FollowStage } from "../routes/follows";
 import type { CalledOffStatus, FollowOutcome, FollowRecord, SportRecord } from "../schemas/follow";
 import { sportIds, sports, type SportId } from "../sports";
 import { isBeforeStart, type EventTiming } from "./freshness";
@@ -15,6 +16,10 @@ export interface FollowTally {
 
 export function isCalledOff(status: EventStatus): status is CalledOffStatus {
   return status === "postponed" || status === "cancelled";
+}
+
+export function isInStage(outcome: FollowOutcome, stage: FollowStage): boolean {
+  return stage === "all" || (stage === "pending") === (outcome === "pending");
 }
 
 /** A follow can be made, changed or removed only before the start. */
