@@ -36,7 +36,7 @@ export function useCaller(): Caller {
 }
 
 export function mayCall(tier: Tier | null, route: Route): boolean {
-  if (route.access === "public" || route.access === "guest") return true;
+  if ((route.access ?? "member") !== "member") return true;
   if (tier === null) return false;
   return route.feature === undefined || hasFeature(tier, route.feature);
 }

@@ -1,22 +1,9 @@
+import { crestColorOf, initialsOf } from "@brierly/shared/design/crests";
 import type { ReactElement } from "react";
 
 import { Stack } from "./stack";
 import { Text } from "./text";
-import { crestColors, type ColorName } from "./theme";
-
-function initialsOf(name: string): string {
-  const words = name.split(/[\s.-]+/).filter(Boolean);
-  const [first = [], ...others] = words.map((word) => Array.from(word));
-  const last = others.at(-1);
-  const letters = last ? [first[0], last[0]] : first.slice(0, 2);
-  return letters.join("").toUpperCase();
-}
-
-function colorOf(name: string): (typeof crestColors)[number] {
-  let hash = 0;
-  for (const letter of name) hash = (hash * 31 + letter.charCodeAt(0)) % 65_521;
-  return crestColors[hash % crestColors.length] ?? crestColors[0];
-}
+import type { ColorName } from "./theme";
 
 interface CrestProps {
   name: string;
@@ -35,7 +22,7 @@ export function Crest({ name, size = 24, ring }: CrestProps): ReactElement {
       alignItems="center"
       justifyContent="center"
       borderRadius="pill"
-      backgroundColor={colorOf(name)}
+      backgroundColor={crestColorOf(name)}
     >
       <Text
         fontFamily="bold"

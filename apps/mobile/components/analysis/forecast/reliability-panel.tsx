@@ -1,3 +1,4 @@
+import { reliabilityBand } from "@brierly/shared/rules/reliability-bands";
 import type { TrackRecord } from "@brierly/shared/schemas/analysis";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
@@ -6,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat, type Format } from "../../../lib/i18n/locale-provider";
-import { Reliability, reliabilityBand } from "../../sport/reliability";
+import { Reliability } from "../../sport/reliability";
 import { HelpButton } from "../explained-card";
 
 function originOf({ forecasts, backTested }: TrackRecord): "published" | "backTested" | "mixed" {
