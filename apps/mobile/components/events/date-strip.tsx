@@ -5,7 +5,7 @@ import { Text } from "@brierly/ui/text";
 import { space } from "@brierly/ui/theme";
 import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -18,7 +18,7 @@ const cell = {
   paddingHorizontal: "xs",
 } as const;
 
-export function ResultsLink(): ReactElement {
+function ResultsLink(): ReactElement {
   const { t } = useTranslation("events");
   return (
     <Tappable
@@ -79,10 +79,15 @@ interface DateStripProps {
   days: readonly string[];
   value: string;
   onChange: (day: string) => void;
-  leading?: ReactNode;
+  withResultsLink?: boolean;
 }
 
-export function DateStrip({ days, value, onChange, leading }: DateStripProps): ReactElement {
+export const DateStrip = memo(function DateStrip({
+  days,
+  value,
+  onChange,
+  withResultsLink,
+}: DateStripProps): ReactElement {
   const { t } = useTranslation("events");
   return (
     <ScrollView
@@ -91,7 +96,7 @@ export function DateStrip({ days, value, onChange, leading }: DateStripProps): R
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {leading}
+      {withResultsLink && <ResultsLink />}
       <Row role="radiogroup" aria-label={t("day")} flexGrow={1}>
         {days.map((day) => (
           <DayCell key={day} day={day} selected={day === value} onPress={() => onChange(day)} />
@@ -99,7 +104,7 @@ export function DateStrip({ days, value, onChange, leading }: DateStripProps): R
       </Row>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },

@@ -4,12 +4,12 @@ import { useLayout } from "@brierly/ui/layout";
 import { Logo } from "@brierly/ui/logo";
 import { router } from "expo-router";
 import Search from "lucide-react-native/icons/search";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InboxBell } from "../inbox/inbox-bell";
 
-export function EventsHeader(): ReactElement {
+export const EventsHeader = memo(function EventsHeader(): ReactElement {
   const { t } = useTranslation("events");
   const { isTablet } = useLayout();
   return (
@@ -18,4 +18,4 @@ export function EventsHeader(): ReactElement {
       <InboxBell />
     </TitleHeader>
   );
-}
+});

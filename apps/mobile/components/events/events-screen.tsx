@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SportChips } from "../sport/sport-chips";
-import { DateStrip, ResultsLink } from "./date-strip";
+import { DateStrip } from "./date-strip";
 import { EventList } from "./event-list";
 import { EventsBanner } from "./events-banner";
 import { EventsHeader } from "./events-header";
@@ -19,12 +19,7 @@ export function EventsScreen(): ReactElement {
         <>
           <EventsHeader />
           <SportChips value={filter.sport} onChange={browser.setSport} />
-          <DateStrip
-            days={days}
-            value={filter.date}
-            onChange={browser.setDay}
-            leading={<ResultsLink />}
-          />
+          <DateStrip days={days} value={filter.date} onChange={browser.setDay} withResultsLink />
           <EventList
             key={`${filter.date} ${filter.sport}`}
             {...selection}

@@ -9,7 +9,7 @@ import { limits } from "@brierly/shared/limits";
 import type { eventRoutes } from "@brierly/shared/routes/events";
 import { shiftDay } from "@brierly/shared/rules/days";
 import type { SportId } from "@brierly/shared/sports";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { useLivePolling } from "../../lib/live-polling";
@@ -35,7 +35,10 @@ export function useDayBrowser(span: keyof typeof spans): DayBrowser {
   const [sport, setSport] = useState<SportId>();
 
   const { first, step, length } = spans[span];
-  const days = Array.from({ length }, (_, index) => shiftDay(today, first + index * step));
+  const days = useMemo(
+    () => Array.from({ length }, (_, index) => shiftDay(today, first + index * step)),
+    [today, first, step, length],
+  );
   // At midnight the chosen day may drop off the strip.
   const date = days.find((day) => day === chosenDay) ?? shiftDay(today, first);
   const filter = { date, sport, tz: timezone };

@@ -1,6 +1,6 @@
 import { sportIds, type SportId } from "@brierly/shared/sports";
 import { Chip, ChipRow } from "@brierly/ui/chip";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sportIcon } from "./sport-icons";
@@ -11,7 +11,10 @@ interface SportChipsProps {
   onChange: (sport: SportId | undefined) => void;
 }
 
-export function SportChips({ value, onChange }: SportChipsProps): ReactElement {
+export const SportChips = memo(function SportChips({
+  value,
+  onChange,
+}: SportChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipRow label={t("sport")}>
@@ -27,4 +30,4 @@ export function SportChips({ value, onChange }: SportChipsProps): ReactElement {
       ))}
     </ChipRow>
   );
-}
+});
