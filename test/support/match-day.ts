@@ -1,8 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as pause } from "node:timers/promises";
 
+import { toProbabilities } from "@brierly/api/repositories/probability-columns";
+import {
+  findStandingForecasts,
+  findStandingRevision,
+  insertRevisions,
+} from "@brierly/api/repositories/revisions";
+import { alertListener } from "@brierly/api/services/alerts/listener";
 import { createFeedKey } from "@brierly/api/services/feed-keys";
 import { DEV_FEED_KEY } from "@brierly/dev/backend/keys";
-import type { Outcome } from "@brierly/shared/outcomes";
+import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
 import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { followRoutes } from "@brierly/shared/routes/follows";
@@ -11,6 +19,7 @@ import { ingestRoute } from "@brierly/shared/routes/ingest";
 import { HOUR_MS, MINUTE_MS } from "@brierly/shared/rules/days";
 import type { AlertRule, PushPlatform } from "@brierly/shared/schemas/alert-rule";
 import type { Feed, FeedEvent } from "@brierly/shared/schemas/feed";
+import { sql } from "kysely";
 
 import type { MemberOptions } from "./members";
 import type { TestServer } from "./test-server";
@@ -32,10 +41,45 @@ export function postFeed(server: TestServer, body: Feed) {
   return server.guest.call(ingestRoute, { body }, { token: DEV_FEED_KEY });
 }
 
+/** Publishes chosen figures as the forecast job would, for tests that need exact ones. */
+export async function reviseForecast(
+  { db, clock }: TestServer,
+  eventId: string,
+  after: Probabilities,
+) {
+  const now = clock.now();
+  const [standing] = await findStandingForecasts(db, [eventId]);
+  const { content } = await findStandingRevision(db, eventId);
+  const probabilities = content.probabilities.map(({ label }) => ({ label, p: after[label] }));
+  const revision = {
+    eventId,
+    generatedAt: now,
+    beforeStart: true,
+    fingerprint: "chosen",
+    anchor: null,
+  };
+  await insertRevisions(db, [{ ...revision, content: { ...content, probabilities } }]);
+  await alertListener.onRevisions({ db, now }, [
+    { eventId, before: toProbabilities(standing), after },
+  ]);
+}
+
+/** Waits until so many of the database's connections are waiting for a lock. */
+export async function untilBlocked({ db }: TestServer, count: number) {
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `;
+  while ((await waiting.execute(db)).rows.length < count) await pause(20);
+}
+
 let fixturesMade = 0;
 
-/** A fixture in a league of its own, two hours ahead, analysed by the models and played over HTTP. */
-export async function addMatch(server: TestServer, fields: Partial<FeedEvent> = {}) {
+/** A fixture in a league of its own, two hours ahead, and analysed by the models. */
+export async function addMatch(
+  server: TestServer,
+  fields: Partial<FeedEvent> = {},
+  deliver = postFeed,
+) {
   const number = 100 + fixturesMade++;
   const fixture: FeedEvent = {
     providerRef: `match ${number}`,
@@ -48,8 +92,7 @@ export async function addMatch(server: TestServer, fields: Partial<FeedEvent> = 
     status: "scheduled",
     ...fields,
   };
-  const send = (news: Partial<FeedEvent>) =>
-    postFeed(server, { events: [{ ...fixture, ...news }] });
+  const send = (news: Partial<FeedEvent>) => deliver(server, { events: [{ ...fixture, ...news }] });
   const instantAt = (minute: number) => new Date(Date.parse(fixture.startsAt) + minute * MINUTE_MS);
 
   async function report(news: Partial<FeedEvent>) {

@@ -21,10 +21,9 @@ export async function queueDueSummaries({ db, clock }: Storage): Promise<void> {
   if (waking) await queueJob(db, "sendSummaries", {}, { key: LANE, lane: LANE });
 }
 
-function asSummary({ content, path }: Subject): Summary {
-  return content.kind === "summary"
-    ? content
-    : { kind: "summary", count: 1, latest: content, path };
+function asSummary({ content, path, followOutcome = null }: Subject): Summary {
+  if (content.kind === "summary") return content;
+  return { kind: "summary", count: 1, latest: content, latestOutcome: followOutcome, path };
 }
 
 /** It opens the screen that all its messages are about, or else the inbox. */

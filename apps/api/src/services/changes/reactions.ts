@@ -1,5 +1,11 @@
+import { injuryAlertReaction } from "../alerts/injuries";
 import { forecastReaction } from "../forecasts/reaction";
+import { settlementReaction } from "../settle-follows";
 import type { Reaction } from "./change";
 
 /** Each runs in this order, inside the transaction that makes the change. */
-export const reactions: readonly Reaction[] = [forecastReaction];
+export const reactions: readonly Reaction[] = [
+  forecastReaction,
+  settlementReaction,
+  injuryAlertReaction,
+];

@@ -1,4 +1,5 @@
+import { alertListener } from "../alerts/listener";
 import type { ForecastListener } from "./listener";
 
 /** Each runs in this order, inside the transaction that writes what it hears of. */
-export const listeners: readonly ForecastListener[] = [];
+export const listeners: readonly ForecastListener[] = [alertListener];

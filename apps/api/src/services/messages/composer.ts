@@ -22,6 +22,7 @@ export interface Subject {
   content: MessageContent;
   path: string;
   alert?: Alert;
+  followOutcome?: FollowOutcome | null;
 }
 
 export type ComposedMessage = Omit<Message, "id" | "createdAt" | "read">;
@@ -54,12 +55,13 @@ export async function composerFor(
   // An alert reads in a handful of ways, however many receive it.
   const composed = new Map<string, ComposedMessage>();
 
-  function subjectOf({ messageId, alertId, content }: StoredMessage): Subject {
+  function subjectOf({ messageId, alertId, content, predictedLabel }: StoredMessage): Subject {
     if (content?.kind === "summary") return { content, path: content.path };
     if (content) return { content, path: `/support/${content.ticketId}` };
     const alert = alerts.get(alertId);
     if (!alert) throw new Error(`Message ${messageId} has lost its alert.`);
-    return { content: alert.content, path: `/event/${alert.eventId}`, alert };
+    const followOutcome = followOutcomeOf(alert.content, predictedLabel);
+    return { content: alert.content, path: `/event/${alert.eventId}`, alert, followOutcome };
   }
 
   function maySeeForecast({ unlockedWeek }: StoredMessage, reader: Reader, alert: Alert): boolean {
@@ -68,10 +70,9 @@ export async function composerFor(
   }
 
   function compose(message: StoredMessage, reader: Reader): ComposedMessage {
-    const { content, path, alert } = subjectOf(message);
+    const { content, path, alert, followOutcome = null } = subjectOf(message);
     const language = languageOf(reader.locale);
     const forecast = alert && maySeeForecast(message, reader, alert) ? alert.forecast : null;
-    const followOutcome = followOutcomeOf(content, message.predictedLabel);
 
     const source = alert ? `alert ${alert.id}` : `message ${message.messageId}`;
     return getOrCreate(

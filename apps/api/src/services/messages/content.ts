@@ -1,6 +1,6 @@
 import type { Outcome, Probabilities, Side } from "@brierly/shared/outcomes";
 import type { Ending, InjuryStatus } from "@brierly/shared/records/match";
-import type { CalledOffStatus } from "@brierly/shared/schemas/follow";
+import type { CalledOffStatus, FollowOutcome } from "@brierly/shared/schemas/follow";
 import type { SportId } from "@brierly/shared/sports";
 
 // A message is stored as a kind with values, and put into words when it is read or sent.
@@ -36,6 +36,7 @@ export interface Summary {
   kind: "summary";
   count: number;
   latest: AlertContent | SupportReply;
+  latestOutcome: FollowOutcome | null;
   path: string;
 }
 

@@ -103,8 +103,8 @@ function wordShift(content: Content<"shift">, { t, forecast }: Telling): Wording
   return worded(t("shift.points", { points: Math.abs(to - from) }), `${match}.`, cause, move);
 }
 
-function wordSummary({ count, latest }: Summary, telling: Telling): Wording {
-  const { title, body } = wordMessage(latest, telling);
+function wordSummary({ count, latest, latestOutcome }: Summary, telling: Telling): Wording {
+  const { title, body } = wordMessage(latest, { ...telling, followOutcome: latestOutcome });
   return worded(telling.t("summary.title"), telling.t("summary.body", { count, title }), body);
 }
 
