@@ -6,6 +6,7 @@ import type { Decision } from "@brierly/importers/resolution/names/decisions";
 import { isIndividual, type EntityKind } from "@brierly/importers/resolution/names/entity";
 import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
 import { ApiError } from "@brierly/shared/errors";
+import type { SideDetails } from "@brierly/shared/records/match";
 import type {
   SourceBatch,
   SourceInjury,
@@ -37,11 +38,15 @@ export interface NewFixture
   away: Named;
 }
 
+type SideEdit = Pick<SideDetails, "regulationScore" | "periodScores" | "stats">;
+
 /** Whatever is left out stays as it is. */
 export interface EventEdit
   extends Start, Partial<Pick<SourceMatch, "status" | "clock" | "ending" | "winner">> {
   scoreHome?: number;
   scoreAway?: number;
+  home?: SideEdit;
+  away?: SideEdit;
 }
 
 export interface InjuryEdit extends Pick<SourceInjury, "sportId" | "status" | "reason" | "date"> {
@@ -132,8 +137,8 @@ function editedMatch(
     ref: event.id,
     sportId: event.sportId,
     competition: toName({ id: event.competitionId }),
-    home: { ...toName({ id: event.homeId }), score: score.scoreHome },
-    away: { ...toName({ id: event.awayId }), score: score.scoreAway },
+    home: { ...toName({ id: event.homeId }), ...edit.home, score: score.scoreHome },
+    away: { ...toName({ id: event.awayId }), ...edit.away, score: score.scoreAway },
   };
 }
 

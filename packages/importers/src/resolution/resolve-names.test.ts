@@ -239,6 +239,21 @@ describe("a folder's name", () => {
     expect(history.notes).toMatchObject([{ kind: "notice", file: "Downloads/mine.csv" }]);
   });
 
+  test("keeps two promoted teams with the rest of their file, and hides no lookalikes", async () => {
+    const inDownloads = (...pairings: string[]) =>
+      pairings.map((pairing) => match(`2026-08-01 ${pairing}`, inFolder("Downloads")));
+    const promoted = inDownloads("Alderwick v Foxes", "Mar City v Mar United", "Newby v Upton");
+    expect(competitionsIn(await resolve([...season(short), ...promoted]))).toEqual([
+      "Crown League",
+    ]);
+
+    const { asked } = await questionsOn([
+      ...season(short),
+      ...inDownloads("Foxearth Wanderers v Adlerwick"),
+    ]);
+    expect(asked).toEqual(["Adlerwick = Alderwick", "Foxearth Wanderers = Foxes"]);
+  });
+
   test("is the competition of fixtures between leagues", async () => {
     const history = await resolve([
       ...season(short),

@@ -14,15 +14,15 @@ export function isRecent(day: string, now: Date): boolean {
   return now.getTime() - Date.parse(day) < RECENT_MS;
 }
 
-function scoreOf(event: EventState | null, side: Side): number {
+export function scoreOf(event: EventState | null, side: Side): number {
   return (side === "home" ? event?.scoreHome : event?.scoreAway) ?? 0;
 }
 
-function redCardsOf(event: EventState | null, side: Side): number {
+export function redCardsOf(event: EventState | null, side: Side): number {
   return countRedCards(side, event?.details.incidents, event?.details[side]?.stats);
 }
 
-function periodsEnded(event: EventState): number {
+export function periodsEnded(event: EventState): number {
   const period = event.clock?.period ?? event.details.home?.periodScores?.length ?? 1;
   return event.clock?.inBreak ? period : period - 1;
 }

@@ -62,6 +62,17 @@ function circlesOf(inquiry: Inquiry, teams: Entity[]): Map<Entity, Set<string>> 
   );
 }
 
+/** Nothing says where the team plays: it has no match, or only fixtures under a folder's name. */
+function hasNoHome(inquiry: Inquiry, team: Entity): boolean {
+  const competitions = [...team.memberships.keys()].map((id) =>
+    inquiry.identities.directory.get(id),
+  );
+  return (
+    !inquiry.isSettled(team) &&
+    competitions.every((competition) => inquiry.isFolderName(competition))
+  );
+}
+
 /** A weak likeness counts between teams that move in the same competitions. */
 export function amongNeighbours(inquiry: Inquiry, leads: SpellingLead[]): SpellingLead[] {
   const open = leads.filter(({ newcomer, other }) => !inquiry.oneSourceKeepsBoth(newcomer, other));
@@ -69,7 +80,7 @@ export function amongNeighbours(inquiry: Inquiry, leads: SpellingLead[]): Spelli
   const circles = circlesOf(inquiry, unique(open.map((lead) => lead.newcomer)));
   return open.filter(({ newcomer, other }) => {
     const circle = circles.get(newcomer);
-    if (isIndividual(newcomer.sportId) || !circle || newcomer.memberships.size === 0) return true;
+    if (isIndividual(newcomer.sportId) || !circle || hasNoHome(inquiry, newcomer)) return true;
     return competitionsOf(inquiry, other).some((id) => circle.has(id));
   });
 }

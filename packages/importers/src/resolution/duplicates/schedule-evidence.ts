@@ -28,7 +28,7 @@ function count(tally: Tally, id: string, otherId: string): void {
 
 async function leadsFrom(inquiry: Inquiry, tally: Tally, what: string): Promise<Lead[]> {
   const { directory } = inquiry.identities;
-  await directory.loadIds([...tally.values()].flatMap((counts) => [...counts.keys()]));
+  await directory.loadWithNamesakes([...tally.values()].flatMap((counts) => [...counts.keys()]));
   return [...tally].flatMap(([id, counts]) =>
     [...counts].map(([otherId, weight]) => ({
       newcomer: directory.get(id),

@@ -1,6 +1,6 @@
 import { getOrCreate, unique } from "@brierly/shared/collections";
 
-import type { Alias, Catalogue, Entity } from "./entity";
+import { nameKey, type Alias, type Catalogue, type Entity } from "./entity";
 
 /** The part of the catalogue that one import touches, and what the import adds to it. */
 export class Directory {
@@ -42,6 +42,14 @@ export class Directory {
   async loadIds(ids: Iterable<string>): Promise<void> {
     const missing = unique(ids).filter((id) => !this.byId.has(id));
     if (missing.length > 0) this.include(await this.catalogue.withIds(missing));
+  }
+
+  /** With those who share their names, so that it is known whether a name singles one out. */
+  async loadWithNamesakes(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await this.loadIds(ids);
+    const keys = unique(ids).map((id) => nameKey(this.get(id), this.get(id).name));
+    this.include(await this.catalogue.withKeys(keys));
   }
 
   addAlias(entity: Entity, alias: Alias): void {

@@ -1,4 +1,4 @@
-import { getOrCreate } from "@brierly/shared/collections";
+import { getOrCreate, unique } from "@brierly/shared/collections";
 import { foldName } from "@brierly/shared/records/names";
 import type { Problem } from "@brierly/shared/records/source";
 import { dayNumber } from "@brierly/shared/rules/days";
@@ -51,6 +51,16 @@ async function findLeagues(
   }
 }
 
+/** In a file of one league, two teams that are both new belong to that league too. */
+function enterPromoted(
+  { leagues }: Identities,
+  pairings: Pairing[],
+  [league, another]: Entity[],
+): void {
+  if (!league || another) return;
+  for (const team of pairings.flat()) getOrCreate(leagues, team, () => league);
+}
+
 /** An alias accepted for one file in "Downloads" must not claim the next file saved there. */
 function requireOwnTeams(folder: Mention, competition: Entity, pairings: Pairing[]): void {
   if (!competition.stored) return;
@@ -89,7 +99,10 @@ export async function placeFolderFiles(
       continue;
     }
     identities.placedByTeams.add(folder);
-    const names = [...new Set(leagues)].map((league) => league.name).join(", ");
+    enterPromoted(identities, pairings, unique(leagues));
+    const names = unique(leagues)
+      .map((league) => league.name)
+      .join(", ");
     notes.push({
       file: folder.origin.file,
       cause: `names no competition, so its fixtures go to their teams' league: ${names}`,
