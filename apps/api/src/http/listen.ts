@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import http from "node:http";
 import https from "node:https";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
 import type { Env, Hono } from "hono";
@@ -26,7 +26,18 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function closeGracefully(server: http.Server): Promise<void> {
+function trackSockets(server: http.Server): Set<Socket> {
+  const sockets = new Set<Socket>();
+  server.on("connection", (socket) => {
+    sockets.add(socket);
+    socket.once("close", () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+async function closeGracefully(server: http.Server, sockets: Set<Socket>): Promise<void> {
+  // Node does not count a connection as idle until it has carried a request.
+  for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   const closeIdle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
   const cutOff = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
   await new Promise((resolve) => server.close(resolve));
@@ -46,11 +57,15 @@ export async function listen<E extends Env>(
 ): Promise<RunningServer> {
   const listener = getRequestListener(app.fetch);
   const server = tls ? https.createServer(tls, listener) : http.createServer(listener);
+  const sockets = trackSockets(server);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   try {
     await once(server.listen(port, host), "listening");
   } catch (error) {
     throw errorCodeOf(error) === "EADDRINUSE" ? portTaken(port, "PORT") : error;
   }
-  return { port: (server.address() as AddressInfo).port, close: () => closeGracefully(server) };
+  return {
+    port: (server.address() as AddressInfo).port,
+    close: () => closeGracefully(server, sockets),
+  };
 }
