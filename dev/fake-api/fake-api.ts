@@ -7,6 +7,7 @@ import { fakeMembership } from "./fake-membership";
 import { createFakeRouter } from "./fake-router";
 import { fakeSignIn } from "./fake-sign-in";
 import { createFakeState } from "./fake-state";
+import { fakeTickets } from "./fake-tickets";
 
 /** The real client over an in-memory handler, for running the app with no database. */
 export function createFakeApi(): Api {
@@ -16,6 +17,7 @@ export function createFakeApi(): Api {
     ...fakeMembership(state),
     ...fakeEvents(state),
     ...fakeMatchDay(state),
+    ...fakeTickets(state),
   ]);
   return createHttpApi({
     baseUrl: "http://fake-api.invalid",

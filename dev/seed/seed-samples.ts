@@ -11,6 +11,7 @@ import { inProcessWorker } from "../backend/workers";
 import { LONGEST_MATCH_MS } from "../samples/play";
 import { sampleFeed } from "../samples/sample-feed";
 import { seedLogins } from "./seed-logins";
+import { seedSupport } from "./seed-support";
 
 /** The service is made to have opened this long ago, so that some forecasts are already settled. */
 const OPEN_FOR_MS = 2 * DAY_MS;
@@ -28,8 +29,9 @@ async function fillFromEmpty(backend: Backend, now: Date): Promise<void> {
   await importUpload(backend.dependencies, { name: "sample-leagues.json", bytes });
   await backend.settle();
 
-  await seedLogins(backend);
+  const logins = await seedLogins(backend);
   await catchUp(backend, opening, now);
+  await seedSupport(backend, logins, now);
   // Last, because the key's presence is what marks a database as filled.
   await createFeedKey(backend.dependencies, "Simulated feed", DEV_FEED_KEY);
 }

@@ -1,14 +1,17 @@
+import { buildConsole } from "@brierly/dev/runner/build-console";
+
 import { createSampleDatabase } from "../../support/sample-database";
 import { serveWebBuild } from "./web-build";
 
 /**
- * Builds the app and fills one database, which each test worker then copies. To skip either while
+ * Builds the app and the console, and fills one database that each test copies. To save time while
  * writing tests, set APP_URL to a running `npm run dev`, or SAMPLE_DATABASE to a filled database.
  */
 export default async function setUp() {
   const [site, database] = await Promise.all([
     process.env.APP_URL ? undefined : serveWebBuild(),
     process.env.SAMPLE_DATABASE ? undefined : createSampleDatabase(),
+    buildConsole(),
   ]);
   process.env.APP_URL ??= site?.url;
   process.env.SAMPLE_DATABASE ??= database?.name;
