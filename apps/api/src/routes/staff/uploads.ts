@@ -1,11 +1,12 @@
 import { csvTemplate } from "@brierly/importers/templates";
 import { uploadRoutes } from "@brierly/shared/routes/staff-uploads";
+import { requireAllowedSize } from "@brierly/shared/rules/uploads";
 
 import type { Dependencies } from "../../dependencies";
 import { endpoint, type Endpoint } from "../../http/endpoint";
 import { listUploads } from "../../repositories/uploads";
 import { checkAgain, discardUpload, startImport } from "../../services/uploads/manage";
-import { receiveUpload, requireAllowedSize } from "../../services/uploads/receive";
+import { receiveUpload } from "../../services/uploads/receive";
 
 export function uploadEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -4,6 +4,7 @@ import type { Side } from "@brierly/shared/outcomes";
 import type { EditableEvent } from "@brierly/shared/routes/staff-data";
 import { countRedCards } from "@brierly/shared/rules/red-cards";
 import type { EventEntry, FixtureEntry, SideEntry } from "@brierly/shared/schemas/data-edits";
+import type { SportId } from "@brierly/shared/sports";
 
 import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
@@ -13,6 +14,8 @@ import { findEventRecords } from "../../repositories/event-records";
 import { describeEvent } from "../events";
 import { addFixture, editEvent, type EventEdit } from "../staff-edits";
 import { audited, type Actor } from "./audit";
+
+const SPORTS_WITH_RED_CARDS: SportId[] = ["football", "rugby", "handball"];
 
 async function requireListing(db: Database, id: string): Promise<EventListing> {
   const listing = await findListing(db, id);
@@ -37,8 +40,9 @@ function titleOf({ homeName, awayName }: EventListing): string {
   return `${homeName} v ${awayName}`;
 }
 
-function toSideEntry(details: EventDetails, side: Side): SideEntry {
+function toSideEntry(sportId: SportId, details: EventDetails, side: Side): SideEntry {
   const { stats, regulationScore } = details[side] ?? {};
+  if (!SPORTS_WITH_RED_CARDS.includes(sportId)) return { regulationScore };
   return { regulationScore, redCards: countRedCards(side, details.incidents, stats) };
 }
 
@@ -62,8 +66,8 @@ export async function readEditableEvent(
     event: describeEvent(listing, false, clock.now()),
     play: {
       winner: details.winner,
-      home: toSideEntry(details, "home"),
-      away: toSideEntry(details, "away"),
+      home: toSideEntry(listing.sportId, details, "home"),
+      away: toSideEntry(listing.sportId, details, "away"),
     },
     lastEdit,
   };

@@ -1,5 +1,5 @@
 import { ApiError } from "@brierly/shared/errors";
-import { limits } from "@brierly/shared/limits";
+import { requireAllowedSize } from "@brierly/shared/rules/uploads";
 
 import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
@@ -7,16 +7,9 @@ import { deleteUpload, insertUpload, insertUploadPart } from "../../repositories
 import { audited, type Actor } from "../staff/audit";
 import { handToWorker, uploadDeed } from "./manage";
 
-const MIB = 1024 * 1024;
-const PART_BYTES = 2 * MIB;
+const PART_BYTES = 2 * 1024 * 1024;
 
 type Body = AsyncIterable<Uint8Array> | Uint8Array[];
-
-export function requireAllowedSize(bytes: number): void {
-  if (bytes > limits.importedFileBytes) {
-    throw new ApiError("too_large", `A file may be at most ${limits.importedFileBytes / MIB} MiB.`);
-  }
-}
 
 async function* inParts(body: Body): AsyncGenerator<Buffer> {
   let held: Uint8Array[] = [];

@@ -1,0 +1,9 @@
+import react from "@vitejs/plugin-react";
+import { defineConfig } from "vite";
+
+export default defineConfig({
+  base: "/console/",
+  plugins: [react()],
+  // The content security policy allows no data: addresses.
+  build: { assetsInlineLimit: 0 },
+});
