@@ -6,6 +6,7 @@ import * as analyses from "./003-analyses";
 import * as live from "./004-live";
 import * as followsAndAlerts from "./005-follows-and-alerts";
 import * as support from "./007-support";
+import * as searchAndOutlooks from "./008-search-and-outlooks";
 
 /** Listed by hand so that the server's bundle carries them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   "004-live": live,
   "005-follows-and-alerts": followsAndAlerts,
   "007-support": support,
+  "008-search-and-outlooks": searchAndOutlooks,
 };

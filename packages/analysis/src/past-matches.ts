@@ -10,9 +10,8 @@ export function periodScoresOf({ home, away }: Match): [number, number][] | unde
   return home.periodScores?.map((score, period) => [score, away.periodScores?.[period] ?? 0]);
 }
 
-/** Results as a head-to-head or a match history lists them, newest first. */
-export function listPastMatches(matches: readonly PlayedMatch[], names: Names): PastMatch[] {
-  return newestFirst(matches).map((match) => ({
+export function describePastMatch(match: Match, names: Names): PastMatch {
+  return {
     date: match.date,
     score: `${match.home.score}–${match.away.score}`,
     competition: lookUp(names, match.competitionId).name,
@@ -23,5 +22,10 @@ export function listPastMatches(matches: readonly PlayedMatch[], names: Names): 
     result: resultOf(match),
     surface: match.surface,
     sets: sports[match.sportId].periods.kind === "set" ? periodScoresOf(match) : undefined,
-  }));
+  };
+}
+
+/** Results as a head-to-head or a match history lists them, newest first. */
+export function listPastMatches(matches: readonly PlayedMatch[], names: Names): PastMatch[] {
+  return newestFirst(matches).map((match) => describePastMatch(match, names));
 }

@@ -12,7 +12,7 @@ type Appearances = Record<Side, Appearance[]>;
 
 const FEWEST_SEASON_MATCHES = 5;
 
-function latestYear(appearances: readonly Appearance[]): Appearance[] {
+export function latestYear(appearances: readonly Appearance[]): Appearance[] {
   const [latest] = appearances;
   if (!latest) return [];
   const yearBefore = shiftDay(latest.match.date, -YEAR_DAYS);

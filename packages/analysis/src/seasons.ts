@@ -3,7 +3,7 @@ import { dayNumber } from "@brierly/shared/rules/days";
 
 import { newestFirst } from "./appearances";
 
-type Dated = Pick<Match, "date" | "season">;
+export type Dated = Pick<Match, "date" | "season">;
 
 export const LONGEST_SEASON_DAYS = 365;
 /** Longer than a winter break and shorter than a summer one. */
@@ -34,4 +34,19 @@ export function seasonUpTo<Played extends Match>(
     season.push(match);
   }
   return season;
+}
+
+/** The whole season that `within` belongs to, its later matches included, newest first. */
+export function seasonAround(within: Dated, matches: readonly Match[]): Match[] {
+  const last = { ...within };
+  for (const match of newestFirst(matches).reverse()) {
+    if (match.date < within.date) continue;
+
+    const bothNamed = last.season !== undefined && match.season !== undefined;
+    if (bothNamed && match.season !== last.season) continue;
+    if (!bothNamed && daysBetween(last, match) > OFF_SEASON_DAYS) break;
+    last.date = match.date;
+    last.season ??= match.season;
+  }
+  return seasonUpTo(last, matches);
 }

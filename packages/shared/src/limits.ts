@@ -7,6 +7,8 @@ export const limits = {
   feedEvents: 5000,
   importedFileBytes: 256 * MIB,
   pageRows: 200,
+  searchCharacters: 60,
+  favourites: 100,
   /** The date strip shows today and this many days after it. */
   daysAhead: 7,
   /** Results reach this many days back. */

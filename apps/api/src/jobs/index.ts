@@ -4,6 +4,7 @@ import { checkPurchases } from "./check-purchases";
 import { fanOutAlerts } from "./fan-out-alerts";
 import { findRefunds } from "./find-refunds";
 import { forecast } from "./forecast";
+import { outlooks } from "./outlooks";
 import { processUpload } from "./process-upload";
 import { prune } from "./prune";
 import { reviewShifts } from "./review-shifts";
@@ -21,6 +22,7 @@ export type Job<Name extends JobName> = (
 export const jobs: { [Name in JobName]: Job<Name> } = {
   sweep,
   forecast,
+  outlooks,
   checkPurchases,
   findRefunds,
   revokeAppleGrant,

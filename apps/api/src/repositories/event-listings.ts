@@ -81,21 +81,25 @@ function ofSport(query: ListingQuery, sportId: SportId | undefined): ListingQuer
 }
 
 /** A fixture without a time keeps its date in every zone. */
+export function selectDay(db: Database, { day, from, until, sportId }: DayWindow): ListingQuery {
+  return ofSport(selectListings(db), sportId).where(
+    sql<boolean>`(
+      (events.time_confirmed and events.starts_at >= ${from} and events.starts_at < ${until})
+      or (not events.time_confirmed and events.date = ${day})
+    )`,
+  );
+}
+
 export function listDay(
   db: Database,
-  { day, from, until, sportId }: DayWindow,
+  window: DayWindow,
   after: DayPosition | undefined,
   limit: number,
 ): Promise<EventListing[]> {
   const order = sql`array_position(${sportIds}::text[], events.sport_id),
     competitions.name, events.competition_id, events.starts_at, events.id`;
 
-  let query = ofSport(selectListings(db), sportId).where(
-    sql<boolean>`(
-      (events.time_confirmed and events.starts_at >= ${from} and events.starts_at < ${until})
-      or (not events.time_confirmed and events.date = ${day})
-    )`,
-  );
+  let query = selectDay(db, window);
   if (after) {
     const [afterSport, ...rest] = after;
     const position = sql.join([sportIds.indexOf(afterSport) + 1, ...rest]);

@@ -23,6 +23,7 @@ export const mergeReferences: readonly MergeReference[] = [
     to: "participants",
     uniqueWith: ["key", "source", "scope"],
   },
+  { table: "searchNames", column: "entityId", to: "participants", uniqueWith: ["words"] },
   { table: "teamStems", column: "teamId", to: "participants", uniqueWith: ["stem"] },
   {
     table: "competitionTeams",

@@ -64,12 +64,7 @@ async function loadWithoutPlayers(db: Database, matches: MatchQuery): Promise<Pl
   return rows.map(toMatch).filter(isPlayed);
 }
 
-/** Each side's latest results, in no order. Past the last ten, only its last year of play counts. */
-export async function loadLatestResults(
-  db: Database,
-  sideIds: readonly string[],
-  count: number,
-): Promise<PlayedMatch[]> {
+function selectLatestResults(db: Database, sideIds: readonly string[], count: number): MatchQuery {
   const newest = sql`order by date desc, id desc`;
   const latestIds = sql`
     select distinct latest.id
@@ -84,8 +79,26 @@ export async function loadLatestResults(
     ) latest
     where place <= ${RECENT_MATCHES} or age < ${YEAR_DAYS}
   `;
-  const rows = await selectByIds(db, latestIds).execute();
+  return selectByIds(db, latestIds);
+}
+
+/** Each side's latest results, in no order. Past the last ten, only its last year of play counts. */
+export async function loadLatestResults(
+  db: Database,
+  sideIds: readonly string[],
+  count: number,
+): Promise<PlayedMatch[]> {
+  const rows = await selectLatestResults(db, sideIds, count).execute();
   return rows.map(toMatch).filter(isPlayed);
+}
+
+/** The same for one side, without players. */
+export function loadLatestScores(
+  db: Database,
+  sideId: string,
+  count: number,
+): Promise<PlayedMatch[]> {
+  return loadWithoutPlayers(db, selectLatestResults(db, [sideId], count));
 }
 
 /** Every result between the two sides of each fixture, in no order and without players. */

@@ -5,16 +5,19 @@ import { alertEndpoints } from "./alerts";
 import { analysisEndpoints } from "./analyses";
 import { authEndpoints } from "./auth";
 import { eventEndpoints } from "./events";
+import { favouriteEndpoints } from "./favourites";
 import { followEndpoints } from "./follows";
 import { inboxEndpoints } from "./inbox";
 import { ingestEndpoints } from "./ingest";
 import { meEndpoints } from "./me";
 import { pageEndpoints } from "./pages";
+import { searchEndpoints } from "./search";
 import { staffDataEndpoints } from "./staff/data";
 import { oversightEndpoints } from "./staff/oversight";
 import { staffSessionEndpoints } from "./staff/session";
 import { staffTicketEndpoints } from "./staff/tickets";
 import { uploadEndpoints } from "./staff/uploads";
+import { subjectPageEndpoints } from "./subject-pages";
 import { subscriptionEndpoints } from "./subscriptions";
 import { ticketEndpoints } from "./tickets";
 
@@ -27,6 +30,9 @@ export function productEndpoints(dependencies: Dependencies): Endpoint[] {
     ...pageEndpoints(dependencies),
     ...eventEndpoints(dependencies),
     ...analysisEndpoints(dependencies),
+    ...searchEndpoints(dependencies),
+    ...favouriteEndpoints(dependencies),
+    ...subjectPageEndpoints(dependencies),
     ...followEndpoints(dependencies),
     ...alertEndpoints(dependencies),
     ...inboxEndpoints(dependencies),

@@ -6,7 +6,7 @@ import type { Match } from "@brierly/shared/records/match";
 import { shiftDay } from "@brierly/shared/rules/days";
 
 import type { Database } from "../database/schema";
-import { loadLeagueRules } from "../repositories/analysis-facts";
+import { loadLeagueRules, type LeagueRules } from "../repositories/analysis-facts";
 import { loadResultsSince } from "../repositories/past-results";
 
 type Moment = Pick<Match, "date" | "season">;
@@ -15,6 +15,18 @@ export interface LeagueSeason {
   /** Its results, newest first. */
   season: PlayedMatch[];
   table: TableRow[];
+}
+
+/** A season's table, with that season's deductions. `teamIds` adds teams that are yet to play. */
+export function tableOf(
+  results: readonly PlayedMatch[],
+  rules: LeagueRules,
+  seasonName: string | undefined,
+  teamIds?: readonly string[],
+): TableRow[] {
+  const deducted = rules.deductions.filter(({ season }) => season === seasonName);
+  const deductions = new Map(deducted.map(({ teamId, points }) => [teamId, points]));
+  return buildTable(results, { points: rules.points, deductions, teamIds });
 }
 
 /** Loads a league once, to give its season as it stands for any match from `firstDay` on. */
@@ -33,9 +45,7 @@ export async function loadLeague(
   function seasonAt(moment: Moment): LeagueSeason {
     const season = seasonUpTo(moment, results);
     const name = [moment, ...season].find((match) => match.season !== undefined)?.season;
-    const deducted = rules.deductions.filter((deduction) => deduction.season === name);
-    const deductions = new Map(deducted.map(({ teamId, points }) => [teamId, points]));
-    return { season, table: buildTable(season, { points: rules.points, deductions }) };
+    return { season, table: tableOf(season, rules, name) };
   }
 
   const seasons = new Map<string, LeagueSeason>();

@@ -7,6 +7,7 @@ import type { PurchaseChecks } from "../repositories/purchase-checks";
 export interface JobPayloads {
   sweep: Record<string, never>;
   forecast: { poolId: string };
+  outlooks: { poolId: string };
   checkPurchases: PurchaseChecks;
   findRefunds: Record<string, never>;
   revokeAppleGrant: Record<string, never>;

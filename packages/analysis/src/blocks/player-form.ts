@@ -43,7 +43,10 @@ function scoringLines({ match, side, own }: Appearance): PlayerLine[] {
   ]);
 }
 
-function reboundsOf({ offensiveRebounds, defensiveRebounds }: PlayerStats): number | undefined {
+export function reboundsOf({
+  offensiveRebounds,
+  defensiveRebounds,
+}: PlayerStats): number | undefined {
   if (offensiveRebounds === undefined || defensiveRebounds === undefined) return undefined;
   return offensiveRebounds + defensiveRebounds;
 }

@@ -45,15 +45,23 @@ const measuresBySport: Partial<Record<SportId, Measure[]>> = {
   ],
 };
 
+export function scoringMeasures(sportId: SportId): Measure[] {
+  return measuresBySport[sportId] ?? scoring("points");
+}
+
+export function winRate(key: LabelKey): Measure {
+  return share(key, (appearance) => Number(verdictOf(appearance) === "W"));
+}
+
 /** The share of matches won, with the record behind it. */
 export function winRateRow(
   key: LabelKey,
   appearances: Record<Side, readonly Appearance[]>,
 ): DuelRow | undefined {
-  const winRate = share(key, (appearance) => Number(verdictOf(appearance) === "W"));
+  const measure = winRate(key);
   return duelRow(
-    winRate,
-    (side) => winRate.over(appearances[side]),
+    measure,
+    (side) => measure.over(appearances[side]),
     (side) => describeRecord(appearances[side]),
   );
 }
@@ -64,7 +72,7 @@ export function tableRowOf({ table, fixture }: Evidence, side: Side): TableRow |
 
 export function seasonStats(study: Study): DuelBlock | undefined {
   const { fixture, sample } = study;
-  const measures = measuresBySport[fixture.sportId] ?? scoring("points");
+  const measures = scoringMeasures(fixture.sportId);
   const position = duelRow(
     { key: "tablePosition", format: "ordinal", better: "lower" },
     (side) => tableRowOf(study, side)?.position,

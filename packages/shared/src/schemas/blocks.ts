@@ -6,7 +6,7 @@ import { clockSchema } from "./event";
 import { dayField, idField, outcomeField, probabilityField, sideField } from "./fields";
 
 /** How the app writes a number. A `percent` value lies between 0 and 1. */
-const formatField = z.enum([
+export const formatField = z.enum([
   "integer",
   "decimal",
   "precise",

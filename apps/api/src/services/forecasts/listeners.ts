@@ -1,5 +1,6 @@
 import { alertListener } from "../alerts/listener";
+import { outlookListener } from "../seasons/listener";
 import type { ForecastListener } from "./listener";
 
 /** Each runs in this order, inside the transaction that writes what it hears of. */
-export const listeners: readonly ForecastListener[] = [alertListener];
+export const listeners: readonly ForecastListener[] = [alertListener, outlookListener];

@@ -121,3 +121,12 @@ export async function replayPool(db: Database, pool: Pool): Promise<ReplayState>
   if (run.resultsStored >= LARGE_REPLAY_RESULTS) await refreshStatistics(db);
   return state;
 }
+
+/** The models' present state, with nothing written. Undefined while the pool has no checkpoint. */
+export async function restoreState(db: Database, pool: Pool): Promise<ReplayState | undefined> {
+  const checkpoint = await findLatestCheckpoint(db, pool);
+  if (!checkpoint) return undefined;
+  const steps = replay(checkpoint.state, await loadStretch(db, pool.id, checkpoint.resumeDay));
+  while (!steps.next().done) await setImmediate();
+  return checkpoint.state;
+}
