@@ -20,7 +20,6 @@ import { EventNotice } from "./header/event-notice";
 import { MatchHeader } from "./header/match-header";
 import { UnopenedAnalysis } from "./unopened-analysis";
 
-const CRAMPED_BELOW = 320;
 const TWO_COLUMNS_FROM = 660;
 
 interface AnalysisScreenProps {
@@ -41,8 +40,7 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
   const layout = useLayout();
   const taken = 2 * space.lg + (embedded ? size.rail + size.list : 0);
   const { width, onLayout } = useMeasuredWidth(layout.width - taken);
-  const room = width / Math.max(1, layout.fontScale);
-  const wide = room >= TWO_COLUMNS_FROM;
+  const wide = width >= TWO_COLUMNS_FROM * Math.max(1, layout.fontScale);
 
   function refresh(): Promise<unknown> {
     const running = [analysisQuery, eventQuery].filter(({ isEnabled }) => isEnabled);
@@ -66,7 +64,7 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
             event={event}
             analysis={analysis}
             wide={wide}
-            cramped={room < CRAMPED_BELOW}
+
             withCompetition={embedded}
           />
         )}

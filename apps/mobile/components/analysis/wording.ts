@@ -38,6 +38,12 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(" · ");
 }
 
+/** In letters. A line cannot break inside a word, so this is the room that the names need. */
+export function longestWordIn(...names: string[]): number {
+  const words = names.flatMap((name) => name.split(/[\s-]/));
+  return Math.max(...words.map((word) => word.length));
+}
+
 function writeFigure(value: number, style: NumberFormat, format: Format): string {
   switch (style) {
     case "integer":

@@ -6,12 +6,14 @@ import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 
 import type { Matchup } from "../matchup";
+import { useIsCramped } from "../use-is-cramped";
 import { useWording } from "../wording";
 
 export type RowLook = "headline" | "plain" | "bars";
 
 /** A length cannot stand for a place in a table, nor for a figure that may be negative. */
 const formatsWithoutBars: readonly NumberFormat[] = ["ordinal", "signed", "signedInteger"];
+const nameLook = { variant: "caption", color: "textSoft", textAlign: "center" } as const;
 const edges = { home: "flex-start", away: "flex-end" } as const;
 
 function leaderOf({ home, away, better }: DuelRow): Side | null {
@@ -90,6 +92,7 @@ export function DuelLine({ row, look, matchup }: DuelLineProps): ReactElement {
   const written = { home: figure(row.home, row.format), away: figure(row.away, row.format) };
   const leader = look === "bars" && written.home !== written.away ? leaderOf(row) : null;
   const hasDetails = row.homeDetail !== undefined || row.awayDetail !== undefined;
+  const isNameAbove = useIsCramped() && hasDetails;
 
   function readingOf(side: Side): string {
     const detail = row[`${side}Detail`];
@@ -109,6 +112,7 @@ export function DuelLine({ row, look, matchup }: DuelLineProps): ReactElement {
 
   return (
     <Figure label={`${name}: ${sides.map(readingOf).join(", ")}`}>
+      {isNameAbove && <Text {...nameLook}>{name}</Text>}
       <Row gap="xs">
         {valueOf("home")}
         {hasDetails && (
@@ -116,8 +120,8 @@ export function DuelLine({ row, look, matchup }: DuelLineProps): ReactElement {
             {row.homeDetail}
           </Text>
         )}
-        <Text variant="caption" color="textSoft" textAlign="center" flex={1}>
-          {name}
+        <Text {...nameLook} flex={1}>
+          {!isNameAbove && name}
         </Text>
         {hasDetails && (
           <Text variant="caption" minWidth={52} textAlign="right">

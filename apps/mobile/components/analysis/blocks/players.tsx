@@ -1,7 +1,6 @@
 import type { PlayersBlock } from "@brierly/shared/schemas/blocks";
 import { Badge } from "@brierly/ui/badge";
 import { Figure } from "@brierly/ui/figure";
-import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -10,14 +9,13 @@ import { useTranslation } from "react-i18next";
 import type { Matchup } from "../matchup";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
+import { useIsCramped } from "../use-is-cramped";
 import { isKnownMetric, useWording } from "../wording";
 
 type Column = PlayersBlock["columns"][number];
 
 /** The columns of figures share this much of a row. */
 const FIGURES_WIDTH = 152;
-/** On a narrower display the figures go under the name. */
-const ONE_LINE_FROM = 360;
 
 interface CellProps {
   column: Column;
@@ -47,8 +45,7 @@ export function Players({
 }): ReactElement {
   const { t } = useTranslation("analysis");
   const { metric, figure } = useWording();
-  const layout = useLayout();
-  const isStacked = layout.hasLargeText || layout.width < ONE_LINE_FROM;
+  const isStacked = useIsCramped();
   const columns = block.columns
     .map((column, index) => ({ ...column, index }))
     .filter(isKnownMetric);

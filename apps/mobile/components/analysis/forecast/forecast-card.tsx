@@ -5,7 +5,7 @@ import { Card } from "@brierly/ui/card";
 import { ProbabilityFigures } from "@brierly/ui/probability";
 import { Text } from "@brierly/ui/text";
 import Cpu from "lucide-react-native/icons/cpu";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sharesOf, type Matchup } from "../matchup";
@@ -30,7 +30,10 @@ interface ForecastCardProps {
   matchup: Matchup;
 }
 
-export function ForecastCard({ analysis, matchup }: ForecastCardProps): ReactElement {
+export const ForecastCard = memo(function ForecastCard({
+  analysis,
+  matchup,
+}: ForecastCardProps): ReactElement {
   const { t } = useTranslation("analysis");
   const model = useWording().model(analysis.model);
   const { status } = analysis.event;
@@ -59,4 +62,4 @@ export function ForecastCard({ analysis, matchup }: ForecastCardProps): ReactEle
       <ReliabilityPanel index={analysis.reliability} record={analysis.trackRecord} live={live} />
     </Card>
   );
-}
+});

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../lib/i18n/locale-provider";
 import { ExplainedCard } from "../explained-card";
 import type { Matchup } from "../matchup";
+import { useIsCramped } from "../use-is-cramped";
 import { baselineOf, factorsOf, summariseWhy, type Factor } from "./why-summary";
 
 const BARS_WIDTH = 84;
@@ -48,7 +49,31 @@ interface FactorRowProps {
   color: ColorName;
 }
 
-function FactorRow({ factor: { key, points }, scale, color }: FactorRowProps): ReactElement {
+function FactorBar({ factor: { points }, scale, color }: FactorRowProps): ReactElement {
+  return (
+    <Row aria-hidden width={BARS_WIDTH} alignSelf="stretch">
+      <Stack
+        position="absolute"
+        top={0}
+        bottom={0}
+        left={scale.axis}
+        width={1}
+        backgroundColor="borderStrong"
+      />
+      <Stack
+        marginLeft={scale.axis + (points < 0 ? points * scale.perPoint : 1)}
+        width={Math.abs(points) * scale.perPoint}
+        height={12}
+        borderRadius={3}
+        backgroundColor={color}
+      />
+    </Row>
+  );
+}
+
+function FactorRow(props: FactorRowProps): ReactElement {
+  const { key, points } = props.factor;
+  const isCramped = useIsCramped();
   const { t } = useTranslation("analysis");
   const format = useFormat();
   return (
@@ -57,24 +82,8 @@ function FactorRow({ factor: { key, points }, scale, color }: FactorRowProps): R
         <Text variant="label">{t(`factors.${key}.name`)}</Text>
         <Text variant="caption">{t(`factors.${key}.hint`)}</Text>
       </Stack>
-      <Row aria-hidden width={BARS_WIDTH} alignSelf="stretch">
-        <Stack
-          position="absolute"
-          top={0}
-          bottom={0}
-          left={scale.axis}
-          width={1}
-          backgroundColor="borderStrong"
-        />
-        <Stack
-          marginLeft={scale.axis + (points < 0 ? points * scale.perPoint : 1)}
-          width={Math.abs(points) * scale.perPoint}
-          height={12}
-          borderRadius={3}
-          backgroundColor={color}
-        />
-      </Row>
-      <Text fontFamily="bold" color={color} minWidth={30} textAlign="right" flexShrink={0}>
+      {!isCramped && <FactorBar {...props} />}
+      <Text fontFamily="bold" color={props.color} minWidth={30} textAlign="right" flexShrink={0}>
         {format.signed(points)}
       </Text>
     </Row>

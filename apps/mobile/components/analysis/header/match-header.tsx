@@ -5,6 +5,7 @@ import { Card } from "@brierly/ui/card";
 import { Row, Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 
+import { useIsCramped } from "../use-is-cramped";
 import { CompetitionLine } from "./competition-link";
 import { Scoreboard } from "./scoreboard";
 import { SideSummary } from "./side-summary";
@@ -14,13 +15,12 @@ interface MatchHeaderProps {
   /** Absent in a preview. */
   analysis: Analysis | undefined;
   wide: boolean;
-  /** With no room between the names, the score goes above them. */
-  cramped: boolean;
   withCompetition: boolean;
 }
 
 export function MatchHeader(props: MatchHeaderProps): ReactElement {
-  const { event, analysis, wide, cramped, withCompetition } = props;
+  const { event, analysis, wide, withCompetition } = props;
+  const cramped = useIsCramped();
   const competition = withCompetition && <CompetitionLine event={event} />;
   const scoreboard = <Scoreboard event={event} periodScores={analysis?.periodScores} />;
 

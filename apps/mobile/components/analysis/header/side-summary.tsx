@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../lib/i18n/locale-provider";
 import { PageLink, sidePage } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
-import { joinDetails } from "../wording";
+import { joinDetails, longestWordIn } from "../wording";
 
 interface SideSummaryProps {
   event: SportEvent;
@@ -32,8 +32,7 @@ const nameSizes = ["heading", "cardTitle", "label", "captionStrong"] as const;
 const LONG_WORD_LENGTHS = [11, 13];
 
 function nameSize({ homeName, awayName }: SportEvent, wide: boolean): TextProps["variant"] {
-  const words = `${homeName} ${awayName}`.split(/[\s-]/);
-  const longest = Math.max(...words.map((word) => word.length));
+  const longest = longestWordIn(homeName, awayName);
   const stepsDown = LONG_WORD_LENGTHS.filter((length) => longest > length).length;
   return nameSizes[wide ? stepsDown : stepsDown + 1];
 }

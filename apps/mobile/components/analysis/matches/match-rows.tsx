@@ -11,13 +11,18 @@ import { PageLink, sidePage } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
-import { joinDetails, useWording } from "../wording";
+import { useIsCramped } from "../use-is-cramped";
+import { joinDetails, longestWordIn, useWording } from "../wording";
 import { resultFor, scoresFor, sideIn } from "./past-match";
 
 interface MatchProps {
   match: PastMatch;
   sportId: SportId;
 }
+
+const LONGEST_WORD_BESIDE_DATE = 12;
+const dateBeside = { width: 68 } as const;
+const dateAbove = { width: "100%", textAlign: "center", marginTop: "sm" } as const;
 
 function Scores({ match, side }: { match: PastMatch; side: Side }): ReactElement {
   return (
@@ -53,30 +58,33 @@ function MeetingSide({ match, sportId, side }: MatchProps & { side: Side }): Rea
   );
 }
 
-/** One meeting of two sides. Players have no home side, so their row leads with the winner. */
-export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
+function WinnerRow({ match, winner }: { match: PastMatch; winner: Side }): ReactElement {
   const { t } = useTranslation("analysis");
   const { metric } = useWording();
   const month = useFormat().date(match.date, "shortMonthYear");
-
-  if (sports[sportId].playedBy === "players" && match.result !== "draw") {
-    const name = match[`${match.result}Name`];
-    return (
-      <RuledRow>
-        <NamedLink
-          page="player"
-          id={match[`${match.result}Id`]}
-          title={t("won", { name })}
-          detail={joinDetails(month, match.surface && metric(match.surface)?.name)}
-          crest={name}
-        />
-        <Scores match={match} side={match.result} />
-      </RuledRow>
-    );
-  }
+  const name = match[`${winner}Name`];
   return (
     <RuledRow>
-      <Text variant="caption" width={68}>
+      <NamedLink
+        page="player"
+        id={match[`${winner}Id`]}
+        title={t("won", { name })}
+        detail={joinDetails(month, match.surface && metric(match.surface)?.name)}
+        crest={name}
+      />
+      <Scores match={match} side={winner} />
+    </RuledRow>
+  );
+}
+
+function HomeAndAwayRow({ match, sportId }: MatchProps): ReactElement {
+  const month = useFormat().date(match.date, "shortMonthYear");
+  const isCramped = useIsCramped();
+  const isStacked =
+    isCramped || longestWordIn(match.homeName, match.awayName) > LONGEST_WORD_BESIDE_DATE;
+  return (
+    <RuledRow flexWrap="wrap" rowGap={0}>
+      <Text variant="caption" {...(isStacked ? dateAbove : dateBeside)}>
         {month}
       </Text>
       <MeetingSide match={match} sportId={sportId} side="home" />
@@ -84,6 +92,14 @@ export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
       <MeetingSide match={match} sportId={sportId} side="away" />
     </RuledRow>
   );
+}
+
+/** One meeting of two sides. Players have no home side, so their row leads with the winner. */
+export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
+  if (sports[sportId].playedBy === "players" && match.result !== "draw") {
+    return <WinnerRow match={match} winner={match.result} />;
+  }
+  return <HomeAndAwayRow match={match} sportId={sportId} />;
 }
 
 /** A match as one team or player lived it: against whom, by what score, won or lost. */
