@@ -10,6 +10,7 @@ import { startBackend, type Backend, type BackendOptions } from "../backend/star
 import { inProcessWorker } from "../backend/workers";
 import { LONGEST_MATCH_MS } from "../samples/play";
 import { sampleFeed } from "../samples/sample-feed";
+import { seedFollows } from "./seed-follows";
 import { seedLogins } from "./seed-logins";
 import { seedSupport } from "./seed-support";
 
@@ -30,6 +31,7 @@ async function fillFromEmpty(backend: Backend, now: Date): Promise<void> {
   await backend.settle();
 
   const logins = await seedLogins(backend);
+  await seedFollows(backend, logins, { opening, now });
   await catchUp(backend, opening, now);
   await seedSupport(backend, logins, now);
   // Last, because the key's presence is what marks a database as filled.

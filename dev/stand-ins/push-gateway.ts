@@ -29,7 +29,10 @@ const requestSchema = z.object({
 });
 
 /** A notification as it came, once for each of its tokens. */
-export type ReceivedPush = z.infer<typeof notificationSchema> & { token: string };
+export type ReceivedPush = z.infer<typeof notificationSchema> & {
+  token: string;
+  receivedAt: number;
+};
 
 export interface StandInGateway extends StandIn {
   /** The latest pushes, oldest first. */
@@ -67,19 +70,24 @@ export function createStandInGateway(): StandInGateway {
       return context.json({ code: 400, message: z.prettifyError(request.error) }, 400);
     }
     const pushes = request.data.notifications.flatMap((notification) =>
-      notification.tokens.map((token) => ({ token, ...notification })),
+      notification.tokens.map((token) => ({ token, receivedAt: Date.now(), ...notification })),
     );
     received.push(...pushes);
     received.splice(0, received.length - MOST_REMEMBERED);
     return context.json({ success: "ok", counts: pushes.length, logs: pushes.flatMap(failureLog) });
   });
 
+  const controls = new Hono().get("/dev/pushes", (context) => {
+    const wanted = context.req.query("token");
+    return context.json({ pushes: received.filter(({ token }) => !wanted || token === wanted) });
+  });
+
   return {
     service,
+    controls,
     received,
     failingTokens,
     interfere: interference.set,
-    controls: new Hono().get("/dev/pushes", (context) => context.json({ pushes: received })),
     environment: (serviceUrl) => ({ PUSH_GATEWAY_URL: `${serviceUrl}/gorush` }),
   };
 }

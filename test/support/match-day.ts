@@ -9,6 +9,7 @@ import {
 } from "@brierly/api/repositories/revisions";
 import { alertListener } from "@brierly/api/services/alerts/listener";
 import { createFeedKey } from "@brierly/api/services/feed-keys";
+import { importUpload } from "@brierly/api/services/import-files";
 import { DEV_FEED_KEY } from "@brierly/dev/backend/keys";
 import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
 import { alertRoutes } from "@brierly/shared/routes/alerts";
@@ -39,6 +40,10 @@ export async function addFavourite(
 
 export function postFeed(server: TestServer, body: Feed) {
   return server.guest.call(ingestRoute, { body }, { token: DEV_FEED_KEY });
+}
+
+export function importFile(server: TestServer, document: Feed) {
+  return importUpload(server, { name: "daily.json", bytes: Buffer.from(JSON.stringify(document)) });
 }
 
 /** Publishes chosen figures as the forecast job would, for tests that need exact ones. */

@@ -14,6 +14,7 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
 import { z } from "zod";
 
+import { PushBanner } from "../push-banner";
 import type { StandInBilling } from "../stand-ins/billing";
 import type { StandInPush } from "../stand-ins/push";
 import { Actions, Setting } from "./controls";
@@ -22,6 +23,7 @@ import {
   permissionOptions,
   storeOptions,
   subscriptionChanges,
+  testPushes,
   timeJumps,
 } from "./options";
 
@@ -93,6 +95,7 @@ export function DeveloperPanel({ billing, push }: DeveloperPanelProps): ReactEle
 
   return (
     <>
+      <PushBanner push={push} />
       <Handle onPress={() => setOpen(true)} />
       <Sheet open={open} title="Developer panel" onClose={() => setOpen(false)}>
         <Setting title="Store" options={storeOptions} chosen={store} onChoose={setChosenStore} />
@@ -113,6 +116,14 @@ export function DeveloperPanel({ billing, push }: DeveloperPanelProps): ReactEle
           options={permissionOptions}
           chosen={permission}
           onChoose={(chosen) => simulation.mutate(() => push.setPermission(chosen))}
+        />
+        <Actions
+          title="Push"
+          options={testPushes}
+          onChoose={(message) => {
+            setOpen(false);
+            push.emit(message);
+          }}
         />
         <ServerClock busy={simulation.isPending} onJump={jump} />
         {simulation.error && (

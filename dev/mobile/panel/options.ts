@@ -1,5 +1,5 @@
 import type { PurchaseChange } from "@brierly/dev/purchases/routes";
-import type { PushPermission } from "@brierly/mobile/lib/services/push";
+import type { PushMessage, PushPermission } from "@brierly/mobile/lib/services/push";
 import { DAY_MS, HOUR_MS } from "@brierly/shared/rules/days";
 import type { Store } from "@brierly/shared/schemas/user";
 
@@ -30,6 +30,18 @@ export const permissionOptions: Option<PushPermission>[] = [
   { label: "Not asked", value: "undetermined" },
   { label: "Granted", value: "granted" },
   { label: "Denied", value: "denied" },
+];
+
+export const testPushes: Option<PushMessage>[] = [
+  {
+    label: "Send a test message",
+    value: {
+      title: "Test message",
+      body: "Tap to open the inbox.",
+      data: { path: "/inbox" },
+      opened: false,
+    },
+  },
 ];
 
 export const timeJumps: Option<number>[] = [
