@@ -5,6 +5,7 @@ import * as sportsData from "./002-sports-data";
 import * as analyses from "./003-analyses";
 import * as live from "./004-live";
 import * as followsAndAlerts from "./005-follows-and-alerts";
+import * as recordAndPicks from "./006-record-and-picks";
 import * as support from "./007-support";
 import * as searchAndOutlooks from "./008-search-and-outlooks";
 
@@ -15,6 +16,7 @@ export const migrations: Record<string, Migration> = {
   "003-analyses": analyses,
   "004-live": live,
   "005-follows-and-alerts": followsAndAlerts,
+  "006-record-and-picks": recordAndPicks,
   "007-support": support,
   "008-search-and-outlooks": searchAndOutlooks,
 };

@@ -4,6 +4,7 @@ import {
   brierScore,
   calibrationBins,
   isHit,
+  type CalibrationBin,
   type SettledForecast,
 } from "@brierly/models/scoring";
 import type { Probabilities } from "@brierly/shared/outcomes";
@@ -17,7 +18,8 @@ export interface ScoredForecast extends SettledForecast {
 /** How many of a competition's latest forecasts its reliability rests on. */
 export const RELIABILITY_FORECASTS = 760;
 
-const BINS = 5;
+export const GAP_BINS = 5;
+
 const WORST_GAP = 0.25;
 const FORECASTS_TO_PROVE_SKILL = 100;
 const MATCHES_TO_KNOW_A_SIDE = 5;
@@ -26,8 +28,7 @@ const TRACK_STEPS = 20;
 const FEWEST_TRACKED = 20;
 
 /** The typical distance between forecast and observed rate, and never less than chance gives. */
-function calibrationGap(forecasts: readonly SettledForecast[]): number {
-  const bins = calibrationBins(forecasts, BINS);
+export function calibrationGap(bins: readonly CalibrationBin[]): number {
   const observed = sum(bins.map(({ said, happened, count }) => count * (said - happened) ** 2));
   const byChance = sum(bins.map(({ said }) => said * (1 - said)));
   return Math.sqrt(Math.max(observed, byChance) / sum(bins.map(({ count }) => count)));
@@ -46,7 +47,8 @@ function belowHigh(index: number): number {
 export function competitionReliability(record: readonly SettledForecast[]): number {
   const forecasts = record.slice(0, RELIABILITY_FORECASTS);
   if (forecasts.length === 0) return 0;
-  const index = Math.max(0, Math.round(100 * (1 - calibrationGap(forecasts) / WORST_GAP)));
+  const gap = calibrationGap(calibrationBins(forecasts, GAP_BINS));
+  const index = Math.max(0, Math.round(100 * (1 - gap / WORST_GAP)));
   return beatsBaseRates(forecasts) ? index : belowHigh(index);
 }
 

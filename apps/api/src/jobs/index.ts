@@ -4,6 +4,7 @@ import { checkPurchases } from "./check-purchases";
 import { fanOutAlerts } from "./fan-out-alerts";
 import { findRefunds } from "./find-refunds";
 import { forecast } from "./forecast";
+import { offerSelections } from "./offer-selections";
 import { outlooks } from "./outlooks";
 import { processUpload } from "./process-upload";
 import { prune } from "./prune";
@@ -11,7 +12,9 @@ import { reviewShifts } from "./review-shifts";
 import { revokeAppleGrant } from "./revoke-apple-grant";
 import { sendPushes } from "./send-pushes";
 import { sendSummaries } from "./send-summaries";
+import { settleSelections } from "./settle-selections";
 import { sweep } from "./sweep";
+import { tallyAccuracy } from "./tally-accuracy";
 
 export type Job<Name extends JobName> = (
   dependencies: Dependencies,
@@ -32,4 +35,7 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   reviewShifts,
   sendPushes,
   sendSummaries,
+  tallyAccuracy,
+  offerSelections,
+  settleSelections,
 };

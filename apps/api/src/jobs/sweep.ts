@@ -1,6 +1,7 @@
 import type { Dependencies } from "../dependencies";
 import { announceDueKickoffs } from "../services/alerts/kickoffs";
 import { queueDueForecasts } from "../services/forecasts/schedule";
+import { queueDueOffers } from "../services/picks/schedule";
 import { queueDuePurchaseChecks } from "./check-purchases";
 import { queueRefundSearch } from "./find-refunds";
 import { queuePruning } from "./prune";
@@ -8,6 +9,7 @@ import { queueShiftReviews } from "./review-shifts";
 import { queueDueRevocations } from "./revoke-apple-grant";
 import { queuePushRetries } from "./send-pushes";
 import { queueDueSummaries } from "./send-summaries";
+import { queueAccuracyTally } from "./tally-accuracy";
 
 /**
  * Work whose deadline lives in our tables. A duty runs every few seconds, so it finds what is due
@@ -21,6 +23,8 @@ const duties: Duty[] = [
   queuePushRetries,
   queueDueSummaries,
   queueDueForecasts,
+  queueDueOffers,
+  queueAccuracyTally,
   queueDuePurchaseChecks,
   queueRefundSearch,
   queueDueRevocations,

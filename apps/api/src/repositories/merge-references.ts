@@ -50,4 +50,5 @@ export const mergeReferences: readonly MergeReference[] = [
   { table: "favourites", column: "participantId", to: "participants", uniqueWith: ["memberId"] },
   { table: "alertRules", column: "eventId", to: "events", uniqueWith: ["memberId"] },
   { table: "alerts", column: "eventId", to: "events" },
+  { table: "selectionLegs", column: "eventId", to: "events" },
 ];

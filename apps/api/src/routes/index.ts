@@ -1,6 +1,7 @@
 import type { Dependencies } from "../dependencies";
 import type { Endpoint } from "../http/endpoint";
 import { accountEndpoints } from "./account";
+import { accuracyEndpoints } from "./accuracy";
 import { alertEndpoints } from "./alerts";
 import { analysisEndpoints } from "./analyses";
 import { authEndpoints } from "./auth";
@@ -11,6 +12,7 @@ import { inboxEndpoints } from "./inbox";
 import { ingestEndpoints } from "./ingest";
 import { meEndpoints } from "./me";
 import { pageEndpoints } from "./pages";
+import { pickEndpoints } from "./picks";
 import { searchEndpoints } from "./search";
 import { staffDataEndpoints } from "./staff/data";
 import { oversightEndpoints } from "./staff/oversight";
@@ -33,6 +35,8 @@ export function productEndpoints(dependencies: Dependencies): Endpoint[] {
     ...searchEndpoints(dependencies),
     ...favouriteEndpoints(dependencies),
     ...subjectPageEndpoints(dependencies),
+    ...accuracyEndpoints(dependencies),
+    ...pickEndpoints(dependencies),
     ...followEndpoints(dependencies),
     ...alertEndpoints(dependencies),
     ...inboxEndpoints(dependencies),

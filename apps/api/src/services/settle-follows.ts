@@ -25,7 +25,7 @@ export function resultOf({
 }
 
 /** Nobody can have followed an event that is new. */
-function settles({ before, kinds }: EventChange): boolean {
+export function settles({ before, kinds }: EventChange): boolean {
   return before !== null && kinds.some((kind) => settlingKinds.includes(kind));
 }
 

@@ -17,6 +17,9 @@ export interface JobPayloads {
   reviewShifts: { eventIds: string[] };
   sendPushes: { batchId: number };
   sendSummaries: Record<string, never>;
+  tallyAccuracy: Record<string, never>;
+  offerSelections: Record<string, never>;
+  settleSelections: { selectionIds: string[] };
 }
 
 export type JobName = keyof JobPayloads;

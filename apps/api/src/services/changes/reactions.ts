@@ -1,5 +1,6 @@
 import { injuryAlertReaction } from "../alerts/injuries";
 import { forecastReaction } from "../forecasts/reaction";
+import { selectionReaction } from "../picks/schedule";
 import { settlementReaction } from "../settle-follows";
 import type { Reaction } from "./change";
 
@@ -7,5 +8,6 @@ import type { Reaction } from "./change";
 export const reactions: readonly Reaction[] = [
   forecastReaction,
   settlementReaction,
+  selectionReaction,
   injuryAlertReaction,
 ];
