@@ -16,6 +16,8 @@ export interface Api {
   ): Promise<RouteAnswer<R>>;
   /** The server's time, going by its latest answer; the device's until there is one. */
   now(): Date;
+  /** Sets how far the server's clock is ahead of the device's, until its next answer. */
+  assumeClockLead(leadMs: number): void;
 }
 
 /** No answer came from our server: the network is down, or the call took too long. */

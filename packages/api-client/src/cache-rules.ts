@@ -14,6 +14,8 @@ const sameForEveryTier = [eventRoutes.list, eventRoutes.read, meRoutes.read];
 /** A query that a screen is watching is emptied in place, so that the screen hears of it. */
 function forget(queryClient: QueryClient, query: Query): void {
   query.reset();
+  // A reset brings back any data that the query began with.
+  query.setState({ data: undefined, dataUpdatedAt: 0, status: "pending" });
   if (query.getObserversCount() === 0) queryClient.getQueryCache().remove(query);
 }
 

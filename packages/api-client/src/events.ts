@@ -37,21 +37,37 @@ export function useNextEvent(after: DayFilter): ApiQuery<typeof eventRoutes.next
   return useApiQuery(eventRoutes.next, { query: after });
 }
 
+interface Listing {
+  answer: { event: SportEvent };
+  updatedAt: number;
+}
+
+function newestListing(queryClient: QueryClient, id: string): Listing | undefined {
+  let newest: Listing | undefined;
+  const lists = queryClient.getQueriesData<EventPages>({ queryKey: routeKey(eventRoutes.list) });
+  for (const [key, list] of lists) {
+    const event = eventsOf(list).find((listed) => listed.id === id);
+    const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
+    if (event && updatedAt > (newest?.updatedAt ?? 0)) newest = { answer: { event }, updatedAt };
+  }
+  return newest;
+}
+
 /** One event. Its row from a list that has been read stands in until the server answers. */
 export function useEvent(
   id: string,
   options?: QueryOptions<typeof eventRoutes.read>,
 ): ApiQuery<typeof eventRoutes.read> {
   const queryClient = useQueryClient();
-  const placeholderData = (): { event: SportEvent } | undefined => {
-    const lists = queryClient.getQueriesData<EventPages>({ queryKey: routeKey(eventRoutes.list) });
-    const event = lists.flatMap(([, list]) => eventsOf(list)).find((listed) => listed.id === id);
-    return event && { event };
-  };
   return useApiQuery(
     eventRoutes.read,
     { params: { id } },
-    { keepOffline: true, placeholderData, ...options },
+    {
+      keepOffline: true,
+      initialData: () => newestListing(queryClient, id)?.answer,
+      initialDataUpdatedAt: () => newestListing(queryClient, id)?.updatedAt,
+      ...options,
+    },
   );
 }
 

@@ -32,7 +32,7 @@ interface ReadOptions {
 }
 
 export type QueryOptions<R extends Route> = ReadOptions &
-  Pick<UseQueryOptions<RouteAnswer<R>>, Tuning>;
+  Pick<UseQueryOptions<RouteAnswer<R>>, Tuning | "initialData" | "initialDataUpdatedAt">;
 
 export type PagesOptions<R extends Route> = ReadOptions &
   Pick<

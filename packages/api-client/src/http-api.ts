@@ -69,6 +69,9 @@ export function createHttpApi(settings: HttpApiSettings): Api {
   return {
     baseUrl,
     now: () => new Date(Date.now() + serverClockLeadMs),
+    assumeClockLead(leadMs) {
+      serverClockLeadMs = leadMs;
+    },
     async call<R extends Route>(route: R, input: RouteInput<R>, options: CallOptions = {}) {
       const { ok, content } = await exchangeInTime(route, input, options);
       if (ok) return (route.response ? content : undefined) as RouteAnswer<R>;

@@ -1,4 +1,5 @@
 import { useConnectivityWatch } from "../../lib/offline/connectivity";
+import { useSavedServerClock } from "../../lib/offline/saved-clock";
 import { usePurchaseWatch } from "../../lib/purchases/use-purchase-watch";
 import { useServices } from "../../lib/services/services";
 import { useSessionWatch } from "../../lib/session/use-session-watch";
@@ -8,6 +9,7 @@ import { usePushWatch } from "../../lib/use-push-watch";
 export function BackgroundWork(): null {
   const { api } = useServices();
   useConnectivityWatch(api);
+  useSavedServerClock(api);
   useSessionWatch();
   usePurchaseWatch();
   usePushWatch();

@@ -14,6 +14,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import { noteReachability, whenBackOnline } from "../offline/connectivity";
 import type { OfflineCache } from "../offline/offline-cache";
+import { recallServerClock } from "../offline/saved-clock";
 import type { SessionStore } from "../services/services";
 
 export interface SessionState {
@@ -137,7 +138,7 @@ export function createSession(parts: SessionParts): Session {
     async restore() {
       const token = await sessionStore.read().catch(() => null);
       update({ token });
-      await offlineCache.attach(token);
+      await Promise.all([offlineCache.attach(token), recallServerClock(api)]);
       followCachedUser();
       if (token !== null && state.user === null) await refreshUser();
       update({ restored: true });
