@@ -15,7 +15,7 @@ import { isKnownMetric, useWording } from "../wording";
 type Column = PlayersBlock["columns"][number];
 
 /** The columns of figures share this much of a row. */
-const FIGURES_WIDTH = 152;
+const figuresWidths = { twoColumns: 136, more: 152 };
 
 interface CellProps {
   column: Column;
@@ -49,7 +49,8 @@ export function Players({
   const columns = block.columns
     .map((column, index) => ({ ...column, index }))
     .filter(isKnownMetric);
-  const width = isStacked ? "100%" : FIGURES_WIDTH;
+  const besideName = columns.length > 2 ? figuresWidths.more : figuresWidths.twoColumns;
+  const width = isStacked ? "100%" : besideName;
 
   function readingOf(values: readonly (number | null)[]): string {
     return columns
