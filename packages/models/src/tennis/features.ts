@@ -31,12 +31,18 @@ function shareOnSurface({ career }: PlayerReading, { surface }: Reading): number
   return surface ? career.matchesOn[surface] / (career.matches + MATCHES_TO_KNOW) : 0;
 }
 
-export const traits: Trait[] = [
+/** A low-ranked player who is missing from the files has usually been playing smaller events. */
+function rustOf({ career }: PlayerReading): number {
+  return career.rust / (1 + Math.exp(-2 * career.bestLevel));
+}
+
+const traits: Trait[] = [
   { factor: "strength", prior: 0.7, of: ({ clutch }) => clutch.mean / MARGIN_UNIT },
   { factor: "strength", prior: 0.13, of: ({ career }) => career.oppositionLevel },
   { factor: "strength", prior: 0.025, of: ({ condition }) => condition.form / MARGIN_UNIT },
   { factor: "rest", prior: -0.006, of: ({ condition }) => condition.extraGames },
   { factor: "ranking", prior: 0, of: ({ condition }) => condition.pointsTrend },
+  { factor: "surface", prior: -0.1, of: ({ surface }) => (surface?.mean ?? 0) / MARGIN_UNIT },
   { factor: "surface", prior: 0.25, of: shareOnSurface },
   { factor: "ranking", prior: 0.1, of: ({ career }) => career.bestLevel },
   {
@@ -51,12 +57,12 @@ export const traits: Trait[] = [
     of: (player) => Math.max(0, careerSettings.youthEnds - ageOf(player)),
   },
   { factor: "matchPractice", prior: 0.28, of: ({ career }) => Math.log1p(career.practice) },
-  { factor: "matchPractice", prior: -0.15, of: ({ career }) => career.rust },
+  { factor: "matchPractice", prior: -0.25, of: rustOf },
   { factor: "matchPractice", prior: 0.15, of: ({ side }) => Number(side.entry === "Q") },
   { factor: "injuries", prior: 0.6, of: ({ side }) => chanceOfPlaying(side, side.id) },
 ];
 
-const marginPriors = { alone: 0.75, inLongMatch: 0.4, timesUncertainty: -0.7 };
+const marginPriors = { alone: 0.75, inLongMatch: 0.4, timesUncertainty: -0.9 };
 
 export const stackerSettings: StackerSettings = {
   side: [...Object.values(marginPriors), ...traits.map(({ prior }) => prior)].map((prior) => ({

@@ -5,6 +5,7 @@ import { START_RATING } from "../elo/elo";
 import { sum } from "../maths/numbers";
 import type { StackedState } from "../ml/stacked-model";
 import type { ReplayState } from "../replay";
+import type { StepKey } from "../steps";
 import { readPlayer, skillOf, type Ratings } from "./ratings";
 
 export interface SurfaceRatings {
@@ -16,6 +17,9 @@ export interface SurfaceRatings {
 /** About what a margin of 1 adds to ln(P(win) / P(loss)), when nothing else is known. */
 const MARGIN_WEIGHT_ALONE = 10;
 const ELO_POINTS_PER_MARGIN = (MARGIN_WEIGHT_ALONE * 400) / Math.LN10;
+
+/** By replay position, since a whole draw is rated from the same one. */
+const averageSkills = new WeakMap<StepKey, number>();
 
 function tennisRatingsOf(state: ReplayState): Ratings {
   const ml = state.sportId === "tennis" ? state.models.get("ml") : undefined;
@@ -35,8 +39,9 @@ export function surfaceRatingsOf(
   date: string,
 ): SurfaceRatings | null {
   const ratings = tennisRatingsOf(state);
-  if (!ratings.skill.has(side.id)) return null;
-  const average = averageSkill(ratings);
+  if (!state.position || !ratings.skill.has(side.id)) return null;
+  const average = averageSkills.get(state.position) ?? averageSkill(ratings);
+  averageSkills.set(state.position, average);
 
   function ratingOn(surface?: Surface): number {
     const player = readPlayer(ratings, side, surface, dayNumber(date));
