@@ -2,11 +2,13 @@ import accuracy from "./accuracy.json" with { type: "json" };
 import alerts from "./alerts.json" with { type: "json" };
 import analysis from "./analysis.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
+import competitions from "./competitions.json" with { type: "json" };
 import events from "./events.json" with { type: "json" };
 import inbox from "./inbox.json" with { type: "json" };
 import messages from "./messages.json" with { type: "json" };
 import metrics from "./metrics.json" with { type: "json" };
 import pages from "./pages.json" with { type: "json" };
+import participants from "./participants.json" with { type: "json" };
 import paywall from "./paywall.json" with { type: "json" };
 import picks from "./picks.json" with { type: "json" };
 import profile from "./profile.json" with { type: "json" };
@@ -31,5 +33,7 @@ export const es = {
   picks,
   support,
   search,
+  participants,
+  competitions,
   pages,
 };
