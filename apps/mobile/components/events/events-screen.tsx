@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { useLeadingEvents } from "../favourites/use-leading-events";
 import { SportChips } from "../sport/sport-chips";
 import { DateStrip } from "./date-strip";
 import { EventList } from "./event-list";
@@ -12,6 +13,7 @@ import { useDayBrowser } from "./use-day-browser";
 export function EventsScreen(): ReactElement {
   const browser = useDayBrowser("upcoming");
   const { days, filter, query } = browser;
+  const favourites = useLeadingEvents(browser);
 
   return (
     <ListAndDetail events={query.data}>
@@ -24,6 +26,7 @@ export function EventsScreen(): ReactElement {
             key={`${filter.date} ${filter.sport}`}
             {...selection}
             query={query}
+            favourites={favourites}
             header={<EventsBanner query={query} />}
             empty={<NoEvents browser={browser} />}
           />

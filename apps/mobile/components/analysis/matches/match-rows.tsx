@@ -3,7 +3,7 @@ import type { PastMatch } from "@brierly/shared/schemas/blocks";
 import { sports, type SportId } from "@brierly/shared/sports";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
@@ -102,12 +102,22 @@ export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
   return <HomeAndAwayRow match={match} sportId={sportId} />;
 }
 
+interface ResultRowProps extends MatchProps {
+  participantId: string;
+  /** A further line under the date. */
+  note?: string;
+  /** Ends the row. */
+  children?: ReactNode;
+}
+
 /** A match as one team or player lived it: against whom, by what score, won or lost. */
 export function ResultRow({
   match,
   sportId,
   participantId,
-}: MatchProps & { participantId: string }): ReactElement {
+  note,
+  children,
+}: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const { metric } = useWording();
   const format = useFormat();
@@ -124,11 +134,12 @@ export function ResultRow({
         page={sidePage(sportId)}
         id={match[`${opponent}Id`]}
         title={match[`${opponent}Name`]}
-        detail={detail}
+        detail={note ? `${detail}\n${note}` : detail}
         crest={match[`${opponent}Name`]}
       />
       <Scores match={match} side={side} />
       <RecentForm results={resultFor(match, side)} />
+      {children}
     </RuledRow>
   );
 }

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ParticipantScreen } from "../../components/participant/participant-screen";
+
+export default function PlayerRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ParticipantScreen key={id} id={id} />;
+}

@@ -1,0 +1,66 @@
+import { groupBy } from "@brierly/shared/collections";
+import type { SquadPlayer } from "@brierly/shared/schemas/participant-page";
+import { Card } from "@brierly/ui/card";
+import { Stack } from "@brierly/ui/stack";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { InjuryBadge } from "../analysis/injuries-card";
+import { NamedLink } from "../analysis/named-link";
+import { RuledRow } from "../analysis/ruled-row";
+import { PageColumns } from "../pages/page-columns";
+
+/** From the back to the front. Sources word positions as they like, so any other comes after. */
+const LINE_UP = [/goal|keeper/i, /defen|guard/i, /midfield/i, /forward|attack|striker/i, /./, /^$/];
+
+function lineOf({ position }: SquadPlayer): number {
+  return LINE_UP.findIndex((line) => line.test(position ?? ""));
+}
+
+function byPositionAndName(first: SquadPlayer, second: SquadPlayer): number {
+  return (
+    lineOf(first) - lineOf(second) ||
+    first.position?.localeCompare(second.position ?? "") ||
+    first.name.localeCompare(second.name)
+  );
+}
+
+function PositionCard({
+  title,
+  players,
+}: {
+  title: string;
+  players: readonly SquadPlayer[];
+}): ReactElement {
+  return (
+    <Card role="group" aria-label={title} title={title} aside={String(players.length)}>
+      <Stack marginBottom={-12}>
+        {players.map(({ id, name, injury }) => (
+          <RuledRow key={id}>
+            <NamedLink
+              page="player"
+              id={id}
+              title={name}
+              detail={injury?.reason ?? undefined}
+              crest={name}
+            />
+            {injury && <InjuryBadge status={injury.status} />}
+          </RuledRow>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+export function Squad({ players }: { players: readonly SquadPlayer[] }): ReactElement {
+  const { t } = useTranslation("participants");
+  const groups = groupBy(
+    [...players].sort(byPositionAndName),
+    ({ position }) => position ?? t("tabs.players"),
+  );
+  const tiles = Array.from(groups, ([title, group]) => ({
+    rows: group.length,
+    card: <PositionCard key={title} title={title} players={group} />,
+  }));
+  return <PageColumns tiles={tiles} />;
+}
