@@ -1,6 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { eventRoutes } from "@brierly/shared/routes/events";
+import { meRoutes } from "@brierly/shared/routes/me";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
-import { renderApp } from "./render-app";
+import * as eventAccess from "../components/events/event-access";
+import { listItems } from "../components/events/list-items";
+import { displays, renderApp } from "./render-app";
 
 async function press(role: string, name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));
@@ -51,6 +56,75 @@ describe("Events", () => {
 
     expect(await screen.findByRole("tab", { name: "Eventos" })).toBeOnTheScreen();
     expect(screen.getAllByRole("tab")).toHaveLength(5);
+  });
+
+  it("redraws only the row that a refresh changed", async () => {
+    const { api } = await renderApp("/", { tier: "free" });
+    await screen.findByText("3 of 3 left");
+    await screen.findByRole("button", { name: /Soon$/ });
+
+    const call = api.call;
+    jest.spyOn(api, "call").mockImplementation(async (route, ...rest) => {
+      const answer = await call(route, ...rest);
+      if (route === eventRoutes.list) {
+        const event = answer.events.find(({ homeName }) => homeName === "Alderwick");
+        Object.assign(event, { status: "live", scoreHome: 4, scoreAway: 0 });
+      }
+      return answer;
+    });
+    const rowDraws = jest.spyOn(eventAccess, "useEventAccess");
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+    await screen.findByRole("button", { name: /4–0/ });
+    expect(rowDraws.mock.calls.map(([event]) => event.homeName)).toEqual(["Alderwick"]);
+    rowDraws.mockRestore();
+  });
+
+  it("spends one unlock on two quick taps, and opens it beside a tablet's list", async () => {
+    const display = { ...displays.tablet, fontScale: 2 };
+    const { api, sessionStore } = await renderApp("/", { tier: "free", display });
+    const first = await screen.findByRole("button", { name: /^Alderwick.*Locked$/ });
+    const second = await screen.findByRole("button", { name: /^Thornmere.*Locked$/ });
+
+    fireEvent.press(first);
+    fireEvent.press(second);
+
+    expect(await screen.findByText("How likely")).toBeOnTheScreen();
+    expect(screen.getByText("2 of 3 left")).toBeOnTheScreen();
+    const token = await sessionStore.read();
+    expect(await api.call(meRoutes.quota, {}, { token })).toMatchObject({ used: 1 });
+  });
+
+  it("leads with favourites, then groups by competition, listing no event twice", () => {
+    const event = (id, competition, round) => ({
+      id,
+      competitionId: competition,
+      competition,
+      round,
+    });
+    const starred = event("starred", "League", "Round 2");
+    const final = event("final", "Cup", "Final");
+    const events = [
+      event("early", "League", "Round 1"),
+      final,
+      starred,
+      final,
+      event("late", "League", "Round 2"),
+    ];
+
+    const lines = listItems(events, [starred]).map((item) =>
+      item.kind === "group" ? `${item.key}: ${item.detail}` : item.key,
+    );
+
+    expect(lines).toEqual([
+      "favourites: League",
+      "starred",
+      "League: null",
+      "early",
+      "late",
+      "Cup: Final",
+      "final",
+    ]);
   });
 
   it("links to the last seven days' results", async () => {

@@ -27,6 +27,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
 
+// Node parses a response outside jest's sandbox, where the cache would not know it for plain data.
+Response.prototype.json = async function json() {
+  return JSON.parse(await this.text());
+};
+
 configure({ asyncUtilTimeout: 60_000 });
 
 // The cache's clean-up timers run for minutes, and must not keep jest alive.
