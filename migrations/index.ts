@@ -8,6 +8,7 @@ import * as followsAndAlerts from "./005-follows-and-alerts";
 import * as recordAndPicks from "./006-record-and-picks";
 import * as support from "./007-support";
 import * as searchAndOutlooks from "./008-search-and-outlooks";
+import * as changeNotices from "./009-change-notices";
 
 /** Listed by hand so that the server's bundle carries them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, Migration> = {
   "006-record-and-picks": recordAndPicks,
   "007-support": support,
   "008-search-and-outlooks": searchAndOutlooks,
+  "009-change-notices": changeNotices,
 };

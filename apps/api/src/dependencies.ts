@@ -7,6 +7,7 @@ import { createPushGateway, type PushGateway } from "./adapters/push-gateway";
 import { createAppStore, type AppStore } from "./adapters/stores/app-store";
 import { createGooglePlay, type GooglePlay } from "./adapters/stores/google-play";
 import type { Clock } from "./clock";
+import { listenForChanges, type ChangeNotices } from "./database/change-notices";
 import { connect, type Connection } from "./database/connection";
 import { createLogger } from "./logger";
 import { createKeyring, type Keyring } from "./security/keyring";
@@ -17,6 +18,7 @@ export interface Dependencies extends Connection {
   settings: Settings;
   clock: Clock;
   logger: Logger;
+  notices: ChangeNotices;
   keyring: Keyring;
   identity: Record<AuthProvider, IdentityVerifier>;
   /** Null, like each store, until its credentials are set. */
@@ -29,13 +31,21 @@ export interface Dependencies extends Connection {
 /** All that work on sports data needs, so that commands can do it without keys. */
 export type Storage = Pick<Dependencies, "db" | "clock">;
 
+export type CachingStorage = Storage & Pick<Dependencies, "notices">;
+
 export function createDependencies(
   settings: Settings,
   clock: Clock,
   logger: Logger = createLogger(settings.LOG_LEVEL),
 ): Dependencies {
+  const connection = connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const notices = listenForChanges(settings.DATABASE_URL, logger);
   return {
-    ...connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    ...connection,
+    async close() {
+      await Promise.all([notices.close(), connection.close()]);
+    },
+    notices,
     settings,
     clock,
     logger,

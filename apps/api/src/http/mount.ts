@@ -6,19 +6,25 @@ import type { Handler, Hono, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
 import type { Dependencies } from "../dependencies";
-import { callerAddress, type HttpContext, type HttpEnv } from "./context";
+import { callerAddress, requestHeaders, type HttpContext, type HttpEnv } from "./context";
 import type { Endpoint } from "./endpoint";
 import { guards } from "./guards";
 import { readInput } from "./input";
+import { answerJson } from "./json-answer";
 import { createRateLimits, type RateLimit } from "./rate-limits";
 
-function limitBody({ maxBodyBytes = limits.memberBodyBytes }: Route): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBodyBytes,
-    onError() {
-      throw new ApiError("too_large", `The body may be at most ${maxBodyBytes} bytes.`);
-    },
-  });
+function limitBody({ maxBodyBytes = limits.memberBodyBytes }: Route): MiddlewareHandler<HttpEnv> {
+  function refuse(): never {
+    throw new ApiError("too_large", `The body may be at most ${maxBodyBytes} bytes.`);
+  }
+  const limitStream = bodyLimit({ maxSize: maxBodyBytes, onError: refuse });
+
+  // Hono's limit opens the body as a web stream, which only a body of unknown length needs.
+  return (context, next) => {
+    const headers = requestHeaders(context);
+    if (headers["transfer-encoding"]) return limitStream(context, next);
+    return Number(headers["content-length"]) > maxBodyBytes ? refuse() : next();
+  };
 }
 
 function requireFeature({ feature }: Route, tier: Tier = "free"): void {
@@ -27,10 +33,10 @@ function requireFeature({ feature }: Route, tier: Tier = "free"): void {
   }
 }
 
-function respond(context: HttpContext, route: Route, answer: unknown): Response {
+function respond(context: HttpContext, route: Route, answer: unknown, isGuest: boolean): Response {
   if (answer instanceof Response) return answer;
   if (!route.response) return context.body(null, 204);
-  if (!route.textResponse) return context.json(answer);
+  if (!route.textResponse) return answerJson(context, answer, isGuest);
   return context.body(String(answer), 200, {
     "Content-Type": `${route.textResponse}; charset=utf-8`,
   });
@@ -51,7 +57,8 @@ function handlerFor(
     requireFeature(route, caller.member?.tier);
 
     const input = await readInput(route, context);
-    return respond(context, route, await endpoint.handle({ ...input, ...caller, context }));
+    const answer = await endpoint.handle(Object.assign(input, caller, { context }));
+    return respond(context, route, answer, caller.callerId === undefined);
   };
 }
 

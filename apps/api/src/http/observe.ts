@@ -5,7 +5,7 @@ import { routePath } from "hono/route";
 import { Histogram, type Registry } from "prom-client";
 
 import type { Dependencies } from "../dependencies";
-import type { HttpEnv } from "./context";
+import { requestHeaders, setHeader, type HttpEnv } from "./context";
 
 const REQUEST_ID = /^[\w-]{1,64}$/;
 
@@ -24,10 +24,10 @@ export function observeRequests(
 
   return async (context, next) => {
     const startedAt = performance.now();
-    const givenId = context.req.header("X-Request-Id");
-    const requestId = givenId && REQUEST_ID.test(givenId) ? givenId : randomUUID();
+    const givenId = String(requestHeaders(context)["x-request-id"] ?? "");
+    const requestId = REQUEST_ID.test(givenId) ? givenId : randomUUID();
     context.set("requestId", requestId);
-    context.header("X-Request-Id", requestId);
+    setHeader(context, "X-Request-Id", requestId);
 
     await next();
 

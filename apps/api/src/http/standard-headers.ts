@@ -1,14 +1,15 @@
 import type { MiddlewareHandler } from "hono";
 
 import type { Clock } from "../clock";
+import { setHeader, type HttpEnv } from "./context";
 
-export function standardHeaders(clock: Clock): MiddlewareHandler {
+export function standardHeaders(clock: Clock): MiddlewareHandler<HttpEnv> {
   return (context, next) => {
-    context.header("Cache-Control", "no-store");
-    context.header("X-Content-Type-Options", "nosniff");
-    context.header("Strict-Transport-Security", "max-age=31536000");
+    setHeader(context, "Cache-Control", "no-store");
+    setHeader(context, "X-Content-Type-Options", "nosniff");
+    setHeader(context, "Strict-Transport-Security", "max-age=31536000");
     // The app goes by this rather than by the phone's clock, which may be wrong.
-    context.header("X-Server-Time", String(clock.now().getTime()));
+    setHeader(context, "X-Server-Time", String(clock.now().getTime()));
     return next();
   };
 }

@@ -3,6 +3,7 @@ import { sportIds, type SportId } from "@brierly/shared/sports";
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
 
 import type { Database, Tables } from "../database/schema";
+import { statement } from "../database/statements";
 import { currentId } from "./redirects";
 
 type Derived = "delayed" | "awaitingResult" | "analysisId" | "unlocked";
@@ -66,8 +67,16 @@ export function selectListings(db: Database): ListingQuery {
     ]);
 }
 
-export function findListing(db: Database, eventId: string): Promise<EventListing | undefined> {
-  return selectListings(db).where("events.id", "=", currentId(eventId)).executeTakeFirst();
+const selectListing = statement<{ eventId: string }>("event_listing").as((db, slot) =>
+  selectListings(db).where("events.id", "=", currentId(slot("eventId"))),
+);
+
+export async function findListing(
+  db: Database,
+  eventId: string,
+): Promise<EventListing | undefined> {
+  const [listing] = await selectListing(db, { eventId });
+  return listing;
 }
 
 export function findListings(db: Database, eventIds: string[]): Promise<EventListing[]> {

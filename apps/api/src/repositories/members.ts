@@ -3,6 +3,7 @@ import type { Preferences } from "@brierly/shared/schemas/user";
 import type { Insertable, Selectable } from "kysely";
 
 import type { Database, Tables } from "../database/schema";
+import { statement } from "../database/statements";
 
 export type StartedWeekColumns = Pick<
   Selectable<Tables["members"]>,
@@ -37,27 +38,34 @@ export async function updatePreferences(
   await db.updateTable("members").set(preferences).where("id", "=", memberId).execute();
 }
 
+const selectLocked = statement<{ memberId: string }>("lock_member").as((db, slot) =>
+  db
+    .selectFrom("members")
+    .select(["quotaWeek", "quotaWeekEndsAt"])
+    .where("id", "=", slot("memberId"))
+    .forNoKeyUpdate(),
+);
+
 /** Makes the member's other transactions wait until this one ends. */
-export function lockMember(
+export async function lockMember(
   db: Database,
   memberId: string,
 ): Promise<StartedWeekColumns | undefined> {
-  return db
-    .selectFrom("members")
-    .select(["quotaWeek", "quotaWeekEndsAt"])
-    .where("id", "=", memberId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const [member] = await selectLocked(db, { memberId });
+  return member;
 }
+
+const updateWeek = statement<QuotaWeek & { memberId: string }>("store_quota_week").as((db, slot) =>
+  db
+    .updateTable("members")
+    .set({ quotaWeek: slot("label"), quotaWeekEndsAt: slot("endsAt") })
+    .where("id", "=", slot("memberId")),
+);
 
 export async function storeQuotaWeek(
   db: Database,
   memberId: string,
   week: QuotaWeek,
 ): Promise<void> {
-  await db
-    .updateTable("members")
-    .set({ quotaWeek: week.label, quotaWeekEndsAt: week.endsAt })
-    .where("id", "=", memberId)
-    .execute();
+  await updateWeek(db, { ...week, memberId });
 }

@@ -3,6 +3,7 @@ import type { Selectable } from "kysely";
 
 import { anyOf, insertRows } from "../database/bulk";
 import type { Database, Tables } from "../database/schema";
+import { statement } from "../database/statements";
 import type { ProbabilityColumns } from "../database/tables/analyses";
 import { toProbabilityColumns } from "./probability-columns";
 
@@ -15,12 +16,19 @@ export type StandingForecast = Pick<
   "id" | "eventId" | "beforeStart" | "anchor" | keyof ProbabilityColumns
 >;
 
-export function findStandingRevision(db: Database, eventId: string): Promise<Revision | undefined> {
-  return db
+const selectStanding = statement<{ eventId: string }>("standing_revision").as((db, slot) =>
+  db
     .selectFrom("standingRevisions")
     .select(["generatedAt", "content"])
-    .where("eventId", "=", eventId)
-    .executeTakeFirst();
+    .where("eventId", "=", slot("eventId")),
+);
+
+export async function findStandingRevision(
+  db: Database,
+  eventId: string,
+): Promise<Revision | undefined> {
+  const [revision] = await selectStanding(db, { eventId });
+  return revision;
 }
 
 export function findStandingForecasts(

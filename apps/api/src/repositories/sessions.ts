@@ -3,6 +3,7 @@ import type { Insertable, Selectable } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Database, Tables } from "../database/schema";
+import { statement } from "../database/statements";
 import type { StartedWeekColumns } from "./members";
 
 export type HeldSubscription = SubscriptionState &
@@ -26,12 +27,8 @@ export async function insertSession(
   await db.insertInto("sessions").values(session).execute();
 }
 
-/** Everything a request needs to know of its member, in one query. */
-export async function findSessionHolder(
-  db: Database,
-  tokenHash: Buffer,
-): Promise<SessionHolder | undefined> {
-  const holder = await db
+const selectHolder = statement<{ tokenHash: Buffer }>("session_holder").as((db, slot) =>
+  db
     .selectFrom("sessions")
     .innerJoin("members", "members.id", "sessions.memberId")
     .select((query) => [
@@ -56,8 +53,15 @@ export async function findSessionHolder(
           .whereRef("subscriptions.memberId", "=", "members.id"),
       ).as("subscriptions"),
     ])
-    .where("sessions.tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("sessions.tokenHash", "=", slot("tokenHash")),
+);
+
+/** Everything a request needs to know of its member, in one query. */
+export async function findSessionHolder(
+  db: Database,
+  tokenHash: Buffer,
+): Promise<SessionHolder | undefined> {
+  const [holder] = await selectHolder(db, { tokenHash });
   if (!holder) return undefined;
 
   const subscriptions = holder.subscriptions.map(

@@ -2,15 +2,12 @@ import { analysisRoutes } from "@brierly/shared/routes/analyses";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { readAnalysis, unlockAnalysis } from "../services/analyses";
+import { createAnalyses } from "../services/analyses";
 
 export function analysisEndpoints(dependencies: Dependencies): Endpoint[] {
+  const analyses = createAnalyses(dependencies);
   return [
-    endpoint(analysisRoutes.read, async ({ member, params }) => ({
-      analysis: await readAnalysis(dependencies, member, params.id),
-    })),
-    endpoint(analysisRoutes.unlock, ({ member, params }) =>
-      unlockAnalysis(dependencies, member, params.id),
-    ),
+    endpoint(analysisRoutes.read, ({ member, params }) => analyses.read(member, params.id)),
+    endpoint(analysisRoutes.unlock, ({ member, params }) => analyses.unlock(member, params.id)),
   ];
 }

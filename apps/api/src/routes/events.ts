@@ -3,11 +3,13 @@ import { enabledMetrics, sportIds, sports } from "@brierly/shared/sports";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { findNextEvent, listEvents, readEvent } from "../services/events";
+import { createDayLister } from "../services/day-lists";
+import { findNextEvent, readEvent } from "../services/events";
 
 export function eventEndpoints(dependencies: Dependencies): Endpoint[] {
+  const listDay = createDayLister(dependencies);
   return [
-    endpoint(eventRoutes.list, ({ member, query }) => listEvents(dependencies, member, query)),
+    endpoint(eventRoutes.list, ({ member, query }) => listDay(member, query)),
     endpoint(eventRoutes.next, async ({ member, query }) => ({
       event: await findNextEvent(dependencies, member, query),
     })),

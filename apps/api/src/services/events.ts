@@ -1,12 +1,12 @@
 import { ApiError } from "@brierly/shared/errors";
-import type { ParsedInput } from "@brierly/shared/route";
+import type { ParsedInput, RouteAnswer } from "@brierly/shared/route";
 import type { dayQuery, eventRoutes } from "@brierly/shared/routes/events";
-import { dayInZone, shiftDay, startOfDayInZone } from "@brierly/shared/rules/days";
 import { isAwaitingResult, isDelayed } from "@brierly/shared/rules/freshness";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { idField, instantField, sportField, textField } from "@brierly/shared/schemas/fields";
 import { z } from "zod";
 
+import type { Database } from "../database/schema";
 import type { Storage } from "../dependencies";
 import {
   findFirstAfter,
@@ -16,11 +16,19 @@ import {
   type DayWindow,
   type EventListing,
 } from "../repositories/event-listings";
-import { decodeCursor, pageOf } from "./paging";
+import { calendar } from "./calendar";
+import { decodeCursor, pageOf, type Page } from "./paging";
 import { findUnlockedIds, weekOf } from "./quota";
 import type { Member } from "./sessions";
 
 type DayQuery = z.output<typeof dayQuery>;
+
+export type DayListQuery = ParsedInput<typeof eventRoutes.list>["query"];
+export type DayList = RouteAnswer<typeof eventRoutes.list>;
+
+export interface DayPageRequest extends Pick<DayListQuery, "cursor" | "limit"> {
+  window: DayWindow;
+}
 
 const dayPositionSchema = z.tuple([sportField, textField(200), idField, instantField, idField]);
 
@@ -57,24 +65,34 @@ export async function describeEvents(
 
 export function dayWindow(query: DayQuery, member: Member | null, now: Date): DayWindow {
   const timezone = query.tz ?? member?.timezone ?? "UTC";
-  const day = query.date ?? dayInZone(now, timezone);
-  return {
-    day,
-    from: startOfDayInZone(day, timezone),
-    until: startOfDayInZone(shiftDay(day, 1), timezone),
-    sportId: query.sport,
-  };
+  const day = query.date ?? calendar.dayAt(now, timezone);
+  const { from, until } = calendar.spanOf(day, timezone);
+  return { day, from, until, sportId: query.sport };
+}
+
+export function dayPageRequest(
+  query: DayListQuery,
+  member: Member | null,
+  now: Date,
+): DayPageRequest {
+  return { window: dayWindow(query, member, now), cursor: query.cursor, limit: query.limit };
+}
+
+export async function loadDayPage(
+  db: Database,
+  { window, cursor, limit }: DayPageRequest,
+): Promise<Page<EventListing>> {
+  const after = decodeCursor(dayPositionSchema, cursor);
+  return pageOf(await listDay(db, window, after, limit + 1), limit, positionOf);
 }
 
 export async function listEvents(
   storage: Storage,
   member: Member | null,
-  query: ParsedInput<typeof eventRoutes.list>["query"],
-): Promise<{ events: SportEvent[]; nextCursor: string | null }> {
-  const window = dayWindow(query, member, storage.clock.now());
-  const after = decodeCursor(dayPositionSchema, query.cursor);
-  const listings = await listDay(storage.db, window, after, query.limit + 1);
-  const { rows, nextCursor } = pageOf(listings, query.limit, positionOf);
+  query: DayListQuery,
+): Promise<DayList> {
+  const request = dayPageRequest(query, member, storage.clock.now());
+  const { rows, nextCursor } = await loadDayPage(storage.db, request);
   return { events: await describeEvents(storage, member, rows), nextCursor };
 }
 

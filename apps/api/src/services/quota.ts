@@ -9,6 +9,7 @@ import type { Storage } from "../dependencies";
 import type { EventListing } from "../repositories/event-listings";
 import { lockMember, storeQuotaWeek } from "../repositories/members";
 import { countUnlocks, findUnlocks, insertUnlock } from "../repositories/unlocks";
+import { calendar } from "./calendar";
 import { signedOut, type Member } from "./sessions";
 
 type UnlockableEvent = Pick<EventListing, "id" | "status">;
@@ -18,7 +19,7 @@ export type WeekKeeper = Pick<Member, "quotaWeek" | "quotaWeekEndsAt" | "timezon
 export function weekOf({ quotaWeek, quotaWeekEndsAt, timezone }: WeekKeeper, now: Date): QuotaWeek {
   const started =
     quotaWeek && quotaWeekEndsAt ? { label: quotaWeek, endsAt: quotaWeekEndsAt } : null;
-  return currentWeek(started, now, timezone);
+  return currentWeek(started, now, timezone, calendar.weekAt);
 }
 
 /** An unlock lasts for its week, and for good once the event has finished. */
@@ -32,10 +33,13 @@ export async function findUnlockedIds(
   week: QuotaWeek,
   events: readonly UnlockableEvent[],
 ): Promise<Set<string>> {
-  const statuses = new Map(events.map((event) => [event.id, event.status]));
-  const unlocks = await findUnlocks(db, memberId, [...statuses.keys()]);
+  const unlocks = await findUnlocks(
+    db,
+    memberId,
+    events.map(({ id }) => id),
+  );
   const inForce = unlocks.filter(({ eventId, isoWeek }) =>
-    isUnlockInForce(isoWeek, week, statuses.get(eventId)),
+    isUnlockInForce(isoWeek, week, events.find(({ id }) => id === eventId)?.status),
   );
   return new Set(inForce.map((unlock) => unlock.eventId));
 }

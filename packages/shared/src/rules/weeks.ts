@@ -21,10 +21,15 @@ export function weekAt(instant: Date, timezone: string): QuotaWeek {
  * The week that an unlock made now counts toward. A week that has been started runs to its stored
  * end, and labels never go back, so a change of time zone yields no second allowance.
  */
-export function currentWeek(started: QuotaWeek | null, now: Date, timezone: string): QuotaWeek {
+export function currentWeek(
+  started: QuotaWeek | null,
+  now: Date,
+  timezone: string,
+  calendarWeekAt = weekAt,
+): QuotaWeek {
   if (started !== null && now < started.endsAt) return started;
 
-  const calendarWeek = weekAt(now, timezone);
+  const calendarWeek = calendarWeekAt(now, timezone);
   if (started === null || calendarWeek.label > started.label) return calendarWeek;
   return { label: started.label, endsAt: calendarWeek.endsAt };
 }
