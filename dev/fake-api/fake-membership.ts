@@ -46,10 +46,10 @@ export function fakeMembership({ members, sessions, events, ledger }: FakeState)
     fake(subscriptionRoutes.verify, ({ member, body }) => ({
       user: verify(member.user, body.originalTransactionId),
     })),
-    fake(accountRoutes.export, ({ member: { user, unlockedIds } }) => ({
+    fake(accountRoutes.export, ({ member: { user, unlockedIds, tickets } }) => ({
       exportedAt: new Date().toISOString(),
       user,
-      records: { unlocks: [...unlockedIds].map((eventId) => ({ eventId })) },
+      records: { unlocks: [...unlockedIds].map((eventId) => ({ eventId })), tickets },
       events: events.filter(({ id }) => unlockedIds.has(id)),
     })),
     fake(accountRoutes.delete, ({ member }) => {

@@ -21,6 +21,7 @@ function newMember(state: FakeState, login: Login, request: SignInRequest): Fake
   };
   return {
     unlockedIds: new Set(),
+    tickets: [],
     user: {
       id: fixedId(4, number),
       accountToken,

@@ -1,5 +1,6 @@
 import { dayInZone } from "@brierly/shared/rules/days";
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import type { TicketThread } from "@brierly/shared/schemas/ticket";
 import type { User } from "@brierly/shared/schemas/user";
 
 import { createLedger, type Ledger } from "../purchases/ledger";
@@ -8,6 +9,8 @@ import { sampleEvents } from "./sample-events";
 export interface FakeMember {
   user: User;
   unlockedIds: Set<string>;
+  /** Newest first. */
+  tickets: TicketThread[];
 }
 
 export interface FakeState {

@@ -2,24 +2,19 @@ import { ApiError } from "@brierly/shared/errors";
 import { ticketRoutes } from "@brierly/shared/routes/tickets";
 import { dueTimeFor } from "@brierly/shared/rules/tickets";
 import type { NewTicket, TicketThread } from "@brierly/shared/schemas/ticket";
-import type { User } from "@brierly/shared/schemas/user";
 
 import { fake, type FakeEndpoint } from "./fake-router";
-import type { FakeState } from "./fake-state";
+import type { FakeMember, FakeState } from "./fake-state";
 import { fixedId } from "./sample-events";
 
 export function fakeTickets({ nextNumber }: FakeState): FakeEndpoint[] {
-  const newestFirst: TicketThread[] = [];
-  const ticketsOf = (user: User): TicketThread[] =>
-    newestFirst.filter(({ userId }) => userId === user.id);
-
-  function open(user: User, text: NewTicket): TicketThread {
+  function open({ user, tickets }: FakeMember, text: NewTicket): TicketThread {
     const now = new Date();
     const dueBy = dueTimeFor(user.tier, now)?.toISOString() ?? null;
     const ticket: TicketThread = {
       ...text,
       id: fixedId(8, nextNumber()),
-      number: 1001 + newestFirst.length,
+      number: 1001 + tickets.length,
       userId: user.id,
       priority: dueBy !== null,
       status: "open",
@@ -29,25 +24,25 @@ export function fakeTickets({ nextNumber }: FakeState): FakeEndpoint[] {
       answeredAt: null,
       replies: [],
     };
-    newestFirst.unshift(ticket);
+    tickets.unshift(ticket);
     return ticket;
   }
 
-  function find(user: User, id: string): TicketThread {
-    const ticket = ticketsOf(user).find((own) => own.id === id);
+  function find({ tickets }: FakeMember, id: string): TicketThread {
+    const ticket = tickets.find((own) => own.id === id);
     if (!ticket) throw new ApiError("not_found", "There is no such ticket.");
     return ticket;
   }
 
   return [
-    fake(ticketRoutes.create, ({ member, body }) => ({ ticket: open(member.user, body) })),
+    fake(ticketRoutes.create, ({ member, body }) => ({ ticket: open(member, body) })),
     fake(ticketRoutes.list, ({ member }) => ({
-      tickets: ticketsOf(member.user),
+      tickets: member.tickets,
       nextCursor: null,
     })),
-    fake(ticketRoutes.read, ({ member, params }) => ({ ticket: find(member.user, params.id) })),
+    fake(ticketRoutes.read, ({ member, params }) => ({ ticket: find(member, params.id) })),
     fake(ticketRoutes.reply, ({ member, params, body }) => {
-      const ticket = find(member.user, params.id);
+      const ticket = find(member, params.id);
       ticket.replies.push({
         ...body,
         id: fixedId(8, nextNumber()),
