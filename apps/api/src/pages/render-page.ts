@@ -9,9 +9,9 @@ import { pageStyles } from "./styles";
 type Markup = ReturnType<typeof html>;
 
 const logo = html`<svg aria-hidden="true" width="24" height="24" viewBox="0 0 24 24">
-  <rect x="1" y="1" width="6" height="22" rx="3" fill="#4ade9b" />
-  <rect x="9" y="13" width="6" height="10" rx="3" fill="#8c9590" />
-  <rect x="17" y="8" width="6" height="15" rx="3" fill="#a99bff" />
+  <rect x="1" y="1" width="6" height="22" rx="3" fill="var(--accent)" />
+  <rect x="9" y="13" width="6" height="10" rx="3" fill="var(--draw)" />
+  <rect x="17" y="8" width="6" height="15" rx="3" fill="var(--away)" />
 </svg>`;
 
 function section(heading: string, content: string | Markup): Markup {

@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 
+import { tokenStyles } from "@brierly/shared/design/tokens";
+
 /** Embedded, so that reading a page tells no other site about it. */
 function fontFace(weight: number): string {
   const file = `@fontsource/montserrat/files/montserrat-latin-${weight}-normal.woff2`;
@@ -14,7 +16,8 @@ export function pageStyles(): string {
   return `
     ${fontFace(500)}
     ${fontFace(700)}
-    :root { color-scheme: dark; background: #0d100f; color: #c5ccc8; }
+    ${tokenStyles()}
+    :root { color-scheme: dark; background: var(--background); color: var(--text-soft); }
     body {
       max-width: 44rem; margin: 0 auto; padding: 16px 16px 32px;
       font: 500 1rem/1.6 Montserrat, system-ui, sans-serif; overflow-wrap: break-word;
@@ -24,16 +27,16 @@ export function pageStyles(): string {
     header a, nav a { padding: 10px 0; }
     nav { margin-top: 24px; }
     .brand { display: flex; align-items: center; gap: 12px; font-size: 1.25rem; }
-    h1, h2, .brand { color: #f3f6f4; font-weight: 700; }
+    h1, h2, .brand { color: var(--text); font-weight: 700; }
     h1 { margin: 32px 0 8px; font-size: 1.75rem; line-height: 1.15; }
     h1 + p { margin: 0 0 24px; }
     h2 { margin: 0 0 4px; font-size: 1rem; }
     section {
       margin-top: 12px; padding: 16px;
-      background: #171b19; border: 1px solid #2a302d; border-radius: 16px;
+      background: var(--card); border: 1px solid var(--border); border-radius: 16px;
     }
     section p { margin: 0; font-size: 0.9375rem; white-space: pre-line; }
-    a { color: #4ade9b; }
-    a[aria-current="true"] { color: #9aa39e; text-decoration: none; }
+    a { color: var(--accent); }
+    a[aria-current="true"] { color: var(--text-muted); text-decoration: none; }
   `;
 }
