@@ -132,6 +132,20 @@ it("closes only what the agent has read, and reopens for either side", async () 
   expect((await addTo(member, ticket)).ticket.status).toBe("open");
 });
 
+it("takes 200 replies in a thread, and no more", async () => {
+  const member = await server.signIn();
+  const ticket = await write(member);
+  const reply = {
+    ticketId: ticket.id,
+    messageSealed: server.dependencies.keyring.seal("Again"),
+    createdAt: server.clock.now(),
+  };
+  await server.db.insertInto("ticketReplies").values(Array(199).fill(reply)).execute();
+
+  expect((await addTo(member, ticket)).ticket.replies).toHaveLength(200);
+  await expect(addTo(member, ticket)).rejects.toMatchObject({ code: "conflict" });
+});
+
 it("finds tickets by number or exact email only", async () => {
   const ticket = await write(await server.signIn({ email: "sam@example.com", tier: "pro" }));
   await write(await server.signIn({ email: "sammy@example.com" }));

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery } from "@brierly/api-client/hooks";
+import { hasErrorCode } from "@brierly/shared/errors";
 import { ticketRoutes } from "@brierly/shared/routes/tickets";
 import { newReplySchema, type TicketThread } from "@brierly/shared/schemas/ticket";
 import { Footnote } from "@brierly/ui/banner";
@@ -6,6 +7,7 @@ import { Card } from "@brierly/ui/card";
 import { Screen } from "@brierly/ui/screen";
 import { Divider, Row } from "@brierly/ui/stack";
 import { Heading, Text } from "@brierly/ui/text";
+import { showToast } from "@brierly/ui/toast";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +25,12 @@ import { useKeptForm } from "./use-kept-form";
 function ReplyForm({ id }: { id: string }): ReactElement {
   const { t } = useTranslation("support");
   const { form, clear } = useKeptForm(id, zodResolver(newReplySchema), { message: "" });
-  const reply = useApiMutation(ticketRoutes.reply, { onError: useShowError(), onSuccess: clear });
+  const showError = useShowError();
+  const reply = useApiMutation(ticketRoutes.reply, {
+    onError: (error) =>
+      hasErrorCode(error, "conflict") ? showToast(t("thread.full"), "error") : showError(error),
+    onSuccess: clear,
+  });
   return (
     <>
       <TicketField

@@ -41,6 +41,6 @@ export const ticketRoutes = {
     params: idParams,
     body: newReplySchema,
     response: threadAnswer,
-    errors: ["not_found"],
+    errors: ["not_found", "conflict"],
   }),
 };

@@ -1,3 +1,4 @@
+import { ApiError } from "@brierly/shared/errors";
 import type { ParsedInput, RouteAnswer } from "@brierly/shared/route";
 import type { ticketRoutes } from "@brierly/shared/routes/tickets";
 import { dueTimeFor } from "@brierly/shared/rules/tickets";
@@ -23,6 +24,9 @@ import {
   requireTicket,
   type TicketStorage,
 } from "./thread";
+
+/** A thread is always read whole. */
+const MOST_REPLIES = 200;
 
 function requireOwner(ticket: StoredTicket, member: Member): void {
   if (ticket.memberId !== member.id) throw noSuchTicket();
@@ -83,6 +87,10 @@ export async function addToTicket(
   await storage.db.transaction().execute(async (db) => {
     const ticket = await lockTicket(db, id);
     requireOwner(ticket, member);
+    const replies = await listReplies(db, id);
+    if (replies.length >= MOST_REPLIES) {
+      throw new ApiError("conflict", `A ticket holds ${MOST_REPLIES} replies. Open a new one.`);
+    }
     await insertReply(db, {
       ticketId: id,
       messageSealed: keyring.seal(message),
