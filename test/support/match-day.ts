@@ -64,7 +64,7 @@ export async function reviseForecast(
     anchor: null,
   };
   await insertRevisions(db, [{ ...revision, content: { ...content, probabilities } }]);
-  await alertListener.onRevisions({ db, now }, [
+  await alertListener.onRevisions({ db, now, fromHistory: false }, [
     { eventId, before: toProbabilities(standing), after },
   ]);
 }

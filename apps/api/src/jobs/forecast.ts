@@ -1,5 +1,7 @@
 import type { Storage } from "../dependencies";
+import { findHistoryChanges } from "../repositories/checkpoints";
 import { findPool } from "../repositories/past-results";
+import { isRecent } from "../services/changes/describe-change";
 import { listeners } from "../services/forecasts/listeners";
 import { publishAnalyses } from "../services/forecasts/publish";
 import { replayPool } from "../services/forecasts/replay-pool";
@@ -12,7 +14,9 @@ export async function forecast(
 ): Promise<void> {
   const pool = await findPool(storage.db, poolId);
   if (!pool) return;
+  const [earliest] = await findHistoryChanges(storage.db, poolId);
+  const fromHistory = earliest !== undefined && !isRecent(earliest.fromDay, storage.clock.now());
   const state = await replayPool(storage.db, pool);
-  await publishAnalyses(storage, pool, state);
+  await publishAnalyses(storage, pool, state, fromHistory);
   for (const listener of listeners) await listener.onForecast?.(storage, poolId, state);
 }

@@ -50,15 +50,18 @@ export async function findShiftBaselines(
 ): Promise<Map<string, ShiftBaseline>> {
   if (eventIds.length === 0) return new Map();
   const { rows } = await sql<BaselineRow>`
-    select wanted.event_id, opening.*, shift.forecast as announced, shift.created_at as announced_at
+    select wanted.event_id, opening.*, shift.forecast as announced, (
+      select max(created_at) from alerts where event_id = wanted.event_id and 'shift' = any(kinds)
+    ) as announced_at
     from unnest(${eventIds}::uuid[]) as wanted (event_id)
     cross join lateral (
       select p_home, p_draw, p_away from analysis_revisions
       where event_id = wanted.event_id order by id limit 1
     ) opening
     left join lateral (
-      select forecast, created_at from alerts
-      where event_id = wanted.event_id and 'shift' = any(kinds) order by created_at desc limit 1
+      select forecast from alerts
+      where event_id = wanted.event_id and forecast -> 'shiftedFrom' is not null
+      order by created_at desc limit 1
     ) shift on true
   `.execute(db);
   return new Map(

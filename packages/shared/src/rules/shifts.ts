@@ -27,9 +27,12 @@ export function mostMovedOutcome(before: Probabilities, after: Probabilities): O
   return further(further("home", "away"), "draw");
 }
 
+export function isShift(before: Probabilities, after: Probabilities): boolean {
+  return Math.abs(moveOf(mostMovedOutcome(before, after), before, after)) >= SHIFT_BASIS_POINTS;
+}
+
 export function isShiftDue(baseline: ShiftBaseline, present: Probabilities, now: Date): boolean {
   const { probabilities, announcedAt } = baseline;
   if (announcedAt && now.getTime() - announcedAt.getTime() < SHIFT_INTERVAL_MS) return false;
-  const move = moveOf(mostMovedOutcome(probabilities, present), probabilities, present);
-  return Math.abs(move) >= SHIFT_BASIS_POINTS;
+  return isShift(probabilities, present);
 }

@@ -6,7 +6,13 @@ import type { ForecastListener, InPlayChange } from "../forecasts/listener";
 import { announce, type AlertDraft, type Moment } from "./announce";
 import { draftKickoffs } from "./kickoffs";
 import { draftScores } from "./scores";
-import { announceShifts, findDueShifts, shiftDraft, type PresentForecasts } from "./shifts";
+import {
+  absorbShifts,
+  announceShifts,
+  findDueShifts,
+  shiftDraft,
+  type PresentForecasts,
+} from "./shifts";
 
 function sideSentOff({ before, after }: EventChange): Side | undefined {
   return sides.find((side) => redCardsOf(after, side) > redCardsOf(before, side));
@@ -52,8 +58,11 @@ export const alertListener: ForecastListener = {
     await announce(context, [...kickoffs, ...play]);
   },
 
-  onRevisions(moment, changes) {
+  onRevisions(context, changes) {
     const revised = changes.filter(({ before }) => before !== null);
-    return announceShifts(moment, new Map(revised.map(({ eventId, after }) => [eventId, after])));
+    const forecasts = new Map(revised.map(({ eventId, after }) => [eventId, after]));
+    return context.fromHistory
+      ? absorbShifts(context, forecasts)
+      : announceShifts(context, forecasts);
   },
 };

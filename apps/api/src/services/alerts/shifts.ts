@@ -1,5 +1,5 @@
 import type { Probabilities, Side } from "@brierly/shared/outcomes";
-import { isShiftDue } from "@brierly/shared/rules/shifts";
+import { isShift, isShiftDue } from "@brierly/shared/rules/shifts";
 
 import { findShiftBaselines } from "../../repositories/alerts";
 import type { AlertForecast } from "../messages/content";
@@ -12,12 +12,13 @@ export type PresentForecasts = ReadonlyMap<string, Probabilities>;
 export async function findDueShifts(
   { db, now }: Moment,
   forecasts: PresentForecasts,
+  isDue = isShiftDue,
 ): Promise<Map<string, AlertForecast>> {
   const baselines = await findShiftBaselines(db, [...forecasts.keys()]);
   const shifts = new Map<string, AlertForecast>();
   for (const [eventId, present] of forecasts) {
     const baseline = baselines.get(eventId);
-    if (baseline && isShiftDue(baseline, present, now)) {
+    if (baseline && isDue(baseline, present, now)) {
       shifts.set(eventId, { present, shiftedFrom: baseline.probabilities });
     }
   }
@@ -31,5 +32,17 @@ export function shiftDraft(eventId: string, forecast: AlertForecast, sentOff?: S
 export async function announceShifts(moment: Moment, forecasts: PresentForecasts): Promise<void> {
   const shifts = await findDueShifts(moment, forecasts);
   const drafts = [...shifts].map(([eventId, forecast]) => shiftDraft(eventId, forecast));
+  await announce(moment, drafts);
+}
+
+/** Stores each shift as an alert that no rule lets through, so that the next is measured from it. */
+export async function absorbShifts(moment: Moment, forecasts: PresentForecasts): Promise<void> {
+  const shifts = await findDueShifts(moment, forecasts, ({ probabilities }, present) =>
+    isShift(probabilities, present),
+  );
+  const drafts = [...shifts].map(([eventId, forecast]) => ({
+    ...shiftDraft(eventId, forecast),
+    kinds: [],
+  }));
   await announce(moment, drafts);
 }

@@ -12,6 +12,13 @@ export interface RevisionChange {
   after: Probabilities;
 }
 
+export interface RevisionContext {
+  db: Database;
+  now: Date;
+  /** The forecasts moved because old results were imported or corrected, not because of news. */
+  fromHistory: boolean;
+}
+
 /** Before an event's first report, `before` is its pre-match forecast; after its last, the result is certain. */
 export interface InPlayChange {
   before: Probabilities;
@@ -20,7 +27,7 @@ export interface InPlayChange {
 
 export interface ForecastListener {
   /** The new revisions of one competition. */
-  onRevisions?(context: { db: Database; now: Date }, changes: RevisionChange[]): Promise<void>;
+  onRevisions?(context: RevisionContext, changes: RevisionChange[]): Promise<void>;
   /** Every batch of the writer's changes, with the in-play figures of the events that have them. */
   onPlay?(
     context: ChangeContext,

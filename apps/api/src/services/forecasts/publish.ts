@@ -8,7 +8,6 @@ import { isBeforeStart } from "@brierly/shared/rules/freshness";
 import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
 
-import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
 import {
   listOpenInCompetition,
@@ -24,6 +23,7 @@ import {
 } from "../../repositories/revisions";
 import { loadReports } from "../../repositories/timelines";
 import { gatherEvidence } from "./gather-evidence";
+import type { RevisionContext } from "./listener";
 import { listeners } from "./listeners";
 import { whileInPool } from "./pool-transaction";
 import { advanceTimelines } from "./timelines";
@@ -50,10 +50,10 @@ function reviseIfDue(
 }
 
 async function storeRevisions(
-  db: Database,
+  context: RevisionContext,
   revisions: readonly NewRevision[],
-  now: Date,
 ): Promise<void> {
+  const { db } = context;
   const eventIds = revisions.map(({ eventId }) => eventId);
   const standing = await findStandingForecasts(db, eventIds);
   const earlier = new Map(
@@ -66,7 +66,7 @@ async function storeRevisions(
     before: earlier.get(eventId) ?? null,
     after: probabilitiesByOutcome(content.probabilities),
   }));
-  for (const listener of listeners) await listener.onRevisions?.({ db, now }, changes);
+  for (const listener of listeners) await listener.onRevisions?.(context, changes);
 }
 
 /** Reads the events and the clock again, since a match may have started while it was being analysed. */
@@ -74,13 +74,14 @@ async function publishCompetition(
   { db, clock }: Storage,
   competitionId: string,
   analyses: ReadonlyMap<string, PreMatchAnalysis>,
+  fromHistory: boolean,
 ): Promise<void> {
   const now = clock.now();
   const events = await listOpenInCompetition(db, competitionId, now);
   const revisions = events.flatMap((event) => reviseIfDue(event, analyses.get(event.id), now));
   if (revisions.length === 0) return;
 
-  await storeRevisions(db, revisions, now);
+  await storeRevisions({ db, now, fromHistory }, revisions);
   const firstSeenLive = events.filter(
     (event) => event.status === "live" && lacksRevision(event, now),
   );
@@ -95,6 +96,7 @@ export async function publishAnalyses(
   { db, clock }: Storage,
   pool: Pool,
   state: ReplayState,
+  fromHistory: boolean,
 ): Promise<void> {
   const now = clock.now();
   const open = await listOpenInPool(db, pool.id, now);
@@ -111,7 +113,7 @@ export async function publishAnalyses(
     const evidence = await gatherEvidence(db, pool, state, fixtures);
     const analyses = new Map(evidence.map((known) => [known.fixture.id, analyse(known)]));
     await whileInPool(db, pool, competitionId, (transaction) =>
-      publishCompetition({ db: transaction, clock }, competitionId, analyses),
+      publishCompetition({ db: transaction, clock }, competitionId, analyses, fromHistory),
     );
   }
 }
