@@ -36,6 +36,7 @@ export function formatSpan(milliseconds: number): string {
   const inUnits = (unit: number): number => Math.floor(Math.max(0, milliseconds) / unit);
   if (milliseconds < MINUTE_MS) return `${inUnits(1000)} s`;
   if (milliseconds < HOUR_MS) return `${inUnits(MINUTE_MS)} min`;
-  if (milliseconds < 2 * DAY_MS) return `${inUnits(HOUR_MS)} h ${inUnits(MINUTE_MS) % 60} min`;
-  return `${inUnits(DAY_MS)} days`;
+  if (milliseconds >= 2 * DAY_MS) return `${inUnits(DAY_MS)} days`;
+  const minutes = inUnits(MINUTE_MS) % 60;
+  return minutes === 0 ? `${inUnits(HOUR_MS)} h` : `${inUnits(HOUR_MS)} h ${minutes} min`;
 }

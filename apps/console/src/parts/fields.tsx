@@ -1,4 +1,5 @@
 import { sportIds, sports } from "@brierly/shared/sports";
+import { ChevronDown } from "lucide-react";
 import { useId, type ComponentProps, type ReactElement, type ReactNode } from "react";
 
 import { capitalise } from "../lib/wording";
@@ -68,13 +69,16 @@ export function Select({
   return (
     <Field label={label} error={error}>
       {(control) => (
-        <select {...control} {...select}>
-          {options.map(([value, text]) => (
-            <option key={value} value={value}>
-              {text}
-            </option>
-          ))}
-        </select>
+        <div className="select">
+          <select {...control} {...select}>
+            {options.map(([value, text]) => (
+              <option key={value} value={value}>
+                {text}
+              </option>
+            ))}
+          </select>
+          <ChevronDown size={16} />
+        </div>
       )}
     </Field>
   );

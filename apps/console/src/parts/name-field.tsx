@@ -23,7 +23,7 @@ export function NameField<Values extends FieldValues>({
       allowNew
       value={field.value ?? null}
       onChange={field.onChange}
-      error={fieldState.error}
+      error={fieldState.error && { message: "must be chosen from the list" }}
       {...picker}
     />
   );

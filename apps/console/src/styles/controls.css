@@ -117,6 +117,22 @@ textarea {
   }
 }
 
+.select {
+  position: relative;
+  select {
+    padding-right: 36px;
+    text-overflow: ellipsis;
+    appearance: none;
+  }
+  svg {
+    position: absolute;
+    top: 14px;
+    right: var(--space-md);
+    color: var(--text-muted);
+    pointer-events: none;
+  }
+}
+
 .search-box {
   position: relative;
   width: 320px;
@@ -190,4 +206,10 @@ textarea {
 progress {
   width: 100%;
   accent-color: var(--accent);
+}
+
+@media (width < 520px) {
+  .segments > * {
+    padding-inline: var(--space-sm);
+  }
 }

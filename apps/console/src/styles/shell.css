@@ -63,6 +63,8 @@
   overflow-y: auto;
 }
 .page-header {
+  flex: none;
+  min-height: 44px;
   display: flex;
   flex-wrap: wrap;
   align-items: center;

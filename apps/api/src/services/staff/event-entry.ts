@@ -4,12 +4,12 @@ import type { Side } from "@brierly/shared/outcomes";
 import type { EditableEvent } from "@brierly/shared/routes/staff-data";
 import { countRedCards } from "@brierly/shared/rules/red-cards";
 import type { EventEntry, FixtureEntry, SideEntry } from "@brierly/shared/schemas/data-edits";
+import type { SportEvent } from "@brierly/shared/schemas/event";
 import type { SportId } from "@brierly/shared/sports";
 
-import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
 import { listAuditEntries } from "../../repositories/audit-entries";
-import { findListing, type EventListing } from "../../repositories/event-listings";
+import { findListing } from "../../repositories/event-listings";
 import { findEventRecords } from "../../repositories/event-records";
 import { describeEvent } from "../events";
 import { addFixture, editEvent, type EventEdit } from "../staff-edits";
@@ -17,10 +17,10 @@ import { audited, type Actor } from "./audit";
 
 const SPORTS_WITH_RED_CARDS: SportId[] = ["football", "rugby", "handball"];
 
-async function requireListing(db: Database, id: string): Promise<EventListing> {
+async function requireEvent({ db, clock }: Storage, id: string): Promise<SportEvent> {
   const listing = await findListing(db, id);
   if (!listing) throw new ApiError("not_found", "There is no such event.");
-  return listing;
+  return describeEvent(listing, false, clock.now());
 }
 
 function describeState({
@@ -30,13 +30,13 @@ function describeState({
   timeConfirmed,
   startsAt,
   date,
-}: EventListing): string {
+}: SportEvent): string {
   if (scoreHome !== null) return `${status} ${scoreHome}–${scoreAway}`;
   if (status !== "scheduled") return status;
-  return `scheduled for ${timeConfirmed ? startsAt.toISOString() : date}`;
+  return `scheduled for ${timeConfirmed ? startsAt : date}`;
 }
 
-function titleOf({ homeName, awayName }: EventListing): string {
+function titleOf({ homeName, awayName }: SportEvent): string {
   return `${homeName} v ${awayName}`;
 }
 
@@ -46,28 +46,30 @@ function toSideEntry(sportId: SportId, details: EventDetails, side: Side): SideE
   return { regulationScore, redCards: countRedCards(side, details.incidents, stats) };
 }
 
-function toSideEdit({ redCards, regulationScore }: SideEntry = {}): EventEdit["home"] {
-  return { regulationScore, stats: redCards === undefined ? undefined : { redCards } };
+/** A count that was left alone is not written, or an unknown one would become a known 0. */
+function toSideEdit(
+  before: SideEntry,
+  { redCards, regulationScore }: SideEntry = {},
+): EventEdit["home"] {
+  const isCounted = redCards !== undefined && redCards !== before.redCards;
+  return { regulationScore, stats: isCounted ? { redCards } : undefined };
 }
 
-export async function readEditableEvent(
-  { db, clock }: Storage,
-  id: string,
-): Promise<EditableEvent> {
-  const listing = await requireListing(db, id);
-  const [record] = await findEventRecords(db, [listing.id]);
+export async function readEditableEvent(storage: Storage, id: string): Promise<EditableEvent> {
+  const event = await requireEvent(storage, id);
+  const [record] = await findEventRecords(storage.db, [event.id]);
   const [lastEdit = null] = await listAuditEntries(
-    db,
-    { subjectId: listing.id, action: "event.edit" },
+    storage.db,
+    { subjectId: event.id, action: "event.edit" },
     1,
   );
   const details = record?.details ?? {};
   return {
-    event: describeEvent(listing, false, clock.now()),
+    event,
     play: {
       winner: details.winner,
-      home: toSideEntry(listing.sportId, details, "home"),
-      away: toSideEntry(listing.sportId, details, "away"),
+      home: toSideEntry(event.sportId, details, "home"),
+      away: toSideEntry(event.sportId, details, "away"),
     },
     lastEdit,
   };
@@ -79,7 +81,7 @@ export async function enterFixture(
   fixture: FixtureEntry,
 ): Promise<{ id: string }> {
   const { subjectId } = await audited(storage, staff, async (transaction) => {
-    const event = await requireListing(transaction.db, await addFixture(transaction, fixture));
+    const event = await requireEvent(transaction, await addFixture(transaction, fixture));
     return {
       action: "event.add",
       subjectId: event.id,
@@ -96,13 +98,13 @@ export async function enterEventEdit(
   { home, away, ...edit }: EventEntry,
 ): Promise<void> {
   await audited(storage, staff, async (transaction) => {
-    const before = await requireListing(transaction.db, id);
+    const { event: before, play } = await readEditableEvent(transaction, id);
     await editEvent(transaction, before.id, {
       ...edit,
-      home: toSideEdit(home),
-      away: toSideEdit(away),
+      home: toSideEdit(play.home, home),
+      away: toSideEdit(play.away, away),
     });
-    const after = await requireListing(transaction.db, id);
+    const after = await requireEvent(transaction, id);
     const detail = `${titleOf(after)}: ${describeState(after)} (was ${describeState(before)})`;
     return { action: "event.edit", subjectId: after.id, detail };
   });

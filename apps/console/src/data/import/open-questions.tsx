@@ -17,22 +17,27 @@ function keyOf({ sportId, kind, source, name }: NameDecision): string {
   return [sportId, kind, source, name].join(" ");
 }
 
+function byKey(decisions: NameDecision[]): Map<string, NameDecision> {
+  return new Map(decisions.map((decision) => [keyOf(decision), decision]));
+}
+
 /** Gathers the answers about names and time zones, so that the file is checked again only once. */
 export function OpenQuestions({
   preview: { names, needTimezone },
   earlier,
   onAnswer,
 }: OpenQuestionsProps): ReactElement {
-  const [decisions, setDecisions] = useState(
-    () => new Map(earlier.decisions?.map((decision) => [keyOf(decision), decision])),
-  );
+  const [decisions, setDecisions] = useState(() => byKey(earlier.decisions ?? []));
   const [zones, setZones] = useState(
     () => new Map(earlier.timezones?.map(({ competition, timezone }) => [competition, timezone])),
   );
 
-  const isComplete =
-    names.every((name) => decisions.has(keyOf(name))) &&
-    needTimezone.every((name) => zones.get(name));
+  const unanswered = names.filter((name) => !decisions.has(keyOf(name)));
+  const isComplete = unanswered.length === 0 && needTimezone.every((name) => zones.get(name));
+
+  function acceptSuggestions(): void {
+    setDecisions(new Map([...decisions, ...byKey(unanswered)]));
+  }
 
   function handOn(): void {
     const timezones = [...zones].map(([competition, timezone]) => ({ competition, timezone }));
@@ -72,6 +77,9 @@ export function OpenQuestions({
       )}
       <div className="actions">
         <p className="caption">Answer each question, and the file is checked again.</p>
+        {unanswered.length > 1 && (
+          <Button onClick={acceptSuggestions}>Accept {unanswered.length} suggestions</Button>
+        )}
         <Button variant="solid" disabled={!isComplete} onClick={handOn}>
           Continue
         </Button>
