@@ -16,8 +16,21 @@ function queueLogger({ logger }: Dependencies): Logger {
   });
 }
 
-export function runnerOptions(dependencies: Dependencies): RunnerOptions {
-  const names = Object.keys(jobs) as JobName[];
+const everyJob = Object.keys(jobs) as JobName[];
+
+/**
+ * A worker has two runners, each with its own slots. Long replays cannot take those of alerts,
+ * and a stalled push gateway cannot take those of anything else.
+ */
+export const jobsByRunner: readonly JobName[][] = [
+  everyJob.filter((name) => name !== "sendPushes"),
+  ["sweep", "fanOutAlerts", "sendSummaries", "sendPushes"],
+];
+
+export function runnerOptions(
+  dependencies: Dependencies,
+  names: JobName[] = everyJob,
+): RunnerOptions {
   return {
     pgPool: dependencies.pool,
     taskList: Object.fromEntries(names.map((name) => [name, taskFor(dependencies, name)])),

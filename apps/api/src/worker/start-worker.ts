@@ -1,46 +1,74 @@
 import { EventEmitter } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
 
 import { run, type WorkerEvents } from "graphile-worker";
+import { Registry } from "prom-client";
 
 import type { Dependencies } from "../dependencies";
-import { createPresence } from "./presence";
+import { observeJobs } from "./metrics";
+import { createPresence, type OwnWork, type Presence } from "./presence";
 import { queueJob } from "./queue";
-import { runnerOptions } from "./runner-options";
+import { jobsByRunner, runnerOptions } from "./runner-options";
 
 const TICK_MS = 5000;
+const RETRY_MS = 1000;
 
 export interface RunningWorker {
   /** Lets the jobs under way finish. */
   stop(): Promise<void>;
 }
 
-export async function startWorker(dependencies: Dependencies): Promise<RunningWorker> {
-  const { db, logger, settings } = dependencies;
-  const presence = createPresence(settings.DATABASE_URL);
-  const events: WorkerEvents = new EventEmitter();
-  const workerId = new Promise<string>((resolve) => {
-    events.once("pool:create", ({ workerPool }) => resolve(workerPool.id));
-  });
+function trackOwnWork(events: WorkerEvents): OwnWork {
+  const runnerIds: string[] = [];
+  const runningJobIds = new Set<number>();
+  events.on("pool:create", ({ workerPool }) => runnerIds.push(workerPool.id));
+  events.on("job:start", ({ job }) => runningJobIds.add(Number(job.id)));
+  events.on("job:complete", ({ job }) => runningJobIds.delete(Number(job.id)));
+  return { runnerIds, runningJobIds };
+}
 
-  async function tick(): Promise<void> {
-    try {
-      await presence.patrol(await workerId);
-      await queueJob(db, "sweep", {}, { key: "sweep", lane: "sweep", priority: -1 });
-    } catch (error) {
-      logger.error({ err: error }, "the worker could not reach its queue");
+/** Answers with how long to wait before the next. */
+async function tick({ db, logger }: Dependencies, presence: Presence): Promise<number> {
+  try {
+    await presence.patrol();
+    await queueJob(db, "sweep", {}, { key: "sweep", lane: "sweep", priority: -1 });
+    return TICK_MS;
+  } catch (error) {
+    logger.error({ err: error }, "the worker could not reach its queue");
+    return RETRY_MS;
+  }
+}
+
+export async function startWorker(
+  dependencies: Dependencies,
+  metrics: Registry = new Registry(),
+): Promise<RunningWorker> {
+  const { DATABASE_URL, WORKER_CONCURRENCY: concurrency } = dependencies.settings;
+  const events: WorkerEvents = new EventEmitter();
+  const presence = createPresence(DATABASE_URL, trackOwnWork(events));
+  observeJobs(events, metrics);
+  const runners = await Promise.all(
+    jobsByRunner.map((names) =>
+      run({ ...runnerOptions(dependencies, names), concurrency, events }),
+    ),
+  );
+
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  async function tickUntilStopped(): Promise<void> {
+    while (!signal.aborted) {
+      const waitMs = await tick(dependencies, presence);
+      await pause(waitMs, undefined, { signal }).catch(() => {});
     }
   }
-
-  const concurrency = settings.WORKER_CONCURRENCY;
-  const runner = await run({ ...runnerOptions(dependencies), concurrency, events });
-  let lastTick = tick();
-  const ticker = setInterval(() => (lastTick = tick()), TICK_MS);
+  const ticking = tickUntilStopped();
 
   return {
     async stop() {
-      clearInterval(ticker);
-      await lastTick;
-      await runner.stop();
+      // It stays present until its last job has ended, or another worker would start that job again.
+      await Promise.allSettled(runners.map((runner) => runner.stop()));
+      stopping.abort();
+      await ticking;
       await presence.close();
     },
   };
