@@ -1,6 +1,7 @@
 import { once } from "node:events";
 
 import { createDependencies } from "@brierly/api/dependencies";
+import { outliveDatabaseOutages } from "@brierly/api/production";
 import { readSettings } from "@brierly/api/settings";
 import { startWorker } from "@brierly/api/worker/start-worker";
 
@@ -8,6 +9,7 @@ import { createAdjustableClock } from "./clock";
 
 const clock = createAdjustableClock();
 const dependencies = createDependencies(readSettings(process.env), clock);
+outliveDatabaseOutages(dependencies.logger);
 
 // The parent decides when this process ends, and its going away ends it too.
 process.on("SIGINT", () => {});

@@ -56,7 +56,7 @@ export async function buildServer(): Promise<ServerBuild> {
     launch,
     async start(...command) {
       const launched = launch(...command);
-      const { port, tls } = JSON.parse(await launched.line('"msg":"listening"'));
+      const { port, tls } = JSON.parse(await launched.line('listening"'));
       return { ...launched, port, url: `${tls ? "https" : "http"}://127.0.0.1:${port}` };
     },
     remove: () => rm(folder, { recursive: true, force: true }),

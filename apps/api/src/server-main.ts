@@ -1,10 +1,9 @@
 import { Command } from "commander";
-import { collectDefaultMetrics, Registry } from "prom-client";
 
 import { createApp } from "./http/app";
 import { listen } from "./http/listen";
 import { exitWithFailure } from "./operator-error";
-import { askedToStop, openDependencies } from "./production";
+import { askedToStop, createMetrics, openDependencies } from "./production";
 import { readSettings } from "./settings";
 import { loadEnvironment } from "./settings/environment";
 import { requireTls } from "./settings/tls";
@@ -17,9 +16,7 @@ async function serve(options: { worker: boolean }): Promise<void> {
   const dependencies = await openDependencies(settings);
   const { logger } = dependencies;
 
-  const metrics = new Registry();
-  collectDefaultMetrics({ register: metrics });
-  const app = createApp(dependencies, metrics);
+  const app = createApp(dependencies, createMetrics(dependencies));
   const server = await listen(app, { host: settings.HOST, port: settings.PORT, tls });
   logger.info({ host: settings.HOST, port: server.port, tls: tls !== undefined }, "listening");
 

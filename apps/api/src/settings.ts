@@ -19,6 +19,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   METRICS_TOKEN: z.string().min(16).optional(),
   WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(4),
+  WORKER_PORT: portSetting.optional(),
   ...keySettings.shape,
   ...signInSettings.shape,
   ...membershipSettings.shape,

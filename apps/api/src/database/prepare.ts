@@ -2,11 +2,13 @@ import { migrations } from "@brierly/migrations";
 import { runMigrations } from "graphile-worker";
 import { Migrator, sql, type RawBuilder } from "kysely";
 
+import { OperatorError } from "../operator-error";
 import { connect, type Connection } from "./connection";
 import { databaseNameOf, errorCodeOf, explainDatabaseFailure, parseDatabaseUrl } from "./failures";
 
 const UNKNOWN_DATABASE = "3D000";
 const ALREADY_CREATED = ["42P04", "23505"];
+const UNKNOWN_MIGRATION = /previously executed migration .* is missing/;
 
 export function withDatabaseName(databaseUrl: string, name: string): string {
   const address = parseDatabaseUrl(databaseUrl);
@@ -39,11 +41,24 @@ async function createIfMissing({ db }: Connection, databaseUrl: string): Promise
   }
 }
 
+/** Processes that start together take turns. The lock goes with the connections, which the caller closes. */
+async function migrateInTurn(connection: Connection): Promise<string[]> {
+  return connection.db.connection().execute(async (lockHolder) => {
+    await sql`select pg_advisory_lock(hashtextextended('migrations', 0))`.execute(lockHolder);
+    return migrate(connection);
+  });
+}
+
 async function migrate({ db, pool }: Connection): Promise<string[]> {
   await runMigrations({ pgPool: pool });
   const provider = { getMigrations: async () => migrations };
   const migrator = new Migrator({ db: db.withoutPlugins(), provider });
   const { error, results = [] } = await migrator.migrateToLatest();
+  if (UNKNOWN_MIGRATION.test(String(error))) {
+    throw new OperatorError(
+      "A newer release has migrated this database: run that release, or restore the backup made before the upgrade.",
+    );
+  }
   if (error) throw error;
   return results.map((result) => result.migrationName);
 }
@@ -53,7 +68,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<string[]> {
   const connection = connect(parseDatabaseUrl(databaseUrl).href);
   try {
     await createIfMissing(connection, databaseUrl);
-    return await migrate(connection);
+    return await migrateInTurn(connection);
   } catch (error) {
     throw explainDatabaseFailure(error, databaseUrl);
   } finally {

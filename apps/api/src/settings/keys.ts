@@ -7,7 +7,10 @@ const KEY_BYTES = 32;
 const secretSetting = z
   .string()
   .transform((text) => Buffer.from(text, "base64"))
-  .refine((secret) => secret.length === KEY_BYTES, `a key must be ${KEY_BYTES} bytes in base64`);
+  .refine(
+    (secret) => secret.length === KEY_BYTES,
+    `a key must be ${KEY_BYTES} bytes in base64, as "openssl rand -base64 32" prints one`,
+  );
 
 const encryptionKeySetting = z
   .string()

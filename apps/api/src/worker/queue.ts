@@ -24,8 +24,11 @@ export interface JobPayloads {
 
 export type JobName = keyof JobPayloads;
 
+/** Outlasts the key, which a running job hands to its successor. */
+export const KEYED_FLAG = "keyed";
+
 export interface JobOptions {
-  /** A waiting job with the same key is replaced rather than joined by a second. */
+  /** A waiting job with the same key is replaced, and keeps its place in the queue. */
   key?: string;
   /** Jobs in one lane run one at a time. */
   lane?: string;
@@ -41,16 +44,20 @@ export async function queueJob<Name extends JobName>(
   payload: JobPayloads[Name],
   options: JobOptions = {},
 ): Promise<void> {
-  await sql`
+  const { rows } = await sql<{ id: number | null }>`
     select id from graphile_worker.add_job(
       ${name},
       ${JSON.stringify(payload)}::json,
       job_key => ${options.key ?? null},
+      job_key_mode => 'preserve_run_at',
+      flags => ${options.key ? [KEYED_FLAG] : null},
       queue_name => ${options.lane ?? null},
       priority => ${options.priority ?? null},
       max_attempts => ${options.maxAttempts ?? null}
     )
   `.execute(db);
+  // The queue adds nothing when a worker takes the job with this key at that very moment.
+  if (!rows[0]?.id) await queueJob(db, name, payload, options);
 }
 
 /** Jobs that are running or could run now; those waiting to retry do not count. */
