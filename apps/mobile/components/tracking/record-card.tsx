@@ -81,7 +81,7 @@ function RateRow({ name, nameWidth, hits, judged, color }: RateRowProps): ReactE
         <Text variant="captionStrong" minWidth={36} textAlign="right">
           {rate}
         </Text>
-        <Text variant="caption" minWidth={52} textAlign="right">
+        <Text variant="caption" minWidth={60} textAlign="right">
           {share}
         </Text>
       </Row>

@@ -48,10 +48,9 @@ function outcomeName({ names }: Pairing, outcome: Outcome, t: Translate): string
   return outcome === "draw" ? t("outcome.draw") : t("outcome.win", { name: names[outcome] });
 }
 
-/** Tells of the given outcome, or else of the likeliest. */
-function chanceNow(pairing: Pairing, { t, forecast }: Telling, of?: Outcome): string | null {
+function chanceNow(pairing: Pairing, { t, forecast }: Telling): string | null {
   if (!forecast) return null;
-  const outcome = of ?? likeliestOutcome(forecast.present);
+  const outcome = likeliestOutcome(forecast.present);
   const percent = wholePercentages(forecast.present)[outcome];
   return t("chance", { outcome: outcomeName(pairing, outcome, t), percent });
 }
@@ -64,12 +63,7 @@ function wordScore(content: Content<"score">, telling: Telling): Wording {
     ? t("score.title", { context: sportId, name: names[side], score })
     : t("score.bothSides", { score });
   const credit = [scorer, minute].filter(Boolean).join(", ");
-  return worded(
-    title,
-    credit && `${credit}.`,
-    scoreline(content, t),
-    chanceNow(content, telling, side),
-  );
+  return worded(title, credit && `${credit}.`, scoreline(content, t), chanceNow(content, telling));
 }
 
 function periodTitle({ sportId, period }: Content<"period-end">, t: Translate): string {
