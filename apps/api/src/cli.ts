@@ -1,22 +1,21 @@
 import { Command } from "commander";
 
-import { backtestCommand } from "./commands/backtest";
-import { feedKeyCommand } from "./commands/feed-key";
-import { importCommand } from "./commands/import";
-import { migrateCommand } from "./commands/migrate";
-import { predictCommand } from "./commands/predict";
-import { rotateKeyCommand } from "./commands/rotate-key";
-import { staffCommand } from "./commands/staff";
 import { exitWithFailure } from "./operator-error";
+
+const loaders = new Map<string, () => Promise<Command>>([
+  ["migrate", async () => (await import("./commands/migrate")).migrateCommand()],
+  ["import", async () => (await import("./commands/import")).importCommand()],
+  ["feed-key", async () => (await import("./commands/feed-key")).feedKeyCommand()],
+  ["predict", async () => (await import("./commands/predict")).predictCommand()],
+  ["backtest", async () => (await import("./commands/backtest")).backtestCommand()],
+  ["staff", async () => (await import("./commands/staff")).staffCommand()],
+  ["rotate-key", async () => (await import("./commands/rotate-key")).rotateKeyCommand()],
+]);
 
 const program = new Command("brierly").description("The operator's commands.");
 
-program.addCommand(migrateCommand());
-program.addCommand(importCommand());
-program.addCommand(feedKeyCommand());
-program.addCommand(predictCommand());
-program.addCommand(backtestCommand());
-program.addCommand(staffCommand());
-program.addCommand(rotateKeyCommand());
+// Loading every command's libraries would take longer than many a command's own work.
+const named = loaders.get(process.argv[2] ?? "");
+for (const load of named ? [named] : loaders.values()) program.addCommand(await load());
 
 await program.parseAsync().catch(exitWithFailure);
