@@ -1,9 +1,11 @@
 import type { Api } from "@brierly/api-client/api";
 import { createHttpApi } from "@brierly/api-client/http-api";
 
+import { fakeAccuracy } from "./fake-accuracy";
 import { fakeEvents } from "./fake-events";
 import { fakeMatchDay } from "./fake-match-day";
 import { fakeMembership } from "./fake-membership";
+import { fakePicks } from "./fake-picks";
 import { createFakeRouter } from "./fake-router";
 import { fakeSignIn } from "./fake-sign-in";
 import { createFakeState } from "./fake-state";
@@ -16,6 +18,8 @@ export function createFakeApi(): Api {
     ...fakeSignIn(state),
     ...fakeMembership(state),
     ...fakeEvents(state),
+    ...fakeAccuracy(state),
+    ...fakePicks(state),
     ...fakeMatchDay(state),
     ...fakeTickets(state),
   ]);

@@ -55,6 +55,7 @@ export function createFakeRouter(state: FakeState, endpoints: FakeEndpoint[]): H
       const member = state.sessions.get(token);
       checkAccess(route, token, member);
       const answer = endpoint.handle({ ...(await readInput(route, context)), member, token });
+      if (route.textResponse) return context.text(String(answer));
       return route.response ? context.json(route.response.parse(answer)) : context.body(null, 204);
     });
   }
