@@ -27,11 +27,19 @@ const MATCHES_TO_KNOW_A_SIDE = 5;
 const TRACK_STEPS = 20;
 const FEWEST_TRACKED = 20;
 
-/** The typical distance between forecast and observed rate, and never less than chance gives. */
+function rootMeanPerCase(bins: readonly CalibrationBin[], squares: number[]): number {
+  return Math.sqrt(sum(squares) / sum(bins.map(({ count }) => count)));
+}
+
+/** The typical distance between forecast and observed rate. */
 export function calibrationGap(bins: readonly CalibrationBin[]): number {
-  const observed = sum(bins.map(({ said, happened, count }) => count * (said - happened) ** 2));
-  const byChance = sum(bins.map(({ said }) => said * (1 - said)));
-  return Math.sqrt(Math.max(observed, byChance) / sum(bins.map(({ count }) => count)));
+  const squares = bins.map(({ said, happened, count }) => count * (said - happened) ** 2);
+  return rootMeanPerCase(bins, squares);
+}
+
+function gapByChance(bins: readonly CalibrationBin[]): number {
+  const variances = bins.map(({ said }) => said * (1 - said));
+  return rootMeanPerCase(bins, variances);
 }
 
 function beatsBaseRates(forecasts: readonly SettledForecast[]): boolean {
@@ -47,7 +55,8 @@ function belowHigh(index: number): number {
 export function competitionReliability(record: readonly SettledForecast[]): number {
   const forecasts = record.slice(0, RELIABILITY_FORECASTS);
   if (forecasts.length === 0) return 0;
-  const gap = calibrationGap(calibrationBins(forecasts, GAP_BINS));
+  const bins = calibrationBins(forecasts, GAP_BINS);
+  const gap = Math.max(calibrationGap(bins), gapByChance(bins));
   const index = Math.max(0, Math.round(100 * (1 - gap / WORST_GAP)));
   return beatsBaseRates(forecasts) ? index : belowHigh(index);
 }

@@ -1,6 +1,6 @@
 import { unique } from "@brierly/shared/collections";
 import type { PastSelectionFilter } from "@brierly/shared/routes/picks";
-import type { SelectionRecord } from "@brierly/shared/schemas/pick";
+import type { SizeRecord } from "@brierly/shared/schemas/pick";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 
 import { anyOf, insertRows } from "../database/bulk";
@@ -101,7 +101,7 @@ export async function keepOnlyOffers(db: Database, ids: readonly string[]): Prom
     .execute();
 }
 
-export function tallySelections(db: Database): Promise<SelectionRecord["bySize"]> {
+export function tallySelections(db: Database): Promise<SizeRecord[]> {
   return db
     .selectFrom("selections")
     .select(({ fn }) => [

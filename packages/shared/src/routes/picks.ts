@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { defineRoute } from "../route";
 import { idParams, nextCursorField, pageQuery } from "../schemas/fields";
-import { pickSchema, scopeField, selectionRecordSchema, selectionSchema } from "../schemas/pick";
+import { pickSchema, scopeField, selectionSchema, sizeRecordSchema } from "../schemas/pick";
 
 export const pastSelectionFilters = ["counted", "all"] as const;
 export type PastSelectionFilter = (typeof pastSelectionFilters)[number];
@@ -29,9 +29,9 @@ export const pickRoutes = {
   record: defineRoute({
     method: "get",
     path: "/picks/record",
-    summary: "How many past selections were expected to come true, and how many did",
+    summary: "How many past selections of each size were expected to come true, and how many did",
     feature: "picks",
-    response: z.object({ record: selectionRecordSchema }),
+    response: z.object({ record: z.array(sizeRecordSchema) }),
   }),
   past: defineRoute({
     method: "get",

@@ -19,7 +19,9 @@ const figuresSchema = z.object({
     .number()
     .nullable()
     .describe("The share of the base rates' error that was removed; null when they had none."),
-  calibrationGap: z.number().describe("The gap that reliability rests on, from 0 to 1."),
+  calibrationGap: z
+    .number()
+    .describe("The typical distance between what was said and what happened."),
 });
 
 export const accuracyMonthSchema = figuresSchema

@@ -39,14 +39,12 @@ export const selectionSchema = z
   })
   .meta({ id: "MultiSelection" });
 
-const tallySchema = z.object({
+/** Sizes are never added up, since the longer selections hold the shorter ones' legs. */
+export const sizeRecordSchema = z.object({
+  size: z.int(),
   settled: z.int().describe("Counted selections that turned out correct or wrong."),
   expected: z.number().describe("The sum of their combined probabilities."),
   cameTrue: z.int(),
-});
-
-export const selectionRecordSchema = tallySchema.extend({
-  bySize: z.array(tallySchema.extend({ size: z.int() })),
 });
 
 export type SelectionScope = z.infer<typeof scopeField>;
@@ -54,4 +52,4 @@ export type ModelFavourite = z.infer<typeof favouriteSchema>;
 export type ExpertPick = z.infer<typeof pickSchema>;
 export type SelectionLeg = z.infer<typeof legSchema>;
 export type MultiSelection = z.infer<typeof selectionSchema>;
-export type SelectionRecord = z.infer<typeof selectionRecordSchema>;
+export type SizeRecord = z.infer<typeof sizeRecordSchema>;

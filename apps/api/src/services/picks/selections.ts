@@ -1,4 +1,3 @@
-import { sum } from "@brierly/models/maths/numbers";
 import { compareText, groupBy } from "@brierly/shared/collections";
 import { ApiError } from "@brierly/shared/errors";
 import type { ParsedInput, RouteAnswer } from "@brierly/shared/route";
@@ -8,8 +7,8 @@ import { idField, instantField } from "@brierly/shared/schemas/fields";
 import type {
   MultiSelection,
   SelectionLeg,
-  SelectionRecord,
   SelectionScope,
+  SizeRecord,
 } from "@brierly/shared/schemas/pick";
 import { featureTiers } from "@brierly/shared/tiers";
 import { z } from "zod";
@@ -91,12 +90,6 @@ export async function readPastSelections(
   return { selections: await describeSelections(storage, member, rows), nextCursor };
 }
 
-export async function readSelectionRecord({ db }: Storage): Promise<SelectionRecord> {
-  const bySize = await tallySelections(db);
-  return {
-    settled: sum(bySize.map(({ settled }) => settled)),
-    expected: sum(bySize.map(({ expected }) => expected)),
-    cameTrue: sum(bySize.map(({ cameTrue }) => cameTrue)),
-    bySize,
-  };
+export async function readSelectionRecord({ db }: Storage): Promise<SizeRecord[]> {
+  return tallySelections(db);
 }
