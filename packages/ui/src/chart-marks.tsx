@@ -52,6 +52,19 @@ export function ChartMarker({ x, y, color, label }: MarkProps & { label: string 
   );
 }
 
+export function ChartNote({ x, y, color, note }: MarkProps & { note: string }): ReactElement {
+  return (
+    <SvgText
+      transform={`translate(${x + 4} ${y - 12}) rotate(-90)`}
+      fill={colors[color]}
+      fontFamily={fontFamilies.medium}
+      fontSize={MARKER_LABEL_SIZE}
+    >
+      {note}
+    </SvgText>
+  );
+}
+
 export interface LegendItem {
   label: string;
   color: ColorName;

@@ -7,6 +7,8 @@ export interface ChartPoint {
   hollow?: boolean;
   /** A dotted line from the point up to a short label above the chart. */
   marker?: { label: string; color: ColorName };
+  /** A few words, written upwards from the point in place of any mark. */
+  note?: string;
 }
 
 export interface ChartSeries {

@@ -7,7 +7,7 @@ import {
   type LineChartSeries,
 } from "react-native-chart-kit/v2";
 
-import { CHART_DASHES, ChartDot, ChartMarker, ChartRing } from "./chart-marks";
+import { CHART_DASHES, ChartDot, ChartMarker, ChartNote, ChartRing } from "./chart-marks";
 import {
   chartRows,
   nearestPlace,
@@ -74,11 +74,13 @@ function marksOf({ series, dot, chosenX }: PointMarksProps): ReactElement | null
   const point = owner?.points.find(({ x }) => x === dot.point.xValue);
   if (!owner || !point) return null;
 
+  const place = { x: dot.x, y: dot.y };
+  if (point.note) return <ChartNote {...place} color={owner.color} note={point.note} />;
+
   const hasDot = owner.dots === "all" || (owner.dots === "last" && point === owner.points.at(-1));
   const isChosen = point.x === chosenX;
   if (!hasDot && !isChosen && !point.marker) return null;
 
-  const place = { x: dot.x, y: dot.y };
   return (
     <>
       {point.marker && <ChartMarker {...place} {...point.marker} />}

@@ -1,0 +1,1 @@
+export { PicksScreen as default } from "../../components/picks/picks-screen";

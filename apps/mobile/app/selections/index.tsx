@@ -1,0 +1,1 @@
+export { PastSelectionsScreen as default } from "../../components/picks/past-selections-screen";

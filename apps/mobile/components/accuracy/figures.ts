@@ -1,0 +1,30 @@
+import type { AccuracyFigures, AccuracyTotal } from "@brierly/shared/schemas/accuracy";
+
+export type ForecastKind = "published" | "backTested";
+
+/** Fewer forecasts than this say more about luck than about the model. */
+export const ENOUGH_TO_JUDGE = 100;
+
+export function kindOf({ backTested }: { backTested: boolean }): ForecastKind {
+  return backTested ? "backTested" : "published";
+}
+
+export function hitRateOf({ hits, predictions }: AccuracyFigures): number {
+  return hits / predictions;
+}
+
+export function gapInPoints({ calibrationGap }: AccuracyFigures): number {
+  return calibrationGap * 100;
+}
+
+/** The published record, unless it is still too short and there is a back-test. */
+export function leadingTotal(
+  totals: readonly AccuracyTotal[],
+  chosen: ForecastKind | undefined,
+): AccuracyTotal | undefined {
+  return (
+    totals.find((total) => kindOf(total) === chosen) ??
+    totals.find((total) => total.backTested || total.predictions >= ENOUGH_TO_JUDGE) ??
+    totals[0]
+  );
+}
