@@ -1,6 +1,6 @@
 import { eventRoutes } from "@brierly/shared/routes/events";
 import { meRoutes } from "@brierly/shared/routes/me";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import * as eventAccess from "../components/events/event-access";
@@ -157,5 +157,41 @@ describe("the shell", () => {
     await press("button", "Try again");
     expect(await screen.findByText("3 of 3 left")).toBeOnTheScreen();
     logged.mockRestore();
+  });
+});
+
+describe("Accuracy", () => {
+  it("opens a month and shares its forecasts", async () => {
+    const { sharing } = await renderApp("/accuracy", { tier: "pro" });
+    expect(await screen.findByText(/^Hit rate is how often.*847 of 1,569/)).toBeOnTheScreen();
+
+    await press("button", /101 of 178/);
+    expect(await screen.findByText("Alderwick 2–1 Marrow Vale")).toBeOnTheScreen();
+    await press("button", "Export this month as CSV");
+    const file = { mimeType: "text/csv", content: expect.stringMatching(/^\uFEFFdate,/) };
+    await waitFor(() => expect(sharing.share).toHaveBeenCalledWith(expect.objectContaining(file)));
+  });
+
+  it("explains a sport without results", async () => {
+    await renderApp("/accuracy", { tier: "pro" });
+    await press("radio", "Rugby");
+    expect(await screen.findByText("No results to score yet")).toBeOnTheScreen();
+  });
+
+  it("offers the upgrade below Pro", async () => {
+    await renderApp("/accuracy", { tier: "starter" });
+    expect(await screen.findByRole("button", { name: "Upgrade to Pro" })).toBeOnTheScreen();
+  });
+});
+
+describe("Expert picks", () => {
+  it("opens a selection whose figure is the product of its legs", async () => {
+    await renderApp("/picks", { tier: "elite" });
+    expect(await screen.findByText("Chosen by the model, never by hand.")).toBeOnTheScreen();
+
+    await press("button", /2 legs/);
+    expect(await screen.findByText("Chosen by the model")).toBeOnTheScreen();
+    expect(screen.getByText("60% × 60%")).toBeOnTheScreen();
+    expect(screen.getByText("36%")).toBeOnTheScreen();
   });
 });
