@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import Svg, { Rect } from "react-native-svg";
 
 import { Figure } from "./figure";
+import { useLayout } from "./layout";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
 import { colors, type ColorName } from "./theme";
@@ -61,6 +62,7 @@ function ShareFigure({ outcome, percent }: OutcomeShare): ReactElement {
 
 /** The large figures with their bar, read out as one sentence. */
 export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
+  const nameSize = useLayout().isNarrow ? { fontSize: 11, letterSpacing: -0.5 } : {};
   const reading = shares.map(({ label, percent }) => `${label} ${percent}%`).join(", ");
   return (
     <Figure label={reading}>
@@ -69,9 +71,15 @@ export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
           <ShareFigure key={share.outcome} {...share} />
         ))}
       </Row>
-      <Row alignItems="flex-start" gap="sm" marginBottom="md">
+      <Row alignItems="flex-start" gap="xs" marginBottom="md">
         {shares.map(({ outcome, label }) => (
-          <Text key={outcome} variant="caption" {...figureLooks[outcome]} color="textSoft">
+          <Text
+            key={outcome}
+            variant="caption"
+            {...figureLooks[outcome]}
+            {...nameSize}
+            color="textSoft"
+          >
             {label}
           </Text>
         ))}

@@ -13,9 +13,6 @@ import { AccessMark, useEventAccess } from "./event-access";
 import { eventDay, scoreLabel, statusLabel } from "./event-status";
 import { EventTime } from "./event-time";
 
-/** Under this width a row drops its crests, so that long names keep their words whole. */
-const NARROW_DISPLAY = 360;
-
 interface SideLineProps {
   withCrest: boolean;
   name: string;
@@ -28,7 +25,7 @@ function SideLine({ withCrest, name, score, otherScore }: SideLineProps): ReactE
   return (
     <Row gap="sm">
       {withCrest && <Crest name={name} />}
-      <Text variant="label" flex={1}>
+      <Text variant="label" lineHeight="17px" flex={1}>
         {name}
       </Text>
       {score !== null && (
@@ -63,8 +60,9 @@ export const EventRow = memo(function EventRow({
 }: EventRowProps): ReactElement {
   const { t } = useTranslation("events");
   const format = useFormat();
-  const { hasLargeText, width } = useLayout();
-  const isNarrow = width < NARROW_DISPLAY || hasLargeText;
+  const { hasLargeText, isNarrow } = useLayout();
+  // A tight row drops its crests, so that long names keep their words whole.
+  const isTight = isNarrow || hasLargeText;
   const access = useEventAccess(event);
 
   const reading = [
@@ -95,15 +93,15 @@ export const EventRow = memo(function EventRow({
       <Stack {...(hasLargeText ? timeLine : timeColumn)}>
         <EventTime event={event} showDay={showDay} />
       </Stack>
-      <Stack flex={1} gap="xs" marginLeft={2} marginRight="md">
+      <Stack flex={1} gap={isTight ? "md" : "xs"} marginLeft={2} marginRight="md">
         <SideLine
-          withCrest={!isNarrow}
+          withCrest={!isTight}
           name={event.homeName}
           score={event.scoreHome}
           otherScore={event.scoreAway}
         />
         <SideLine
-          withCrest={!isNarrow}
+          withCrest={!isTight}
           name={event.awayName}
           score={event.scoreAway}
           otherScore={event.scoreHome}
@@ -112,7 +110,7 @@ export const EventRow = memo(function EventRow({
       {busy ? (
         <Spinner />
       ) : (
-        <AccessMark access={access} compact={isNarrow || event.scoreHome !== null} />
+        <AccessMark access={access} compact={isTight || event.scoreHome !== null} />
       )}
     </Tappable>
   );

@@ -21,6 +21,7 @@ interface TabButtonProps {
 
 function TabButton({ tab, selected, inRail, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const label = t(`tabs.${tab.route}`);
   const ink = selected ? "accent" : "textMuted";
   return (
@@ -36,7 +37,7 @@ function TabButton({ tab, selected, inRail, onPress }: TabButtonProps): ReactEle
       onPress={onPress}
     >
       <Stack
-        width={56}
+        width={isNarrow ? 44 : 56}
         alignItems="center"
         paddingVertical="xs"
         borderRadius="pill"
