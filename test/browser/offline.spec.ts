@@ -1,5 +1,6 @@
 import { authRoutes } from "@brierly/shared/routes/auth";
 import { meRoutes } from "@brierly/shared/routes/me";
+import { MINUTE_MS } from "@brierly/shared/rules/days";
 import type { Page } from "@playwright/test";
 
 import type { TestServer } from "../support/test-server";
@@ -24,6 +25,23 @@ function cutOffServer(page: Page, server: TestServer) {
   return page.route(`${server.url}/**`, (route) => route.abort());
 }
 
+/** In a browser, SQLite writes to the origin's private files, in the background. */
+function holdsAnAnalysis(page: Page) {
+  return page.evaluate(async () => {
+    const entries = [await navigator.storage.getDirectory()];
+    for (const entry of entries) {
+      if (entry.kind === "directory") {
+        entries.push(...(await Array.fromAsync(entry.values())));
+        continue;
+      }
+      const file = await entry.getFile();
+      const content = await file.text().catch(() => "");
+      if (content.includes("/analyses/{id}")) return true;
+    }
+    return false;
+  });
+}
+
 test("acceptance check 11: offline, an opened analysis shows its stamp and no new one unlocks", async ({
   page,
   context,
@@ -33,6 +51,7 @@ test("acceptance check 11: offline, an opened analysis shows its stamp and no ne
   const member = await openAs({ tier: "free" });
   await chooseTomorrow(page);
   await readAndReturn(page, eventRows(page, "Locked").first());
+  await expect.poll(() => holdsAnAnalysis(page)).toBe(true);
 
   async function expectOnlyWhatWasSaved() {
     await expect(stamp(page)).toBeVisible();
@@ -68,7 +87,7 @@ test("acceptance check 11: offline, an opened analysis shows its stamp and no ne
   });
 });
 
-test("a server that does not answer in ten seconds leaves the saved list on show, stamped", async ({
+test("a server that does not answer in ten seconds leaves the saved analysis on show, stamped", async ({
   page,
   server,
   openAs,
@@ -78,14 +97,17 @@ test("a server that does not answer in ten seconds leaves the saved list on show
   await chooseTomorrow(page);
   await readAndReturn(page, eventRows(page, "Locked").first());
 
+  server.clock.set(new Date(server.clock.now().getTime() + MINUTE_MS));
+  await page.clock.fastForward(MINUTE_MS);
   await page.route(`${server.url}/**`, () => {});
-  await page.reload();
-  await chooseTomorrow(page);
-  await expect(eventRows(page, "Open")).toBeVisible();
+  const unanswered = page.waitForRequest(/\/analyses\//);
+  await eventRows(page, "Open").click();
+  await expect(card(page, "How likely")).toBeVisible();
 
+  await unanswered;
   await page.clock.fastForward(SLOW_CALL_MS);
   await expect(stamp(page)).toBeVisible();
-  await expect(eventRows(page, "Open")).toBeVisible();
+  await expect(card(page, "How likely")).toBeVisible();
 });
 
 test("a second account on the same device sees nothing of the first", async ({
@@ -98,6 +120,7 @@ test("a second account on the same device sees nothing of the first", async ({
   await eventRows(page, "Locked").first().click();
   await expect(card(page, "How likely")).toBeVisible();
   const firstMembersAnalysis = page.url();
+  await expect.poll(() => holdsAnAnalysis(page)).toBe(true);
   await goBack(page);
 
   await page.getByRole("tab", { name: "Profile" }).click();
@@ -108,6 +131,7 @@ test("a second account on the same device sees nothing of the first", async ({
   await chooseTomorrow(page);
   await expect(eventRows(page, "Locked").first()).toBeVisible();
   await expect(eventRows(page, "Open")).toHaveCount(0);
+  await expect.poll(() => holdsAnAnalysis(page)).toBe(false);
 
   await cutOffServer(page, server);
   await page.goto(firstMembersAnalysis);
