@@ -1,3 +1,4 @@
+import { isDatabaseOutage } from "../database/failures";
 import type { Dependencies, Storage } from "../dependencies";
 import {
   deleteUploadParts,
@@ -98,6 +99,7 @@ export async function processUpload(
     const file = { name: upload.name, bytes: await readUploadBytes(db, upload) };
     await work(dependencies, upload, file, { ...optionsOf(upload), onProgress: tracker.report });
   } catch (error) {
+    if (isDatabaseOutage(error)) throw error;
     if (error instanceof DiscardedError) return;
     logger.error({ err: error, uploadId }, "a file could not be processed");
     const refusal = "Something went wrong on our side, and nothing was imported.";
