@@ -19,6 +19,7 @@ async function work(): Promise<void> {
   await worker.stop();
   await statusServer?.close();
   await dependencies.close();
+  dependencies.logger.info("worker stopped");
   // An open channel to the server that started this process would keep it alive.
   if (process.connected) process.disconnect();
 }
