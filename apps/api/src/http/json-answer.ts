@@ -42,10 +42,7 @@ function encode(answer: unknown, mayGzip: boolean, level = constants.Z_BEST_SPEE
 
 function encodeToKeep(answer: unknown, mayGzip: boolean): Encoded {
   const { content, gzipped } = encode(answer, mayGzip, constants.Z_DEFAULT_COMPRESSION);
-  return {
-    content: typeof content === "string" ? new TextEncoder().encode(content) : content,
-    gzipped,
-  };
+  return { content: new Uint8Array(Buffer.from(content)), gzipped };
 }
 
 function send(context: HttpContext, { content, gzipped }: Encoded): Response {
