@@ -11,27 +11,35 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         ' ' || translate(lower(unaccent(name)), '.''', ''), '[[:punct:][:space:]]+', ' ', 'g'
       ));
 
+    -- A row for each word of each name.
     create table search_names (
       entity_id uuid not null,
       kind text not null,
       words text collate "C" not null,
-      primary key (entity_id, words)
+      place smallint not null,
+      word text collate "C" not null,
+      primary key (entity_id, words, place)
     );
+    create index search_names_word on search_names (kind, word, octet_length(words));
     create index search_names_trigrams on search_names
-      using gin (words gin_trgm_ops) with (fastupdate = off);
+      using gin (words gin_trgm_ops) with (fastupdate = off) where place = 1;
 
-    create function kind_of(entity_id uuid) returns text language sql stable
-      return coalesce((select kind from participants where id = entity_id), 'competition');
+    create function search_rows(entity_id uuid, name text) returns setof search_names
+    language sql stable begin atomic
+      select entity_id,
+        coalesce((select kind from participants where id = entity_id), 'competition'),
+        words, place, word
+      from search_words(name) as words,
+        unnest(string_to_array(ltrim(words), ' ')) with ordinality as split (word, place);
+    end;
     insert into search_names
-      select entity_id, kind_of(entity_id), search_words(name) from aliases where name is not null
-      on conflict do nothing;
+      select entry.* from aliases, search_rows(entity_id, name) entry on conflict do nothing;
 
     -- Every name is stored as an alias, so no writer has to remember the search.
     create function add_search_names() returns trigger language plpgsql as $$
     begin
       insert into search_names
-        select entity_id, kind_of(entity_id), search_words(name) from added where name is not null
-        on conflict do nothing;
+        select entry.* from added, search_rows(entity_id, name) entry on conflict do nothing;
       return null;
     end $$;
     create trigger aliases_searchable after insert on aliases

@@ -1,9 +1,14 @@
 import { SHORTEST_SEARCH } from "@brierly/shared/routes/search";
+import { subjectKinds } from "@brierly/shared/schemas/subject";
 import { sql, type RawBuilder } from "kysely";
 
 import type { Database } from "../database/schema";
 
 const RESULTS_OF_A_KIND = 20;
+const LAST_CHARACTER = "\u{10FFFF}";
+
+/** That index holds each name once, by its first word. */
+const inTrigramIndex = sql`place = 1`;
 
 /** The words of a search, spelt as the stored names are. They hold no punctuation. */
 export async function toSearchWords(db: Database, text: string): Promise<string[]> {
@@ -14,61 +19,93 @@ export async function toSearchWords(db: Database, text: string): Promise<string[
   return words.some((word) => isSpecific.test(word)) ? words : [];
 }
 
-/** The best of each kind. Among equals, those still playing on `activeSince` come first. */
-async function findBest(
+/** Closest first, then those still playing on `activeSince`, then the shortest. */
+async function inOrder(
   db: Database,
-  { matches, closeness }: Record<"matches" | "closeness", RawBuilder<unknown>>,
+  best: RawBuilder<unknown>,
   activeSince: string,
 ): Promise<string[]> {
   const { rows } = await sql<{ entityId: string }>`
-    with found as materialized (
-      select entity_id, kind, ${closeness} as closeness, octet_length(words) as letters
-      from search_names where ${matches}
-    )
-    select entity_id
-    from unnest(array['team', 'player', 'competition']) as kinds (wanted) cross join lateral (
-      select * from found where kind = wanted
-      order by closeness desc, letters, entity_id limit ${RESULTS_OF_A_KIND}
-    ) best
+    select entity_id from (${best}) best
     group by entity_id
     order by max(closeness) desc,
       least(${activeSince}::date, coalesce(
         (select max(last_day) from competition_teams where team_id = entity_id),
         (select seen_on from participants where id = entity_id)
       )) desc,
-      min(letters), entity_id
+      min(octet_length(words)), entity_id
   `.execute(db);
   return rows.map(({ entityId }) => entityId);
 }
 
-/** Names in which each word begins a word: the very name first, then whole words, then the rest. */
+/** The very name is closest, then a name that holds the words whole. */
+function wholeness(words: readonly string[]): RawBuilder<unknown> {
+  const phrase = ` ${words.join(" ")}`;
+  return sql`(words = ${phrase})::int + (words || ' ' like ${`%${phrase} %`})::int`;
+}
+
+/** Reads no more of the index of words than it answers with, however common the word. */
+function firstOfEachKind(beginning: string): RawBuilder<unknown> {
+  return sql`
+    select entity_id, words, ${wholeness([beginning])} as closeness
+    from unnest(${subjectKinds}::text[]) as wanted cross join lateral (
+      select entity_id, words from search_names
+      where kind = wanted and word >= ${beginning} and word < ${beginning + LAST_CHARACTER}
+      order by word, octet_length(words) limit ${RESULTS_OF_A_KIND}
+    ) earliest
+  `;
+}
+
+function bestOfEachKind(
+  matches: RawBuilder<unknown>,
+  closeness: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`
+    select * from (
+      select *, row_number() over (
+        partition by kind order by closeness desc, octet_length(words)
+      ) as standing
+      from (select *, ${closeness} as closeness from search_names where ${matches}) found
+    ) ranked
+    where standing <= ${RESULTS_OF_A_KIND}
+  `;
+}
+
+/** Names in which each of these begins a word. */
 export function findByBeginnings(
   db: Database,
   words: readonly string[],
   activeSince: string,
 ): Promise<string[]> {
-  const phrase = ` ${words.join(" ")}`;
+  if (words.length === 1) return inOrder(db, firstOfEachKind(words.join("")), activeSince);
   const beginnings = words.map((word) => sql`words like ${`% ${word}%`}`);
-  const closeness = sql`case
-    when words = ${phrase} then 2 when words || ' ' like ${`%${phrase} %`} then 1 else 0
-  end`;
-  return findBest(db, { matches: sql.join(beginnings, sql` and `), closeness }, activeSince);
+  const matches = sql.join([inTrigramIndex, ...beginnings], sql` and `);
+  return inOrder(db, bestOfEachKind(matches, wholeness(words)), activeSince);
 }
 
-/** Names that hold at least the `likeness` share of the words' trigrams. */
+export function findByAnyWord(
+  db: Database,
+  words: readonly string[],
+  activeSince: string,
+): Promise<string[]> {
+  const isWholeName = sql`(words = ' ' || word)::int`;
+  const matches = sql`kind = any(${subjectKinds}) and word = any(${words})`;
+  return inOrder(db, bestOfEachKind(matches, isWholeName), activeSince);
+}
+
+/** Names with a stretch that shares enough of its trigrams with the words. */
 export function findByLikeness(
   db: Database,
   words: readonly string[],
-  likeness: number,
   activeSince: string,
 ): Promise<string[]> {
   const phrase = words.join(" ");
-  const matches = sql`${phrase} <% words`;
-  const closeness = sql`strict_word_similarity(${phrase}, words)`;
+  const best = bestOfEachKind(
+    sql`${inTrigramIndex} and ${phrase} <% words`,
+    sql`similarity(${phrase}, words)`,
+  );
   return db.transaction().execute(async (transaction) => {
-    await sql`
-      select set_config('pg_trgm.word_similarity_threshold', ${String(likeness)}, true)
-    `.execute(transaction);
-    return findBest(transaction, { matches, closeness }, activeSince);
+    await sql`set local pg_trgm.word_similarity_threshold = 0.4`.execute(transaction);
+    return inOrder(transaction, best, activeSince);
   });
 }

@@ -1,31 +1,58 @@
-import { clamp } from "@brierly/models/maths/numbers";
+import { unique } from "@brierly/shared/collections";
 import { dayInZone, shiftDay } from "@brierly/shared/rules/days";
 import type { Subject } from "@brierly/shared/schemas/subject";
 
+import type { Database } from "../database/schema";
 import type { Storage } from "../dependencies";
-import { findByBeginnings, findByLikeness, toSearchWords } from "../repositories/search";
+import {
+  findByAnyWord,
+  findByBeginnings,
+  findByLikeness,
+  toSearchWords,
+} from "../repositories/search";
 import { findSubjects } from "../repositories/subjects";
 
 const SHORTEST_WITH_TYPO = 4;
+/** In a longer word a slip leaves plenty of trigrams. */
+const LONGEST_RESPELT = 14;
+/** With fewer results than this, the word may be a slip that happens to begin other names. */
+const ENOUGH_RESULTS = 5;
 const ACTIVE_WITHIN_DAYS = 120;
-/** Two swapped letters spoil four trigrams. */
-const TRIGRAMS_LOST = 5;
-const LEAST_LIKENESS = 0.33;
-const MOST_LIKENESS = 0.5;
+const ALPHABET = Array.from("abcdefghijklmnopqrstuvwxyz");
 
-/** A typo spoils a smaller share of a long name than of a short one. */
-function likenessFor(letters: number): number {
-  return clamp(1 - TRIGRAMS_LOST / (letters + 1), LEAST_LIKENESS, MOST_LIKENESS);
+/** Every spelling one slip away. A slip can spoil most of a single word's trigrams. */
+function neighboursOf(word: string): string[] {
+  const letters = Array.from(word);
+  const spellings = [...letters, ""].flatMap((letter, at) => {
+    const before = letters.slice(0, at).join("");
+    const next = letters[at + 1] ?? "";
+    const rest = letters.slice(at + 2).join("");
+    const middles = [
+      next,
+      next + letter,
+      ...ALPHABET.map((other) => other + next),
+      ...ALPHABET.map((other) => other + letter + next),
+    ];
+    return middles.map((middle) => before + middle + rest);
+  });
+  return unique(spellings);
 }
 
-/** Takes the text as it was typed, and allows for typos only when that finds nothing. */
+/** Takes the words as they were typed, and allows for more only when that finds too little. */
+async function findIds(db: Database, words: string[], activeSince: string): Promise<string[]> {
+  const phrase = words.join(" ");
+  const ids = await findByBeginnings(db, words, activeSince);
+  if (phrase.length < SHORTEST_WITH_TYPO || ids.length >= ENOUGH_RESULTS) return ids;
+
+  if (words.length === 1 && phrase.length <= LONGEST_RESPELT) {
+    ids.push(...(await findByAnyWord(db, neighboursOf(phrase), activeSince)));
+  }
+  return ids.length > 0 ? unique(ids) : findByLikeness(db, words, activeSince);
+}
+
 export async function search({ db, clock }: Storage, text: string): Promise<Subject[]> {
   const words = await toSearchWords(db, text);
   if (words.length === 0) return [];
   const activeSince = shiftDay(dayInZone(clock.now(), "UTC"), -ACTIVE_WITHIN_DAYS);
-  const letters = words.join(" ").length;
-
-  const asTyped = await findByBeginnings(db, words, activeSince);
-  if (asTyped.length > 0 || letters < SHORTEST_WITH_TYPO) return findSubjects(db, asTyped);
-  return findSubjects(db, await findByLikeness(db, words, likenessFor(letters), activeSince));
+  return findSubjects(db, await findIds(db, words, activeSince));
 }

@@ -5,8 +5,8 @@ import type { GeneratedAlways } from "kysely";
 
 export interface DiscoveryTables {
   events: { stage: GeneratedAlways<Stage | null> };
-  /** A trigger adds a row for each alias. */
-  searchNames: { entityId: string; kind: SubjectKind; words: string };
+  /** A trigger adds a row for each word of each alias. */
+  searchNames: { entityId: string; kind: SubjectKind; words: string; place: number; word: string };
   seasonOutlooks: {
     competitionId: string;
     /** Of the season that it looks ahead to. */

@@ -9,6 +9,7 @@ import { appearancesOfPlayer, contributionOf } from "@brierly/analysis/pages/pla
 import { statGroupsOf } from "@brierly/analysis/pages/stat-groups";
 import { describePastMatch } from "@brierly/analysis/past-matches";
 import { latestYear } from "@brierly/analysis/sample";
+import { compareSteps, stepKeyOf } from "@brierly/models/steps";
 import type { Match } from "@brierly/shared/records/match";
 import type {
   EloHistory,
@@ -68,7 +69,11 @@ async function loadEloHistory(
 
   function changeFrom(match: Match): number | null {
     const [after] = ratingsAfter(sideId, [match]);
-    return after ? Math.round(after.eloChange) : null;
+    // Matches of one day or round move the rating together, so none has a change of its own.
+    const together = matches.filter(
+      (other) => compareSteps(stepKeyOf(other), stepKeyOf(match)) === 0,
+    );
+    return after && together.length === 1 ? Math.round(after.eloChange) : null;
   }
   return {
     points: Array.from(byDate, ([date, rating]) => ({ date, rating })),
