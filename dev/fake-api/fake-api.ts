@@ -2,6 +2,7 @@ import type { Api } from "@brierly/api-client/api";
 import { createHttpApi } from "@brierly/api-client/http-api";
 
 import { fakeAccuracy } from "./fake-accuracy";
+import { fakeDiscovery } from "./fake-discovery";
 import { fakeEvents } from "./fake-events";
 import { fakeMatchDay } from "./fake-match-day";
 import { fakeMembership } from "./fake-membership";
@@ -18,6 +19,7 @@ export function createFakeApi(): Api {
     ...fakeSignIn(state),
     ...fakeMembership(state),
     ...fakeEvents(state),
+    ...fakeDiscovery(state),
     ...fakeAccuracy(state),
     ...fakePicks(state),
     ...fakeMatchDay(state),

@@ -44,30 +44,31 @@ export function openAnalysis(member: FakeMember, event: SportEvent): Analysis {
   };
 }
 
-export function fakeEvents(state: FakeState): FakeEndpoint[] {
-  function eventsAround(
-    query: z.output<typeof dayQuery>,
-    member: FakeMember | undefined,
-  ): { sameDay: SportEvent[]; later: SportEvent[] } {
-    const timezone = query.tz ?? member?.user.timezone ?? "UTC";
-    const day = query.date ?? dayInZone(new Date(), timezone);
-    const dayOf = (event: SportEvent): string => dayInZone(new Date(event.startsAt), timezone);
-    const events = state.events
-      .filter((event) => !query.sport || event.sportId === query.sport)
-      .map((event) => seenBy(member, event));
-    return {
-      sameDay: events.filter((event) => dayOf(event) === day),
-      later: events.filter((event) => dayOf(event) > day),
-    };
-  }
+export function eventsAround(
+  state: FakeState,
+  query: z.output<typeof dayQuery>,
+  member: FakeMember | undefined,
+): { sameDay: SportEvent[]; later: SportEvent[] } {
+  const timezone = query.tz ?? member?.user.timezone ?? "UTC";
+  const day = query.date ?? dayInZone(new Date(), timezone);
+  const dayOf = (event: SportEvent): string => dayInZone(new Date(event.startsAt), timezone);
+  const events = state.events
+    .filter((event) => !query.sport || event.sportId === query.sport)
+    .map((event) => seenBy(member, event));
+  return {
+    sameDay: events.filter((event) => dayOf(event) === day),
+    later: events.filter((event) => dayOf(event) > day),
+  };
+}
 
+export function fakeEvents(state: FakeState): FakeEndpoint[] {
   return [
     fake(eventRoutes.list, ({ member, query }) => ({
-      events: eventsAround(query, member).sameDay,
+      events: eventsAround(state, query, member).sameDay,
       nextCursor: null,
     })),
     fake(eventRoutes.next, ({ member, query }) => ({
-      event: eventsAround(query, member).later[0] ?? null,
+      event: eventsAround(state, query, member).later[0] ?? null,
     })),
     fake(eventRoutes.read, ({ member, params }) => {
       const event = state.events.find(({ id }) => id === params.id);

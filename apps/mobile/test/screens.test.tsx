@@ -195,3 +195,37 @@ describe("Expert picks", () => {
     expect(screen.getByText("36%")).toBeOnTheScreen();
   });
 });
+
+describe("Search and pages", () => {
+  it("finds a team, and puts its match first once it is starred", async () => {
+    await renderApp("/", { tier: "free" });
+    await press("button", "Search");
+    await userEvent.paste(await screen.findByRole("searchbox"), "márrow");
+    await press("button", "Add Marrow Vale to favourites");
+    await screen.findByRole("button", { name: "Remove Marrow Vale from favourites" });
+    await press("button", "Back");
+
+    expect(await screen.findByRole("heading", { name: "Favourites" })).toBeOnTheScreen();
+  });
+
+  it("leads Pro from a team's rating to its chance of every place", async () => {
+    await renderApp("/search", { tier: "pro" });
+    await userEvent.paste(await screen.findByRole("searchbox"), "port");
+    await press("link", /^Port Selwyn/);
+    expect(await screen.findByText("+9 since Oct 2025")).toBeOnTheScreen();
+
+    await press("link", "Crown League · 1st · 36 points");
+    await press("button", /^Kestrel Town: First 6%/);
+    expect(await screen.findByRole("img", { name: "2nd: 50%" })).toBeOnTheScreen();
+  });
+
+  it("shows Free the table, and what the outlook needs", async () => {
+    await renderApp("/search", { tier: "free" });
+    await userEvent.paste(await screen.findByRole("searchbox"), "crown");
+    await press("link", /^Crown League/);
+    expect(await screen.findByRole("link", { name: /^1st, Port Selwyn/ })).toBeOnTheScreen();
+
+    await press("radio", "Outlook");
+    expect(await screen.findByRole("button", { name: "Upgrade to Pro" })).toBeOnTheScreen();
+  });
+});
