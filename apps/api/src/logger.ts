@@ -18,9 +18,12 @@ function describeError(error: unknown): LoggedError {
   };
 }
 
+/** A write for each line would be a seventh of a quick request's cost. Exiting writes the rest. */
+const batchedWrites = { sync: false, minLength: 3000, periodicFlush: 100 };
+
 export function createLogger(
   level: string,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  destination: DestinationStream = pino.destination(batchedWrites),
 ): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }

@@ -13,7 +13,8 @@ const selectAmong = statement<{ memberId: string; eventIds: string }>("unlocks_a
       .selectFrom("unlocks")
       .select(["eventId", "isoWeek"])
       .where("memberId", "=", slot("memberId"))
-      .where("eventId", "=", sql<string>`any(${slot("eventIds")})`),
+      // Written so, the ids are hashed once, and not searched for each of a member's unlocks.
+      .where(sql<boolean>`(event_id in (select unnest(${slot("eventIds")}::uuid[]))) is true`),
 );
 
 export async function findUnlocks(
@@ -27,22 +28,30 @@ export async function findUnlocks(
     : selectAmong(db, { memberId, eventIds: `{${eventIds.join()}}` });
 }
 
-const selectCount = statement<Pick<NewUnlock, "memberId" | "isoWeek">>("count_unlocks").as(
-  (db, slot) =>
-    db
-      .selectFrom("unlocks")
-      .select(({ fn }) => fn.countAll<number>().as("count"))
-      .where("memberId", "=", slot("memberId"))
-      .where("isoWeek", "=", slot("isoWeek")),
-);
+interface UsageQuestion extends Pick<NewUnlock, "memberId" | "isoWeek"> {
+  eventId: string | null;
+}
 
-export async function countUnlocks(
-  db: Database,
-  memberId: string,
-  isoWeek: string,
-): Promise<number> {
-  const [counted] = await selectCount(db, { memberId, isoWeek });
-  return counted?.count ?? 0;
+interface Usage {
+  /** Unlocks made in the week. */
+  used: number;
+  /** Every week in which the event was unlocked. */
+  eventWeeks: string[];
+}
+
+const selectUsage = statement<UsageQuestion>("unlock_usage").as((db, slot) => {
+  const own = db.selectFrom("unlocks").where("memberId", "=", slot("memberId"));
+  const ofWeek = own.where("isoWeek", "=", slot("isoWeek")).select(db.fn.countAll().as("count"));
+  const ofEvent = own.where("eventId", "=", slot("eventId")).select("isoWeek");
+  return db.selectNoFrom([
+    sql<number>`${ofWeek}`.as("used"),
+    sql<string[]>`array${ofEvent}`.as("eventWeeks"),
+  ]);
+});
+
+export async function findUsage(db: Database, question: UsageQuestion): Promise<Usage> {
+  const [usage] = await selectUsage(db, question);
+  return usage ?? { used: 0, eventWeeks: [] };
 }
 
 export const insertUnlock = statement<NewUnlock>("insert_unlock").as((db, slot) =>

@@ -8,7 +8,7 @@ import type { Database } from "../database/schema";
 import type { Storage } from "../dependencies";
 import type { EventListing } from "../repositories/event-listings";
 import { lockMember, storeQuotaWeek } from "../repositories/members";
-import { countUnlocks, findUnlocks, insertUnlock } from "../repositories/unlocks";
+import { findUnlocks, findUsage, insertUnlock } from "../repositories/unlocks";
 import { calendar } from "./calendar";
 import { signedOut, type Member } from "./sessions";
 
@@ -55,7 +55,8 @@ export async function requireUnlocked(
 
 export async function readQuota({ db, clock }: Storage, member: Member): Promise<Quota> {
   const week = weekOf(member, clock.now());
-  return quotaFor(member.tier, await countUnlocks(db, member.id, week.label), week);
+  const { used } = await findUsage(db, { memberId: member.id, isoWeek: week.label, eventId: null });
+  return quotaFor(member.tier, used, week);
 }
 
 /** Records an unlock unless one is in force, and answers with the quota that is left. */
@@ -70,11 +71,11 @@ export function spendUnlock(
 
     const now = clock.now();
     const week = weekOf({ ...member, ...stored }, now);
-    const used = await countUnlocks(transaction, member.id, week.label);
+    const unlock = { memberId: member.id, isoWeek: week.label, eventId: event.id };
+    const { used, eventWeeks } = await findUsage(transaction, unlock);
     const quota = quotaFor(member.tier, used, week);
 
-    const unlocked = await findUnlockedIds(transaction, member.id, week, [event]);
-    if (unlocked.has(event.id)) return quota;
+    if (eventWeeks.some((isoWeek) => isUnlockInForce(isoWeek, week, event.status))) return quota;
     if (quota.remaining === 0) {
       throw new ApiError("quota_exhausted", "This week's analyses are used up.");
     }
@@ -82,12 +83,7 @@ export function spendUnlock(
     if (stored.quotaWeekEndsAt?.getTime() !== week.endsAt.getTime()) {
       await storeQuotaWeek(transaction, member.id, week);
     }
-    await insertUnlock(transaction, {
-      memberId: member.id,
-      eventId: event.id,
-      isoWeek: week.label,
-      unlockedAt: now,
-    });
+    await insertUnlock(transaction, { ...unlock, unlockedAt: now });
     return quotaFor(member.tier, used + 1, week);
   });
 }
