@@ -78,7 +78,11 @@ test("acceptance check 6: after a reinstall, Restore gives Elite and its picks",
 
   await expect(page.getByText("Purchases restored. You are on Elite.")).toBeVisible();
   await expect(heading(page, "Elite")).toBeVisible();
-  await expect(tab(page, "Picks")).toBeVisible();
+
+  await tab(page, "Picks").click();
+  await expect(heading(page, "Expert picks")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^High reliability.* wins? / })).toHaveCount(5);
+  await expect(page.getByText("Combined probability")).toHaveCount(4);
 });
 
 test("acceptance check 12: deletion signs out, and the next account is Free until it restores", async ({
