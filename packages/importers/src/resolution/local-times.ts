@@ -1,5 +1,5 @@
 import { dayInZone, startOfDayInZone } from "@brierly/shared/rules/days";
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 
 import { remember } from "../cells/remember";
 

@@ -3,10 +3,17 @@ import { createRequire } from "node:module";
 import { pathToFileURL } from "node:url";
 
 const MAX_ROWS = 500_000;
+const MAX_CELL_CHARACTERS = 2000;
 const MAX_MEMORY_MIB = 768;
 const MAX_SECONDS = 20;
 
-export type Decoded = { columns: Map<string, unknown[]> } | { failure: string };
+/** A column repeats a few values many times, so each is sent once, with every row's place among them. */
+export interface Column {
+  values: unknown[];
+  places: Uint32Array;
+}
+
+export type Decoded = { columns: Map<string, Column> } | { failure: string };
 
 /** Runs on a thread of its own, since decoding never yields. */
 const MEMORY_GUARD = `
@@ -20,6 +27,25 @@ const { Worker } = require("node:worker_threads");
 new Worker(${JSON.stringify(MEMORY_GUARD)}, { eval: true }).unref();
 const libraries = Promise.all(process.argv.slice(1).map((url) => import(url)));
 
+function toColumn(name, chunks, rowCount) {
+  const placeOf = new Map();
+  const places = new Uint32Array(rowCount);
+  let row = 0;
+  for (const { columnData } of chunks.filter((chunk) => chunk.columnName === name)) {
+    for (let index = 0; index < columnData.length; index += 1) {
+      const value = columnData[index];
+      if (!placeOf.has(value)) placeOf.set(value, placeOf.size);
+      places[row++] = placeOf.get(value);
+    }
+  }
+  if (row !== rowCount) throw new Error(name + " lacks some rows");
+  const values = [...placeOf.keys()];
+  if (values.some((value) => value?.length > ${MAX_CELL_CHARACTERS})) {
+    throw new Error(name + " has a cell of over ${MAX_CELL_CHARACTERS} characters");
+  }
+  return { values, places };
+}
+
 async function decode({ bytes, wanted }) {
   const [{ parquetMetadata, parquetRead }, { compressors }] = await libraries;
   const file = new Uint8Array(bytes).buffer;
@@ -28,16 +54,10 @@ async function decode({ bytes, wanted }) {
   const names = wanted.filter((name) => metadata.schema.some((field) => field.name === name));
   const chunks = [];
   const onChunk = (chunk) => chunks.push(chunk);
-  await parquetRead({ file, metadata, compressors, columns: names, onChunk, onComplete() {} });
-  const columns = new Map(names.map((name) => [name, []]));
-  for (const chunk of chunks.sort((first, second) => first.rowStart - second.rowStart)) {
-    const values = columns.get(chunk.columnName);
-    for (const value of chunk.columnData) values.push(value);
-  }
-  for (const [name, values] of columns) {
-    if (values.length !== Number(metadata.num_rows)) throw new Error(name + " lacks some rows");
-  }
-  return { columns };
+  await parquetRead({ file, metadata, compressors, columns: names, onChunk });
+  chunks.sort((first, second) => first.rowStart - second.rowStart);
+  const rowCount = Number(metadata.num_rows);
+  return { columns: new Map(names.map((name) => [name, toColumn(name, chunks, rowCount)])) };
 }
 
 process.on("message", async (request) => {

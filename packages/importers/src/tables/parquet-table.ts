@@ -5,6 +5,26 @@ import { recognise, type Header } from "./header";
 import type { ParquetDecoder } from "./parquet-decoder";
 import { toCell, type RawRow, type Table } from "./table";
 
+interface TextColumn {
+  cells: (string | null)[];
+  places: Uint32Array;
+}
+
+class ParquetRow implements RawRow {
+  constructor(
+    readonly line: number,
+    private readonly columns: TextColumn[],
+    private readonly header: Header,
+  ) {}
+
+  cell(name: string): string | null {
+    const index = this.header.indexOf(name);
+    if (index < 0) return "";
+    const { cells, places } = this.columns[index]!;
+    return cells[places[this.line - 1]!] ?? null;
+  }
+}
+
 export async function openParquet(
   bytes: Uint8Array,
   file: string,
@@ -23,18 +43,17 @@ export async function openParquet(
     throw new FileRefusedError("unknown-layout", { file, cause });
   }
   const { layout, header } = recognised;
-  const columns = [...decoded.columns.values()];
+  const columns = [...decoded.columns.values()].map(({ values, places }) => ({
+    cells: values.map(toCell),
+    places,
+  }));
+  const rowCount = columns[0]?.places.length ?? 0;
   return {
     layout,
-    rowCount: columns[0]?.length ?? 0,
+    rowCount,
     has: (column) => header.has(column),
-    rows: () => rowsOf(columns, header),
+    *rows() {
+      for (let line = 1; line <= rowCount; line += 1) yield new ParquetRow(line, columns, header);
+    },
   };
-}
-
-function* rowsOf(columns: unknown[][], header: Header): Generator<RawRow> {
-  const rowCount = columns[0]?.length ?? 0;
-  for (let index = 0; index < rowCount; index += 1) {
-    yield { line: index + 1, cell: (column) => toCell(columns[header.indexOf(column)]?.[index]) };
-  }
 }

@@ -108,7 +108,8 @@ export class Row {
     const text = this.cell(column);
     if (text === undefined) return undefined;
     const { keywordOf } = this.file;
-    const chosen = choices.find((choice) => keywordOf(choice) === keywordOf(text));
+    const keyword = keywordOf(text);
+    const chosen = choices.find((choice) => keywordOf(choice) === keyword);
     return chosen ?? this.reject(column, `${quote(text)} is not one of ${choices.join(", ")}`);
   }
 

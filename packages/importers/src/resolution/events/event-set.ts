@@ -57,14 +57,15 @@ export class EventSet {
     const middle = dayNumber(date);
     const ids: string[] = [];
     for (let day = middle - reach; day <= middle + reach; day += 1) {
-      ids.push(...(idsByDay.get(day) ?? []));
+      const ofDay = idsByDay.get(day);
+      if (ofDay) ids.push(...ofDay);
     }
     return this.withIds(ids);
   }
 
   awaitingPlay(pair: Pair): EventRecord[] {
-    const ids = this.rivalries.get(pairKey(pair))?.fixtureIds ?? [];
-    return this.withIds([...ids]).filter(awaitsPlay);
+    const ids = this.rivalries.get(pairKey(pair))?.fixtureIds;
+    return ids ? this.withIds([...ids]).filter(awaitsPlay) : [];
   }
 
   put(event: EventRecord): void {
