@@ -134,6 +134,7 @@ it("takes the competition from the option, else the folder, else asks", async ()
   const file = onDays("2030-08-17");
   expect((await matchesOf(file, { competition: "Fen Cup" }))[0].competition).toEqual({
     name: "Fen Cup",
+    kind: "cup",
   });
   expect((await matchesOf(file))[0].competition).toEqual({ name: "fen-league", fromFolder: true });
   expect((await refusalOf(read(file, { path: "upload.csv" }))).reason).toBe("needs-competition");

@@ -8,11 +8,14 @@ const COLUMNS = [...LABELS, "p_home", "p_draw", "p_away"];
 const DECIMALS = 8;
 
 export function forecastsCsv({ history, model, rows }: Backtest): string {
-  const records = rows.map(({ match, probabilities: { [model]: probabilities } }) => [
-    ...LABELS.map((label) => history.labels.get(match.id)?.[label]),
-    probabilities?.home.toFixed(DECIMALS),
-    hasDraws(history.sportId) ? probabilities?.draw.toFixed(DECIMALS) : "",
-    probabilities?.away.toFixed(DECIMALS),
-  ]);
+  const records = rows.map(({ match, probabilities: { [model]: probabilities } }) => {
+    const label = history.labelOf(match);
+    return [
+      ...LABELS.map((column) => label?.[column]),
+      probabilities?.home.toFixed(DECIMALS),
+      hasDraws(history.sportId) ? probabilities?.draw.toFixed(DECIMALS) : "",
+      probabilities?.away.toFixed(DECIMALS),
+    ];
+  });
   return csvLines([COLUMNS, ...records]);
 }

@@ -87,3 +87,16 @@ test("an injury ends when it is cleared, reported anew, or the player has played
     "doubtful 2026-01-06 2026-01-09",
   ]);
 });
+
+test("a match is labelled with the day it was played, not the day first listed", async () => {
+  const others = Array.from({ length: 1000 }, () => match("2026-01-01 Herons 1-0 Owls"));
+  const history = await resolve([
+    match("2026-01-03 Alderwick v Foxes", { file: "fixtures.csv" }),
+    ...others,
+    match("2026-01-20 Alderwick 2-0 Foxes"),
+  ]);
+  expect(history.matches.map((one) => history.labelOf(one)?.date)).toEqual([
+    "2026-01-01",
+    "2026-01-20",
+  ]);
+});

@@ -40,19 +40,18 @@ export interface History {
   ratings: PlayerRating[];
   /** Of teams, players and competitions, by id. */
   names: Map<string, string>;
-  labels: Map<string, MatchLabel>;
   notes: ImportNote[];
+  labelOf(match: Match): MatchLabel | undefined;
   findTeam(sportId: SportId, typedName: string): TeamSearch;
 }
 
-function labelOf(record: SourceMatch, event: EventRecord): MatchLabel {
-  const { source, ref, competition, home, away } = record;
-  const ownRef = source === "tennis-abstract" ? ref?.replace(/^(atp|wta):/, "") : ref;
-  const gameNumber = record.gameNumber ?? (source === "retrosheet" ? 0 : "");
+/** The date is the event's own, since a later record may have moved it. */
+function labelOf(record: SourceMatch, date: string): MatchLabel {
+  const { competition, home, away } = record;
   return {
-    date: event.date,
+    date,
     competition: competition?.written ?? competition?.name ?? "",
-    ref: ownRef ?? String(gameNumber),
+    ref: record.writtenRef ?? record.ref ?? String(record.gameNumber ?? ""),
     home: home.written ?? home.name,
     away: away.written ?? away.name,
   };
@@ -60,13 +59,12 @@ function labelOf(record: SourceMatch, event: EventRecord): MatchLabel {
 
 /** Also finds a team by the code that a file uses for it, such as "LAN". */
 function teamFinder(directory: Directory, records: SourceMatch[]): History["findTeam"] {
-  const namesByCode = new Map<string, string>();
-  for (const { home, away } of records) {
-    for (const { written, name } of [home, away])
-      if (written) namesByCode.set(written.toLowerCase(), name);
-  }
-  return (sportId, typedName) =>
-    findTeam(directory, sportId, namesByCode.get(typedName.trim().toLowerCase()) ?? typedName);
+  return (sportId, typedName) => {
+    const code = typedName.trim().toLowerCase();
+    const sides = records.flatMap(({ home, away }) => [home, away]);
+    const coded = sides.find(({ written }) => written?.toLowerCase() === code);
+    return findTeam(directory, sportId, coded?.name ?? typedName);
+  };
 }
 
 function injuriesOf(
@@ -123,12 +121,12 @@ export async function resolveHistory(
   ledger.enterNames(resolution);
 
   const events = new EventSet();
-  const labels = new Map<string, MatchLabel>();
+  const firstRecords = new Map<string, SourceMatch>();
   await placeMatches({ identities, channel: "file", ledger, skipBadRows }, [matches], {
     find: async () => events,
     async save(writes) {
       for (const { before, after, record } of writes) {
-        if (!before) labels.set(after.id, labelOf(record, after));
+        if (!before) firstRecords.set(after.id, record);
       }
     },
   });
@@ -138,8 +136,11 @@ export async function resolveHistory(
     injuries: injuriesOf(injuries, events.all(), identities),
     ratings: playerRatings.map((rating) => toPlayerRating(rating, identities)),
     names: new Map(identities.directory.all().map(({ id, name }) => [id, name])),
-    labels,
     notes: ledger.report.notes,
+    labelOf({ id, date }) {
+      const record = firstRecords.get(id);
+      return record && labelOf(record, date);
+    },
     findTeam: teamFinder(identities.directory, matches),
   };
 }

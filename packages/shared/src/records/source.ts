@@ -53,6 +53,8 @@ export interface SourceMatch extends SourceRecord, MatchDetails<SourceName> {
   competition?: SourceCompetition;
   /** The source's id for the match, unique within that source and sport. */
   ref?: string;
+  /** What the file calls the match, where that is not unique enough to be `ref`. */
+  writtenRef?: string;
   /** Tells apart games that share a day and both teams. */
   gameNumber?: number;
   season?: string;

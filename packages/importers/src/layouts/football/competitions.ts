@@ -19,6 +19,8 @@ interface Known {
   calendar: Calendar;
 }
 
+const CUP_WORD = /\b(cup|copa|coppa|coupe|pokal|beker|taça|trophy)\b/i;
+
 const keyOf = (name: string): string => keywordOf(foldName(name));
 
 function byEachName(entries: typeof knownLeagues, kind: CompetitionKind): [string, Known][] {
@@ -38,7 +40,10 @@ const knownByName = new Map([
 /** Gives a well-known competition one name, whichever publisher's code, folder or title names it. */
 export function findCompetition(written: string, fromFolder?: true): FootballCompetition {
   const known = knownByName.get(keyOf(written));
-  if (!known) return { competition: { name: written, fromFolder }, seasonOf: () => undefined };
+  if (!known) {
+    const kind = CUP_WORD.test(written) ? "cup" : undefined;
+    return { competition: { name: written, fromFolder, kind }, seasonOf: () => undefined };
+  }
   const { name, kind, timezone } = known;
   return {
     competition: { name, written, kind, timezone },

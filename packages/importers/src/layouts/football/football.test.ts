@@ -111,6 +111,32 @@ describe("openfootball", () => {
     ]);
   });
 
+  it("reads a continental cup: no league, its clubs without their countries, its open ties skipped", async () => {
+    const matches = [
+      {
+        date: "2030-05-01",
+        team1: "Ashgrove FC (ENG)",
+        team2: "Peñalúz (ESP)",
+        status: "cancelled",
+        score: {},
+      },
+      { date: "2030-05-20", team1: "N.N.", team2: "N.N." },
+      { date: "2030-05-21", team1: "Ashgrove FC (ENG)", team2: "N.N." },
+    ];
+    const { batch, skipped, problems } = await read(
+      JSON.stringify({ name: "Copa del Mar 2030", matches }),
+    );
+    expect(batch.matches).toMatchObject([
+      {
+        competition: { name: "Copa del Mar", kind: "cup" },
+        status: "cancelled",
+        home: { name: "Ashgrove FC", written: "Ashgrove FC (ENG)" },
+      },
+    ]);
+    expect(skipped).toMatchObject([{ row: 2 }, { row: 3 }]);
+    expect(problems).toEqual([]);
+  });
+
   it("does not take a score that it cannot read for a fixture", async () => {
     const { problems } = await read(samples.openfootball.replace("[0,0]", '"0-0"'));
     expect(problems).toMatchObject([{ row: 2, column: "score" }]);

@@ -1,5 +1,5 @@
 import { sides } from "@brierly/shared/outcomes";
-import type { SourceCompetition, SourceMatch } from "@brierly/shared/records/source";
+import type { SourceCompetition, SourceMatch, SourceSide } from "@brierly/shared/records/source";
 
 import { valueAt } from "../../tables/json-table";
 import type { Row } from "../../tables/row";
@@ -9,6 +9,17 @@ import type { JsonLayout, RowReader } from "../layout";
 import { splitSeason } from "../seasons";
 import { findCompetition } from "./competitions";
 import { halvesOf } from "./play";
+
+/** Stands for a side that an earlier round has yet to decide. */
+const UNDECIDED = "N.N.";
+/** Continental cups add the country to a club's name, as in "Celtic FC (SCO)". */
+const COUNTRY = / \([A-Z]{3}\)$/;
+
+function dropCountry(side: SourceSide): void {
+  if (!COUNTRY.test(side.name)) return;
+  side.written = side.name;
+  side.name = side.name.replace(COUNTRY, "");
+}
 
 function unplayedStatus(row: Row): SourceMatch["status"] {
   const status = row.text("status") ?? "";
@@ -41,7 +52,14 @@ function addResult(row: Row, match: SourceMatch): void {
   }
 }
 
-function readMatch(row: Row, competition: SourceCompetition, season?: string): SourceMatch {
+function readMatch(
+  row: Row,
+  competition: SourceCompetition,
+  season?: string,
+): SourceMatch | undefined {
+  if (row.text("team1") === UNDECIDED || row.text("team2") === UNDECIDED) {
+    return row.skip("its teams are yet to be decided");
+  }
   const round = row.text("round");
   const isPlayoff = competition.kind === "league" && /final|play-?off/i.test(round ?? "");
   const match: SourceMatch = {
@@ -57,6 +75,7 @@ function readMatch(row: Row, competition: SourceCompetition, season?: string): S
     ...readSides(row, ["team1", "team2"]),
   };
   addResult(row, match);
+  for (const side of sides) dropCountry(match[side]);
   return match;
 }
 

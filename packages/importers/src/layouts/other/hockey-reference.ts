@@ -6,8 +6,9 @@ import type { SourceCompetition, SourceMatch } from "@brierly/shared/records/sou
 import { quote } from "../../cells/text";
 import type { Row } from "../../tables/row";
 import { readSides } from "../columns";
-import type { TableLayout } from "../layout";
+import type { RowReader, TableLayout } from "../layout";
 import { seasonOfDay } from "../seasons";
+import { playoffsAmong } from "./hockey-playoffs";
 
 /** The publisher gives every start in Eastern time. */
 const NHL: SourceCompetition = { name: "NHL", kind: "league", timezone: "America/New_York" };
@@ -46,7 +47,7 @@ function readEnding(row: Row): Ending | undefined {
   return /^\d?OT$/i.test(text) ? "extra-time" : row.reject("OT", `${quote(text)} is not OT or SO`);
 }
 
-function read(row: Row): SourceMatch {
+function readGame(row: Row): SourceMatch {
   const date = row.day("Date");
   const inBubble = date >= BUBBLE.from && date <= BUBBLE.to;
   const match: SourceMatch = {
@@ -72,10 +73,25 @@ function read(row: Row): SourceMatch {
   return match;
 }
 
+function open(): RowReader {
+  const games: SourceMatch[] = [];
+  return {
+    read(row) {
+      const game = readGame(row);
+      if (row.isGood) games.push(game);
+      return undefined;
+    },
+    finish() {
+      for (const game of playoffsAmong(games)) game.stage = "playoff";
+      return games;
+    },
+  };
+}
+
 export const hockeyReference: TableLayout = {
   name: "Hockey-Reference games",
   sportId: "ice-hockey",
   columns: ["Date", "Visitor", "Visitor G", "Home", "Home G"],
   headings,
-  open: () => ({ read }),
+  open,
 };

@@ -1,6 +1,7 @@
+import { shiftDay } from "@brierly/shared/rules/days";
 import { expect, it } from "vitest";
 
-import { matchesOf } from "../../test/read";
+import { lines, matchesOf } from "../../test/read";
 import { samples } from "../../test/samples";
 
 it("reads nflverse, where a team that moved keeps one id", async () => {
@@ -40,12 +41,39 @@ it("reads Hockey-Reference as a script saves it", async () => {
   );
 });
 
+it("finds Hockey-Reference's unmarked play-offs, after their season or alone", async () => {
+  const pairings = [
+    "Pike,1,Owls",
+    "Elks,1,Rams",
+    "Pike,1,Elks",
+    "Owls,1,Rams",
+    "Pike,1,Rams",
+    "Owls,1,Elks",
+  ];
+  const regular = Array.from(
+    { length: 102 },
+    (_, game) => `${shiftDay("2030-12-26", game)},${pairings[game % 6]},2`,
+  );
+  const series = [20, 22, 24, 26].map((day) => `2031-04-${day},Pike,1,Owls,2`);
+  async function playoffDays(rows: string[]) {
+    const games = await matchesOf(lines("Date,Visitor,G,Home,G", ...rows));
+    return games.filter(({ stage }) => stage === "playoff").map(({ date }) => date.slice(8));
+  }
+  expect(await playoffDays([...series, ...regular.toReversed()])).toEqual(["20", "22", "24", "26"]);
+  expect(await playoffDays([...regular, series[0]])).toEqual(["20"]);
+  expect(await playoffDays(series)).toHaveLength(4);
+  expect(await playoffDays(regular)).toEqual([]);
+  expect(await playoffDays(regular.slice(0, 80))).toEqual([]);
+  expect(await playoffDays(regular.slice(-4))).toEqual([]);
+});
+
 it("reads both games of a Retrosheet double-header", async () => {
   expect(await matchesOf(samples["Retrosheet game log"])).toMatchObject([
     {
       origin: { row: 1 },
       date: "2030-07-04",
       gameNumber: 1,
+      writtenRef: "1",
       away: {
         name: "Miami Marlins",
         written: "FLO",

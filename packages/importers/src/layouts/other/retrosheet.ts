@@ -66,12 +66,14 @@ function open(file: SourceFile): RowReader {
   function read(row: Row): SourceMatch {
     const date = row.day(GAME.date);
     const innings = Math.ceil((row.number(GAME.outs, ranges.score) ?? 0) / OUTS_IN_INNING);
+    const gameNumber = row.number(GAME.number, ranges.gameNumber) ?? 0;
     const match: SourceMatch = {
       origin: row.origin,
       source: "retrosheet",
       sportId: "baseball",
       competition: MLB,
-      gameNumber: row.number(GAME.number, ranges.gameNumber) || undefined,
+      gameNumber: gameNumber || undefined,
+      writtenRef: String(gameNumber),
       season: date.slice(0, 4),
       stage,
       date,

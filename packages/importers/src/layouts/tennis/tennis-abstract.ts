@@ -1,3 +1,4 @@
+import { getOrCreate } from "@brierly/shared/collections";
 import { surfaces } from "@brierly/shared/records/match";
 import { isSameParticipant } from "@brierly/shared/records/names";
 import type { SourceMatch, SourceSide } from "@brierly/shared/records/source";
@@ -62,12 +63,28 @@ function comesFirst(player: SourceSide, opponent: SourceSide, { foldName }: Sour
   return (player.sourceId ?? "") < (opponent.sourceId ?? "");
 }
 
+/**
+ * The publisher has given one number to two matches of a tournament: in qualifying and the main
+ * draw, or even in one round. The round tells them apart, and failing that the players.
+ */
+function refMaker(
+  tour: Tour,
+): (written: string, round: string, home: SourceSide, away: SourceSide) => string {
+  const holders = new Map<string, string>();
+  return (written, round, home, away) => {
+    const ref = idOnTour(tour, `${written}:${round}`);
+    const players = `${home.sourceId}:${away.sourceId}`;
+    return getOrCreate(holders, ref, () => players) === players ? ref : `${ref}:${players}`;
+  };
+}
+
 function open(file: SourceFile): RowReader {
   const tour = tourOf(file);
   const tournamentNamed = remember((name) => tournamentOf(name, tour));
   const parseScore = remember(parseTennisScore);
   const readWinner = playerReader(file, "winner", tour);
   const readLoser = playerReader(file, "loser", tour);
+  const refOf = refMaker(tour);
 
   function read(row: Row): SourceMatch | undefined {
     const score = parseScore(row.cell("score") ?? "");
@@ -83,12 +100,15 @@ function open(file: SourceFile): RowReader {
     const round = row.name("round").toUpperCase();
     const drawStage = /^Q\d/.test(round) ? "qualifying" : undefined;
     const winnerIsHome = comesFirst(winner, loser, file);
+    const [home, away] = winnerIsHome ? [winner, loser] : [loser, winner];
+    const writtenRef = matchNumber === undefined ? undefined : `${tournamentId}:${matchNumber}`;
     return {
       origin: row.origin,
       source: "tennis-abstract",
       sportId: "tennis",
       competition,
-      ref: matchNumber === undefined ? undefined : idOnTour(tour, `${tournamentId}:${matchNumber}`),
+      ref: writtenRef && refOf(writtenRef, round, home, away),
+      writtenRef,
       season: /^\d{4}/.exec(tournamentId)?.[0],
       date: row.day("tourney_date"),
       round,
@@ -101,8 +121,8 @@ function open(file: SourceFile): RowReader {
       status: "finished",
       ending: score.ending,
       winner: winnerIsHome ? "home" : "away",
-      home: winnerIsHome ? winner : loser,
-      away: winnerIsHome ? loser : winner,
+      home,
+      away,
     };
   }
   return { read };

@@ -14,7 +14,7 @@ it("reads matches, with each figure on its own player's side", async () => {
   const { batch, skipped, problems } = await read(samples["Tennis Abstract matches"]);
   expect(batch.matches).toMatchObject([
     {
-      ref: "atp:2030-7:1",
+      writtenRef: "2030-7:1",
       competition: { name: "Port Ash", tour: "ATP" },
       date: "2030-05-06",
       surface: "clay",
@@ -43,6 +43,22 @@ it("puts the same player first whoever won", async () => {
     }),
     { numRuns: 30 },
   );
+});
+
+it("keeps apart the matches that the publisher gave one number", async () => {
+  const rows = [
+    "Q2,6-1 6-1,1,Ana Venn,2,Bea Lark",
+    "R64,6-1 6-1,1,Ana Venn,2,Bea Lark",
+    "R64,6-1 6-1,3,Cleo Marsh,4,Dora Finch",
+  ];
+  const file = lines(
+    `${HEADER},match_num`,
+    ...[...rows, rows[1]].map((row) => `2030-7,Port Ash,20300506,${row},164`),
+  );
+  const [qualifier, first, second, repeat] = await matchesOf(file, { path: "wta.csv" });
+  expect(new Set([qualifier.ref, first.ref, second.ref]).size).toBe(3);
+  expect(repeat.ref).toBe(first.ref);
+  expect(second.writtenRef).toBe("2030-7:164");
 });
 
 it("asks for the tour when nothing shows it", async () => {
