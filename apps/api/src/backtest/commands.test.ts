@@ -93,6 +93,36 @@ describe("backtest", () => {
     expect(await written("--out", "--model", "elo", football)).not.toBe(forecasts);
   });
 
+  it("scores each competition, and with --only the chosen ones after learning from all", async () => {
+    const cup = await resultsFile("cup.csv", ["2022-03-20,Ashgrove,Saltmere,1,0"], {
+      competition: "Anchor Cup",
+    });
+    const printed = await run(backtestCommand, football, cup);
+    expect(printed).toMatch(/Crown League +6 .+\nAnchor Cup +1 /);
+    const everyRow = await forecastRows(football, cup);
+    expect(await forecastRows("--only", "anchor cup", football, cup)).toEqual(everyRow.slice(-1));
+  });
+
+  it("scores tennis by tour and level, and writes the source's own ids", async () => {
+    const path = join(folder, "atp_matches.csv");
+    const rows = [
+      "tourney_id,tourney_name,tourney_level,tourney_date,match_num,round,score,winner_name,loser_name",
+      "2030-7,Port Ash,A,20300506,1,Q1,6-1 6-1,Zed Orlo,Abe Quill",
+      "2030-7,Port Ash,A,20300506,1,R32,6-1 6-1,Zed Orlo,Luc Perrin",
+      "2030-9,Fenwick CH,C,20300513,4,R32,6-1 6-1,Abe Quill,Luc Perrin",
+    ];
+    await writeFile(path, rows.join("\n"));
+    const printed = await run(backtestCommand, path);
+    expect(printed.match(/^ATP \D+?(?= +1 )/gm)).toEqual([
+      "ATP qualifying",
+      "ATP main draws",
+      "ATP Challengers and below",
+    ]);
+    expect(await forecastRows("--only", "ATP main draws", path)).toMatchObject([
+      { date: "2030-05-06", ref: "2030-7:1", home: "Luc Perrin", away: "Zed Orlo", p_draw: "" },
+    ]);
+  });
+
   it("leaves the draw empty, and a tie unscored, in a sport without draws", async () => {
     const rows = await forecastRows(gridiron);
     expect(rows.map((row) => row.p_draw)).toEqual(["", "", "", "", "", ""]);
@@ -122,6 +152,7 @@ describe("backtest", () => {
   it.each([
     [["--from", "1/8/2018", football], "YYYY-MM-DD"],
     [["--from", "2023-01-01", football], "The files cover 2022-01-01 to 2022-03-12."],
+    [["--only", "Anchor Cup", football], 'Choose from "Crown League".'],
     [["--model", "poisson", gridiron], "Choose elo or ml."],
     [[football, gridiron], "Choose one with --sport."],
     [["--out", football, football], "would be overwritten"],

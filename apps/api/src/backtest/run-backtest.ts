@@ -9,6 +9,7 @@ import { settledOutcome } from "@brierly/shared/rules/results";
 
 import type { ReportProgress } from "../commands/progress";
 import { OperatorError } from "../operator-error";
+import { inCompetitions } from "./competitions";
 import type { SportHistory } from "./sport-history";
 
 export interface BacktestPlan {
@@ -18,6 +19,8 @@ export interface BacktestPlan {
   models: readonly ModelName[];
   from?: string;
   to?: string;
+  /** The competitions to score, if not all. The others are still learnt. */
+  only?: readonly string[];
 }
 
 export interface BacktestRow {
@@ -53,7 +56,7 @@ export function runBacktest(
   plan: BacktestPlan,
   reportProgress: ReportProgress,
 ): Backtest {
-  const { models, from = "", to } = plan;
+  const { models, from = "", to, only } = plan;
   const results = history.matches.filter(isPlayed);
   const replayed = results.filter(({ date }) => date <= (to ?? date));
   if (!replayed.some(({ date }) => date >= from)) throw emptyWindowError(results);
@@ -67,7 +70,7 @@ export function runBacktest(
     if (step.date < from) continue;
     for (const match of step.matches) rows.push(rowOf(match, models));
   }
-  return { ...plan, history, rows };
+  return { ...plan, history, rows: only ? inCompetitions(history, rows, only) : rows };
 }
 
 export function settledBy(model: ModelName, rows: readonly BacktestRow[]): SettledForecast[] {

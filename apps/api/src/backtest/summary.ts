@@ -1,7 +1,8 @@
 import { atBaseRates, scoreForecasts, type SettledForecast } from "@brierly/models/scoring";
 import { sports } from "@brierly/shared/sports";
 
-import { settledBy, type Backtest } from "./run-backtest";
+import { byCompetition } from "./competitions";
+import { settledBy, type Backtest, type BacktestRow } from "./run-backtest";
 import {
   formatCount,
   formatMatches,
@@ -11,7 +12,12 @@ import {
   type Table,
 } from "./wording";
 
-export interface NamedForecasts {
+export interface NamedRows {
+  name: string;
+  rows: readonly BacktestRow[];
+}
+
+interface NamedForecasts {
   name: string;
   forecasts: readonly SettledForecast[];
 }
@@ -24,7 +30,7 @@ function scoreRows({ name, forecasts }: NamedForecasts): string[][] {
 }
 
 /** One row for each group that has anything to score. */
-export function scoreTable(firstHeading: string, groups: readonly NamedForecasts[]): Table {
+function scoreTable(firstHeading: string, groups: readonly NamedForecasts[]): Table {
   return {
     headings: [firstHeading, "Matches", "RPS", "Log loss", "Brier", "Hit rate"],
     rows: groups.flatMap(scoreRows),
@@ -36,6 +42,20 @@ export function modelTable({ model, models, rows }: Backtest): Table {
     ...models.map((name) => ({ name: modelTitle(name), forecasts: settledBy(name, rows) })),
     { name: "Base rates", forecasts: atBaseRates(settledBy(model, rows)) },
   ]);
+}
+
+/** The chosen model's scores in each group of rows. */
+export function breakdownTable(
+  { model }: Backtest,
+  heading: string,
+  groups: readonly NamedRows[],
+): Table {
+  const settled = groups.map(({ name, rows }) => ({ name, forecasts: settledBy(model, rows) }));
+  return scoreTable(heading, settled);
+}
+
+export function competitionTable(backtest: Backtest): Table {
+  return breakdownTable(backtest, "Competition", byCompetition(backtest.history, backtest.rows));
 }
 
 export function describeWindow({ history, rows }: Backtest): string {
@@ -52,6 +72,9 @@ export function describeScores({ rows }: Backtest): string {
 }
 
 export function plainSummary(backtest: Backtest): string {
-  const table = plainTable(modelTable(backtest));
-  return [describeWindow(backtest), table, describeScores(backtest)].join("\n\n");
+  const competitions = competitionTable(backtest);
+  const tables = [modelTable(backtest), ...(competitions.rows.length > 1 ? [competitions] : [])];
+  return [describeWindow(backtest), ...tables.map(plainTable), describeScores(backtest)].join(
+    "\n\n",
+  );
 }

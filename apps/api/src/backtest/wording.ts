@@ -1,4 +1,4 @@
-import { resources } from "@brierly/locales";
+import metrics from "@brierly/locales/en/metrics.json" with { type: "json" };
 import type { ModelName } from "@brierly/shared/model-names";
 
 /** The first column names each row, and the others are figures. */
@@ -8,7 +8,7 @@ export interface Table {
 }
 
 export function modelTitle(model: ModelName): string {
-  return resources.en.metrics.models[model];
+  return metrics.models[model];
 }
 
 export function formatCount(count: number): string {
@@ -31,9 +31,12 @@ export function formatChance(percent: number): string {
 
 export function plainTable({ headings, rows }: Table): string {
   const lines = [headings, ...rows];
+  const widths = headings.map((_, column) =>
+    lines.reduce((widest, line) => Math.max(widest, line[column]?.length ?? 0), 0),
+  );
 
   function pad(cell: string, column: number): string {
-    const width = Math.max(...lines.map((line) => line[column]?.length ?? 0));
+    const width = widths[column] ?? 0;
     return column === 0 ? cell.padEnd(width) : cell.padStart(width);
   }
   return lines.map((line) => line.map(pad).join("   ")).join("\n");

@@ -13,22 +13,23 @@ import { reportPage } from "../backtest/report/report";
 import { runBacktest } from "../backtest/run-backtest";
 import { plainSummary } from "../backtest/summary";
 import { withProgress } from "./progress";
-import { addSourceOptions } from "./source-options";
+import { addSourceOptions, repeatable } from "./source-options";
 
 interface BacktestFlags extends ForecastFlags {
   from?: string;
   to?: string;
+  only?: string[];
   out?: string;
   report?: string;
 }
 
 async function printBacktest(paths: string[], flags: BacktestFlags): Promise<void> {
-  const { model = SHOWN_MODEL, from, to, out, report } = flags;
+  const { model = SHOWN_MODEL, from, to, only, out, report } = flags;
   refuseOverwriting(paths, [out, report]);
   const history = await loadSportHistory(paths, flags);
   const models = report ? modelsOf(history.sportId) : [model];
   const backtest = await withProgress("Replaying", (reportProgress) =>
-    runBacktest(history, { model, models, from, to }, reportProgress),
+    runBacktest(history, { model, models, from, to, only }, reportProgress),
   );
 
   console.log(plainSummary(backtest));
@@ -50,6 +51,11 @@ export function backtestCommand(): Command {
     .argument("<paths...>", "results files, or folders of them")
     .option("--from <day>", "the first day to score; earlier results are only learnt", parseDay)
     .option("--to <day>", "the last day to score", parseDay)
+    .option(
+      "--only <competition>",
+      "score this competition alone, as the summary names it; may be repeated",
+      repeatable,
+    )
     .addOption(modelOption("the model to score, if not the one that the app shows"))
     .option("--out <file>", "write each match's forecast to a CSV file")
     .option("--report <file>", "write an HTML report that compares all of the sport's models");

@@ -1,18 +1,18 @@
-import { groupBy } from "@brierly/shared/collections";
 import { html, raw } from "hono/html";
 
-import { settledBy, type Backtest, type BacktestRow } from "../run-backtest";
-import { describeScores, describeWindow, modelTable, scoreTable } from "../summary";
+import type { Backtest } from "../run-backtest";
+import {
+  breakdownTable,
+  competitionTable,
+  describeScores,
+  describeWindow,
+  modelTable,
+} from "../summary";
 import { modelTitle } from "../wording";
 import { calibrationChart, FEW_FORECASTS, monthlyChart, monthsOf } from "./charts";
 import { lineChart } from "./line-chart";
 import { card, table, type Markup } from "./markup";
 import { reportStyles } from "./styles";
-
-interface NamedRows {
-  name: string;
-  rows: readonly BacktestRow[];
-}
 
 const logo = html`<svg width="24" height="24" aria-hidden="true">
   <rect x="1" y="1" width="6" height="22" rx="3" fill="var(--home)" />
@@ -20,26 +20,13 @@ const logo = html`<svg width="24" height="24" aria-hidden="true">
   <rect x="17" y="8" width="6" height="15" rx="3" fill="var(--away)" />
 </svg>`;
 
-/** Largest first. A tennis tour counts as one competition. */
-function competitionsOf({ history, rows }: Backtest): NamedRows[] {
-  const groups = groupBy(rows, ({ match }) => match.tour ?? match.competitionId);
-  return [...groups]
-    .map(([id, ownRows]) => ({ name: history.names.get(id) ?? id, rows: ownRows }))
-    .sort((first, second) => second.rows.length - first.rows.length);
-}
-
-function breakdown({ model }: Backtest, heading: string, groups: readonly NamedRows[]): Markup {
-  const settled = groups.map(({ name, rows }) => ({ name, forecasts: settledBy(model, rows) }));
-  const title = `Scores by ${heading.toLowerCase()}`;
-  return card(title, modelTitle(model), table(scoreTable(heading, settled)));
-}
-
 function sections(backtest: Backtest): Markup[] {
   const months = monthsOf(backtest.rows);
+  const featured = modelTitle(backtest.model);
   const sideBySide = card(
     "The models side by side",
     `Every match was forecast from earlier results only. ${describeScores(backtest)}`,
-    table(modelTable(backtest), modelTitle(backtest.model)),
+    table(modelTable(backtest), featured),
   );
   const calibration = card(
     "Calibration",
@@ -55,8 +42,8 @@ function sections(backtest: Backtest): Markup[] {
   return [
     sideBySide,
     html`<div class="charts">${calibration} ${accuracy}</div>`,
-    breakdown(backtest, "Competition", competitionsOf(backtest)),
-    breakdown(backtest, "Month", months),
+    card("Scores by competition", featured, table(competitionTable(backtest))),
+    card("Scores by month", featured, table(breakdownTable(backtest, "Month", months))),
   ];
 }
 
