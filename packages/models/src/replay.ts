@@ -9,7 +9,7 @@ import { modelsOf, SHOWN_MODEL, sportModels, type Forecasts } from "./registry";
 import { compareSteps, groupIntoSteps, type PlayedMatch, type Step, type StepKey } from "./steps";
 
 /** Raise it with any change to a model's state or settings: stored checkpoints are then dropped. */
-export const STATE_VERSION = 2;
+export const STATE_VERSION = 3;
 
 /** Plain data, so a checkpoint is a structured clone of it. */
 export interface ReplayState {

@@ -8,6 +8,8 @@ export const factorKeys = [
   "leagueStrength",
   "scoringLevel",
   "neutralVenue",
+  "runIn",
+  "retirements",
   "injuries",
   "lineUp",
   "starter",

@@ -1,4 +1,5 @@
 import { withAbsences } from "@brierly/models/absences";
+import { backToBackMarker } from "@brierly/models/back-to-backs";
 import { isPlayed } from "@brierly/models/steps";
 import type { Match, Surface } from "@brierly/shared/records/match";
 import { shiftDay } from "@brierly/shared/rules/days";
@@ -78,8 +79,11 @@ export function nextFixture(history: SportHistory, request: FixtureRequest): Mat
   const fixture =
     listed ?? imagineFixture(history, homeId, awayId, request.date ?? shiftDay(lastDay, REST_DAYS));
 
+  const pending = history.matches
+    .filter(({ status }) => status === "scheduled" || status === "live")
+    .map(({ date, home, away }) => ({ date, homeId: home.id, awayId: away.id }));
   return {
-    ...fixture,
+    ...backToBackMarker(pending)(fixture),
     neutral: request.neutral ?? fixture.neutral,
     surface: request.surface ?? fixture.surface,
     bestOf: request.bestOf ?? fixture.bestOf,

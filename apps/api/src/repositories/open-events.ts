@@ -1,4 +1,5 @@
 import { REACH_MS, type RevisionStatus } from "@brierly/analysis/publishing";
+import type { PendingMatch } from "@brierly/models/back-to-backs";
 import { DAY_MS } from "@brierly/shared/rules/days";
 import type { EventTiming } from "@brierly/shared/rules/freshness";
 import { sql, type RawBuilder } from "kysely";
@@ -6,7 +7,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../database/schema";
 
 /** An event that is yet to end, with what is known of its standing revision. */
-export interface OpenEvent extends EventTiming, RevisionStatus {
+export interface OpenEvent extends EventTiming, RevisionStatus, PendingMatch {
   id: string;
   competitionId: string;
   poolId: string;
@@ -34,8 +35,8 @@ function listWithinReach(
     .selectFrom("events")
     .innerJoin("competitions", "competitions.id", "events.competitionId")
     .leftJoinLateral(revision.as("revision"), (join) => join.onTrue())
-    .select(["events.id", "events.sportId", "competitionId", "poolId"])
-    .select(["status", "startsAt", "timeConfirmed", "reportedAt"])
+    .select(["events.id", "events.sportId", "competitionId", "poolId", "homeId", "awayId"])
+    .select(["status", "date", "startsAt", "timeConfirmed", "reportedAt"])
     .select(["generatedAt", "beforeStart", "fingerprint"])
     .where(sql<boolean>`(status = 'live' or status = 'scheduled' and ${startsInReach})`)
     .where(condition)

@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 
 import { homePointsFrom, without } from "../../test/factors";
-import { fixture, played } from "../../test/football-league";
+import { dayAt, fixture, played } from "../../test/football-league";
 import { stateAfter } from "../../test/replaying";
+import { backToBackMarker } from "../back-to-backs";
 import { forecastFixture } from "../replay";
 import { estimateRaptor } from "./estimated-raptor";
 
@@ -38,6 +39,29 @@ describe("the basketball model", () => {
     ]);
     expect(homePointsFrom("lineUp", state, meeting(63, "ash", "elm"))).toBeGreaterThan(5);
     expect(homePointsFrom("lineUp", moved, meeting(63, "ash", "elm"))).toBeLessThan(0);
+  });
+
+  it("has a runaway leader ease off at the end of a season as long as the last", () => {
+    const wins = (count, firstDay) =>
+      Array.from({ length: count }, (_, game) =>
+        played(meeting(firstDay + 3 * game, "ash", "elm"), 104, 100),
+      );
+    const pointsAfter = (games, rest = {}) =>
+      homePointsFrom(
+        "runIn",
+        stateAfter("basketball", [...wins(20, 0), ...wins(games, 300)]),
+        meeting(360, "ash", "fir", rest),
+      );
+    expect(pointsAfter(19)).toBeLessThan(-5);
+    expect(pointsAfter(8)).toBeCloseTo(0, 1);
+    expect(pointsAfter(19, { stage: "playoff" })).toBe(0);
+    expect(homePointsFrom("runIn", state, meeting(60, "ash", "fir"))).toBe(0);
+  });
+
+  it("charges for a back-to-back before the first of the two is played", () => {
+    const mark = backToBackMarker([{ date: dayAt(63), homeId: "fir", awayId: "ash" }]);
+    expect(homePointsFrom("rest", state, mark(meeting(64, "ash", "elm")))).toBeLessThan(-2);
+    expect(homePointsFrom("rest", state, mark(meeting(65, "ash", "elm")))).toBe(0);
   });
 
   it("never reads who plays from the game's own box score", () => {

@@ -6,7 +6,8 @@ import { createStackedModel } from "../ml/stacked-model";
 import { learnMatch, readFixture, startRatings, type Ratings, type Reading } from "./ratings";
 import { eloSettings, inPlaySettings, stackerSettings, teamSettings } from "./settings";
 
-function features({ pairing, lineUpEdge, injuryEdge }: Reading, share: FactorShare): number[] {
+function features(reading: Reading, share: FactorShare): number[] {
+  const { pairing, lineUpEdge, injuryEdge, runInEdge, isPlayoff } = reading;
   return [
     pairing.strengthEdge * share("strength"),
     venueEdge(pairing, share),
@@ -14,12 +15,14 @@ function features({ pairing, lineUpEdge, injuryEdge }: Reading, share: FactorSha
     lineUpEdge.boxScore * share("lineUp"),
     lineUpEdge.plusMinus * share("lineUp"),
     injuryEdge * share("injuries"),
+    runInEdge * share("runIn"),
+    isPlayoff ? venueEdge(pairing, share) : 0,
   ].map((edge) => edge / teamSettings.noise.deviation);
 }
 
 export const basketballMl = createStackedModel<Ratings, Reading, MarginAnchor>({
   stacker: stackerSettings,
-  factors: ["strength", "neutralVenue", "rest", "lineUp", "injuries"],
+  factors: ["strength", "neutralVenue", "rest", "lineUp", "injuries", "runIn"],
   start: startRatings,
   learn(ratings, { matches, day }) {
     for (const match of matches.filter(showsStrength)) learnMatch(ratings, match, day);

@@ -21,15 +21,18 @@ export type Impact = Record<Measure, number>;
 /** This much of the team's margin is taken out of each player's plus-minus. */
 const TEAM_SHARE_OF_PLUS_MINUS = 0.45;
 
+function worthOf(settings: (typeof impactSettings)[Measure], sums?: RunningTotal): number {
+  const { priorMinutes, newcomerRate, worth } = settings;
+  const total = (sums?.total ?? 0) + newcomerRate * priorMinutes;
+  return (worth * total) / ((sums?.minutes ?? 0) + priorMinutes);
+}
+
 export function impactOf(players: Players, playerId: string): Impact {
   const record = players.get(playerId);
-
-  function by(measure: Measure): number {
-    const { priorMinutes, newcomerRate, worth } = impactSettings[measure];
-    const total = (record?.[measure]?.total ?? 0) + newcomerRate * priorMinutes;
-    return (worth * total) / ((record?.[measure]?.minutes ?? 0) + priorMinutes);
-  }
-  return { boxScore: by("boxScore"), plusMinus: by("plusMinus") };
+  return {
+    boxScore: worthOf(impactSettings.boxScore, record?.boxScore),
+    plusMinus: worthOf(impactSettings.plusMinus, record?.plusMinus),
+  };
 }
 
 export function pointsOf({ boxScore, plusMinus }: Impact): number {

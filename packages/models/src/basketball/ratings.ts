@@ -12,11 +12,13 @@ import type { PlayedMatch } from "../steps";
 import { lineUpImpact, pointsFromLineUp, pointsLostToAbsences } from "./line-ups";
 import { recordPlayers, type Impact, type Players } from "./players";
 import { expectedLineUp, recordRoster, startRosters, type Rosters } from "./rosters";
+import { pointsLostToEasingOff, recordSeasons, type Seasons } from "./run-in";
 import { marginSettings, overtimeFatigue, teamSettings } from "./settings";
 
 export interface Ratings extends TeamRatings {
   players: Players;
   rosters: Rosters;
+  seasons: Seasons;
   /** The day on which each team last played overtime. */
   overtimeDays: Map<string, number>;
 }
@@ -25,6 +27,8 @@ export interface Reading {
   pairing: Pairing;
   lineUpEdge: Impact;
   injuryEdge: number;
+  runInEdge: number;
+  isPlayoff: boolean;
 }
 
 export function startRatings(): Ratings {
@@ -32,6 +36,7 @@ export function startRatings(): Ratings {
     ...startTeamRatings(),
     players: new Map(),
     rosters: startRosters(),
+    seasons: new Map(),
     overtimeDays: new Map(),
   };
 }
@@ -48,11 +53,14 @@ function pairWithFatigue(ratings: Ratings, fixture: Match, day: number): Pairing
 }
 
 export function readFixture(ratings: Ratings, fixture: Match, day: number): Reading {
-  function readSide(side: MatchSide): { impact: Impact; lostToInjury: number } {
-    const lineUp = expectedLineUp(ratings.rosters, side.id, fixture.stage === "playoff");
+  const isPlayoff = fixture.stage === "playoff";
+
+  function readSide(side: MatchSide): { impact: Impact; lostToInjury: number; easingOff: number } {
+    const lineUp = expectedLineUp(ratings.rosters, side.id, isPlayoff);
     return {
       impact: lineUpImpact(ratings.players, lineUp),
       lostToInjury: pointsLostToAbsences(ratings.players, lineUp, side),
+      easingOff: pointsLostToEasingOff(ratings.seasons, fixture, side.id, day),
     };
   }
 
@@ -65,6 +73,8 @@ export function readFixture(ratings: Ratings, fixture: Match, day: number): Read
       plusMinus: home.impact.plusMinus - away.impact.plusMinus,
     },
     injuryEdge: away.lostToInjury - home.lostToInjury,
+    runInEdge: away.easingOff - home.easingOff,
+    isPlayoff,
   };
 }
 
@@ -89,6 +99,7 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   observeTeams(teamSettings, pairWithFatigue(ratings, match, day), teamMargin);
 
   recordPlayers(ratings.players, match);
+  recordSeasons(ratings.seasons, match, day);
   for (const side of sides) {
     recordRoster(ratings.rosters, match[side], day);
     if (match.ending === "extra-time") ratings.overtimeDays.set(match[side].id, day);

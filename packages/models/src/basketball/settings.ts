@@ -14,6 +14,9 @@ export const teamSettings: TeamSettings = {
 /** What an overtime takes off the margin of a side that plays again within `days`. */
 export const overtimeFatigue = { cost: 1.5, days: 2 };
 
+/** Easing off takes `cost` off an unbeaten or winless side at a season's very end. */
+export const runInSettings = { cost: 6, steepness: 8 };
+
 export const marginSettings = {
   /** How often each shot usually goes in, and how much of a night's difference from that is luck. */
   threePointers: { usualRate: 0.355, luck: 0.5 },
@@ -63,11 +66,12 @@ export const rosterSettings = {
   leastAbsenceCost: 0.3,
 };
 
-const EDGE_COUNT = 6;
+const EDGE_COUNT = 7;
 const edgeWeight = { prior: 1.6, ridge: 10 };
+const homeInPlayoffs = { prior: 0.6, ridge: 10 };
 
 export const stackerSettings: StackerSettings = {
-  side: Array.from({ length: EDGE_COUNT }, () => edgeWeight),
+  side: [...Array.from({ length: EDGE_COUNT }, () => edgeWeight), homeInPlayoffs],
   draw: [],
   window: 4000,
 };

@@ -1,4 +1,4 @@
-import type { Match } from "@brierly/shared/records/match";
+import type { Match, MatchSide } from "@brierly/shared/records/match";
 
 import type { FactorShare } from "../ml/explanation";
 import type { Belief } from "../ml/stacked-model";
@@ -51,8 +51,8 @@ export function pairTeams(
   fixture: Match,
   day: number,
 ): Pairing {
-  function fatigueOf(teamId: string): number {
-    return teams.get(teamId)?.day === day - 1 ? settings.backToBackCost : 0;
+  function fatigueOf({ id, playsDayBefore }: MatchSide): number {
+    return playsDayBefore || teams.get(id)?.day === day - 1 ? settings.backToBackCost : 0;
   }
 
   const { competitionId, neutral = false } = fixture;
@@ -62,7 +62,7 @@ export function pairTeams(
   return {
     terms: [home, away, venue],
     strengthEdge: home.mean - away.mean,
-    restEdge: fatigueOf(away.id) - fatigueOf(home.id),
+    restEdge: fatigueOf(fixture.away) - fatigueOf(fixture.home),
     homeAdvantage: venue.mean,
     isNeutral: neutral,
   };

@@ -10,7 +10,7 @@ interface Position {
 }
 
 /** One earlier move, and how the gradient changed along it. */
-interface Memory {
+export interface Memory {
   move: Float64Array;
   change: Float64Array;
   curvature: number;
@@ -67,16 +67,17 @@ function searchLine(objective: Objective, from: Position, step: Float64Array): P
  * Finds a minimum by L-BFGS. `curvatures` is a rough, positive second derivative for each
  * coordinate; the closer it is, the fewer steps are needed. The objective may return Infinity
  * where it is not defined, except at `start`. The search ends when a step promises to gain less
- * than `tolerance`.
+ * than `tolerance`. It keeps what it learns of the objective's shape in `memories`, which shorten
+ * a later search on a like objective.
  */
 export function minimise(
   objective: Objective,
   start: Float64Array,
   curvatures: Float64Array,
   tolerance = 1e-6,
+  memories: Memory[] = [],
 ): Float64Array {
   let position = evaluate(objective, start);
-  let memories: Memory[] = [];
 
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const step = newtonStep(position.gradient, curvatures, memories);
@@ -87,7 +88,8 @@ export function minimise(
     const move = difference(next.point, position.point);
     const change = difference(next.gradient, position.gradient);
     const curvature = dot(move, change);
-    if (curvature > 0) memories = [{ move, change, curvature }, ...memories].slice(0, MEMORY_SIZE);
+    if (curvature > 0) memories.unshift({ move, change, curvature });
+    memories.splice(MEMORY_SIZE);
     position = next;
   }
   return position.point;

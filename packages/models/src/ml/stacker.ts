@@ -1,6 +1,6 @@
 import type { Probabilities } from "@brierly/shared/outcomes";
 
-import { minimise, type Objective } from "../maths/lbfgs";
+import { minimise, type Memory, type Objective } from "../maths/lbfgs";
 import { clamp } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
 import {
@@ -32,6 +32,7 @@ export interface StackerState {
   weights: Float64Array;
   examples: ExampleWindow;
   fittedMonth: string;
+  memories: Memory[];
 }
 
 const LARGEST_SCORE = 200;
@@ -62,6 +63,28 @@ function softmax(
   return { home: home / total, draw: draw / total, away: away / total };
 }
 
+/** Adds its slope to `gradient`. */
+function summedLogLoss(
+  rows: Float64Array,
+  sideCount: number,
+  weights: Float64Array,
+  gradient: Float64Array,
+): number {
+  const count = weights.length;
+  let loss = 0;
+  for (let row = 0; row < rows.length; row += count + 1) {
+    const { home, draw, away } = softmax(sideCount, weights, rows, row);
+    const lead = rows[row + count]!;
+    const sideError = (home - away - lead) / 2;
+    const drawError = lead === 0 ? draw - 1 : draw;
+    const winners = lead > 0 ? home : away;
+    loss -= Math.log(lead === 0 ? draw : winners);
+    for (let i = 0; i < sideCount; i++) gradient[i]! += sideError * rows[row + i]!;
+    for (let i = sideCount; i < count; i++) gradient[i]! += drawError * rows[row + i]!;
+  }
+  return loss;
+}
+
 /** The examples' summed log loss, plus the ridge. */
 export function stackerLoss(settings: StackerSettings, examples: ExampleWindow): Objective {
   const rows = filledRows(examples);
@@ -75,17 +98,7 @@ export function stackerLoss(settings: StackerSettings, examples: ExampleWindow):
       loss += (ridge * offset ** 2) / 2;
       gradient[i] = ridge * offset;
     }
-    for (let row = 0; row < rows.length; row += examples.width) {
-      const { home, draw, away } = softmax(sideCount, weights, rows, row);
-      const lead = rows[row + weights.length]!;
-      const drawn = Number(lead === 0);
-      const sideError = (home - away - lead) / 2;
-      loss -= Math.log(Number(lead > 0) * home + drawn * draw + Number(lead < 0) * away);
-      for (let i = 0; i < weights.length; i++) {
-        gradient[i]! += (i < sideCount ? sideError : draw - drawn) * rows[row + i]!;
-      }
-    }
-    return loss;
+    return loss + summedLogLoss(rows, sideCount, weights, gradient);
   };
 }
 
@@ -98,12 +111,13 @@ function refit(settings: StackerSettings, state: StackerState): void {
     }
   }
   const loss = stackerLoss(settings, state.examples);
-  state.weights = minimise(loss, state.weights, curvatures, LOSS_TOLERANCE);
+  state.weights = minimise(loss, state.weights, curvatures, LOSS_TOLERANCE, state.memories);
 }
 
 export function startStacker(settings: StackerSettings): StackerState {
   const weights = Float64Array.from(priorsOf(settings), ({ prior }) => prior);
-  return { weights, examples: startWindow(weights.length, settings.window), fittedMonth: "" };
+  const examples = startWindow(weights.length, settings.window);
+  return { weights, examples, fittedMonth: "", memories: [] };
 }
 
 /** Takes in one step's examples, and refits after the first step of each month. */

@@ -14,7 +14,12 @@ export interface Career {
   oppositionLevel: number;
   /** Recent matches, older ones counting for less. */
   practice: number;
+  lastSurface: Surface | null;
+  /** The part of that practice since the player moved to it. */
+  surfacePractice: number;
   rust: number;
+  /** Matches that the player gave up, older ones counting for less. */
+  retirements: number;
   /** The skill that the ranking and growing older account for. The filter rates the rest. */
   expectedSkill: number;
 }
@@ -39,7 +44,10 @@ function newCareer({ rank = UNRANKED, age }: MatchSide, day: number): Career {
     bestLevel: level,
     oppositionLevel: 0,
     practice: 0,
+    lastSurface: null,
+    surfacePractice: 0,
     rust: 0,
+    retirements: 0,
     expectedSkill: careerSettings.skillPerLevel.newcomer * level,
   };
 }
@@ -58,6 +66,7 @@ export function careerOn(last: Career | undefined, side: MatchSide, day: number)
   const level = side.rank === undefined ? last.level : levelOf(side.rank);
   const news = (level - last.level) * Math.min(1, days / UNSEEN_DAYS);
   const gained = careerSettings.skillPerLevel.change * news + skillFromAgeing(age, days);
+  const practiceKept = Math.exp(-days / careerSettings.practiceDays);
   return {
     day,
     matches: last.matches,
@@ -66,10 +75,17 @@ export function careerOn(last: Career | undefined, side: MatchSide, day: number)
     level,
     bestLevel: Math.max(last.bestLevel, level),
     oppositionLevel: last.oppositionLevel,
-    practice: last.practice * Math.exp(-days / careerSettings.practiceDays),
+    practice: last.practice * practiceKept,
+    lastSurface: last.lastSurface,
+    surfacePractice: last.surfacePractice * practiceKept,
     rust: Math.max(last.rust, Math.log(days / careerSettings.rust.days)),
+    retirements: last.retirements,
     expectedSkill: last.expectedSkill + gained,
   };
+}
+
+export function practiceOn(career: Career, surface: Surface | undefined): number {
+  return surface === career.lastSurface ? career.surfacePractice : 0;
 }
 
 /** Changes `career` in place. */
@@ -79,5 +95,8 @@ export function addMatch(career: Career, opponent: Career, surface?: Surface): v
   const averagedOver = Math.min(career.matches, careerSettings.oppositionMatches);
   career.oppositionLevel += (opponent.level - career.oppositionLevel) / averagedOver;
   career.practice += 1;
+  career.surfacePractice = practiceOn(career, surface) + 1;
+  career.lastSurface = surface ?? null;
   career.rust *= careerSettings.rust.kept;
+  career.retirements *= careerSettings.retirementKept;
 }

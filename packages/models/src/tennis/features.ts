@@ -4,6 +4,7 @@ import { predictMargin } from "../margin/filter";
 import type { FactorShare } from "../ml/explanation";
 import type { StackerSettings } from "../ml/stacker";
 import { chanceOfPlaying } from "../ml/tally";
+import { practiceOn } from "./careers";
 import { isLongMatch, marginTerms, skillOf, type PlayerReading, type Reading } from "./ratings";
 import { careerSettings } from "./settings";
 
@@ -16,6 +17,7 @@ interface Trait {
 
 /** Margins enter in tenths, so that every feature is about as large as the others. */
 export const MARGIN_UNIT = 0.1;
+const SERVE_RATE_UNIT = 0.03;
 /** The deviation of a predicted margin between two regular players, and the most that is heeded. */
 const UNCERTAINTY = { usual: 0.07, most: 0.12 };
 /** The ranking counts half as much once a player has this many matches on file. */
@@ -36,6 +38,11 @@ function rustOf({ career }: PlayerReading): number {
   return career.rust / (1 + Math.exp(-2 * career.bestLevel));
 }
 
+/** Grass rewards those in whose matches the serve dominates. */
+function serveOnGrass({ serveRate }: PlayerReading, { surface }: Reading): number {
+  return surface === "grass" ? serveRate / SERVE_RATE_UNIT : 0;
+}
+
 const traits: Trait[] = [
   { factor: "strength", prior: 0.7, of: ({ clutch }) => clutch.mean / MARGIN_UNIT },
   { factor: "strength", prior: 0.13, of: ({ career }) => career.oppositionLevel },
@@ -44,7 +51,14 @@ const traits: Trait[] = [
   { factor: "ranking", prior: 0, of: ({ condition }) => condition.pointsTrend },
   { factor: "surface", prior: -0.1, of: ({ surface }) => (surface?.mean ?? 0) / MARGIN_UNIT },
   { factor: "surface", prior: 0.25, of: shareOnSurface },
+  { factor: "surface", prior: 0.15, of: serveOnGrass },
+  {
+    factor: "surface",
+    prior: 0.05,
+    of: ({ career }, { surface }) => Math.log1p(practiceOn(career, surface)),
+  },
   { factor: "ranking", prior: 0.1, of: ({ career }) => career.bestLevel },
+  { factor: "ranking", prior: 0.12, of: ({ side }) => Number(side.entry === "WC") },
   {
     factor: "ranking",
     prior: 0.1,
@@ -59,6 +73,8 @@ const traits: Trait[] = [
   { factor: "matchPractice", prior: 0.28, of: ({ career }) => Math.log1p(career.practice) },
   { factor: "matchPractice", prior: -0.25, of: rustOf },
   { factor: "matchPractice", prior: 0.15, of: ({ side }) => Number(side.entry === "Q") },
+  { factor: "matchPractice", prior: 0, of: ({ career }) => Math.log1p(career.matches) },
+  { factor: "retirements", prior: -0.12, of: ({ career }) => career.retirements },
   { factor: "injuries", prior: 0.6, of: ({ side }) => chanceOfPlaying(side, side.id) },
 ];
 

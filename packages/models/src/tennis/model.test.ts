@@ -1,3 +1,4 @@
+import { otherSide } from "@brierly/shared/outcomes";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
@@ -11,7 +12,12 @@ import { surfaceRatingsOf } from "./surface-ratings";
 
 const meeting = (day, home, away, rest = {}) =>
   fixture(day, home, away, { sportId: "tennis", ...rest });
-const swap = (match) => ({ ...match, home: match.away, away: match.home });
+const swap = (match) => ({
+  ...match,
+  home: match.away,
+  away: match.home,
+  winner: match.winner && otherSide(match.winner),
+});
 const homeChance = (history, next) =>
   forecastFixture(stateAfter("tennis", history), next).ml.probabilities.home;
 
@@ -70,6 +76,25 @@ describe("the tennis model", () => {
     expect(pointsOn("clay")).toBeGreaterThan(10);
     expect(pointsOn("grass")).toBeLessThan(-10);
     expect(pointsOn(undefined)).toBe(0);
+  });
+
+  it("marks down the player who gave up a match, and not the one who went through", () => {
+    const givenUp = played(meeting(0, "ines", "maud", { ending: "retired", winner: "away" }), 1, 0);
+    const state = stateAfter("tennis", [givenUp]);
+    expect(homePointsFrom("retirements", state, meeting(7, "ines", "cleo"))).toBeLessThan(-2);
+    expect(homePointsFrom("retirements", state, meeting(7, "maud", "cleo"))).toBe(0);
+  });
+
+  it("favours a big server on grass alone", () => {
+    const stats = { servePoints: 80, firstServePointsWon: 50, secondServePointsWon: 14 };
+    const serveDuels = Array.from({ length: 8 }, (_, day) =>
+      played(meeting(day, { id: "ines", stats }, { id: "maud", stats }), 2, 1),
+    );
+    const state = stateAfter("tennis", serveDuels);
+    const pointsOn = (surface) =>
+      homePointsFrom("surface", state, meeting(20, "ines", "cleo", { surface }));
+    expect(pointsOn("grass")).toBeGreaterThan(3);
+    expect(pointsOn("clay")).toBe(0);
   });
 
   it("marks down a player who is injured, or has just played a long match", () => {

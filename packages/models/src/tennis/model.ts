@@ -14,7 +14,16 @@ import {
 
 export const tennisMl = createStackedModel<Ratings, Reading, TennisAnchor>({
   stacker: stackerSettings,
-  factors: ["strength", "surface", "ranking", "age", "matchPractice", "rest", "injuries"],
+  factors: [
+    "strength",
+    "surface",
+    "ranking",
+    "age",
+    "matchPractice",
+    "rest",
+    "retirements",
+    "injuries",
+  ],
   start: startRatings,
   learn(ratings, { matches, day }) {
     for (const match of matches) learnMatch(ratings, match, day);

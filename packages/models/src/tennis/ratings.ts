@@ -1,3 +1,4 @@
+import { otherSide } from "@brierly/shared/outcomes";
 import type { Match, MatchSide, Surface } from "@brierly/shared/records/match";
 import { settledOutcome } from "@brierly/shared/rules/results";
 
@@ -120,23 +121,16 @@ function recordServeRate({ serveRates }: Ratings, { home, away }: Reading): void
 
 function recordPlay(
   ratings: Ratings,
-  { home, away }: Reading,
-  surprise: number,
-  day: number,
+  { side, condition }: PlayerReading,
+  { day, games, surprise }: { day: number; games: number; surprise: number },
 ): void {
-  const games = gamesWon(home.side) + gamesWon(away.side);
-
-  function record({ side, condition }: PlayerReading, ownSurprise: number): void {
-    ratings.recentPlay.set(side.id, {
-      day,
-      form: condition.form + ownSurprise,
-      games,
-      rankPoints: side.rankPoints ?? null,
-      pointsTrend: condition.pointsTrend,
-    });
-  }
-  record(home, surprise);
-  record(away, -surprise);
+  ratings.recentPlay.set(side.id, {
+    day,
+    form: condition.form + surprise,
+    games,
+    rankPoints: side.rankPoints ?? null,
+    pointsTrend: condition.pointsTrend,
+  });
 }
 
 export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): void {
@@ -144,6 +138,8 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   const { home, away, surface } = reading;
   addMatch(home.career, away.career, surface);
   addMatch(away.career, home.career, surface);
+  if (match.ending === "retired" && match.winner)
+    reading[otherSide(match.winner)].career.retirements += 1;
   for (const { side, career } of [home, away]) ratings.careers.set(side.id, career);
 
   const outcome = settledOutcome(match);
@@ -155,6 +151,8 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   const expectedMargin = careerEdge + predictMargin(terms).mean;
   observeMargin(terms, margin - careerEdge, noise);
   observeClutch(reading, expectedMargin, outcome === "home");
-  recordPlay(ratings, reading, margin - expectedMargin, day);
+  const games = gamesWon(home.side) + gamesWon(away.side);
+  recordPlay(ratings, home, { day, games, surprise: margin - expectedMargin });
+  recordPlay(ratings, away, { day, games, surprise: expectedMargin - margin });
   recordServeRate(ratings, reading);
 }

@@ -30,6 +30,8 @@ export const careerSettings = {
   practiceDays: 25,
   /** A break longer than `days` leaves rust, of which each match keeps `kept`. */
   rust: { days: 70, kept: 0.82 },
+  /** How much of a retirement is remembered after each later match. */
+  retirementKept: 0.85,
   /** The opposition's level is averaged over about this many matches. */
   oppositionMatches: 50,
 };

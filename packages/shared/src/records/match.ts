@@ -100,6 +100,8 @@ export interface MatchSide extends SideDetails {
   /** Goals, points or runs, overtime included; in tennis, sets. Null before the start. */
   score: number | null;
   absences?: Absence[];
+  /** It has a match on the day before, whose result is not in yet. */
+  playsDayBefore?: boolean;
 }
 
 /** A fixture or result whose names are resolved: what models and analyses read. */

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 
 import { analyse, type PreMatchAnalysis } from "@brierly/analysis/analyse";
 import { lacksRevision, mayRevise } from "@brierly/analysis/publishing";
+import { backToBackMarker } from "@brierly/models/back-to-backs";
 import type { ReplayState } from "@brierly/models/replay";
 import { groupBy } from "@brierly/shared/collections";
 import { isBeforeStart } from "@brierly/shared/rules/freshness";
@@ -100,6 +101,7 @@ export async function publishAnalyses(
 ): Promise<void> {
   const now = clock.now();
   const open = await listOpenInPool(db, pool.id, now);
+  const markBackToBack = backToBackMarker(open);
   const due = open.filter((event) => mayRevise(event, now));
   const byCompetition = groupBy(due, (event) => event.competitionId);
 
@@ -110,7 +112,7 @@ export async function publishAnalyses(
       db,
       events.map(({ id }) => id),
     );
-    const evidence = await gatherEvidence(db, pool, state, fixtures);
+    const evidence = await gatherEvidence(db, pool, state, fixtures.map(markBackToBack));
     const analyses = new Map(evidence.map((known) => [known.fixture.id, analyse(known)]));
     await whileInPool(db, pool, competitionId, (transaction) =>
       publishCompetition({ db: transaction, clock }, competitionId, analyses, fromHistory),
