@@ -25,6 +25,7 @@ function eventsOn(date: string): SportEvent[] {
       competitionId: fixedId(1, 0),
       round: null,
       surface: null,
+      neutral: false,
       homeId: fixedId(2, index),
       homeName,
       awayId: fixedId(3, index),

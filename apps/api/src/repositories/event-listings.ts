@@ -44,6 +44,7 @@ export function selectListings(db: Database): ListingQuery {
       "events.competitionId",
       "events.round",
       "events.surface",
+      sql<boolean>`events.details @> '{"neutral": true}'`.as("neutral"),
       "events.homeId",
       "home.name as homeName",
       "events.awayId",
@@ -79,10 +80,12 @@ export async function findListing(
   return listing;
 }
 
+const selectByIds = statement<{ eventIds: string[] }>("event_listings").as((db, slot) =>
+  selectListings(db).where("events.id", "=", sql<string>`any(${slot("eventIds")})`),
+);
+
 export function findListings(db: Database, eventIds: string[]): Promise<EventListing[]> {
-  return selectListings(db)
-    .where("events.id", "=", sql<string>`any(${eventIds})`)
-    .execute();
+  return selectByIds(db, { eventIds });
 }
 
 function ofSport(query: ListingQuery, sportId: SportId | undefined): ListingQuery {

@@ -18,6 +18,7 @@ export const eventSchema = z
     competitionId: idField,
     round: z.string().nullable(),
     surface: z.enum(surfaces).nullable(),
+    neutral: z.boolean().describe("Neither side plays at home."),
     homeId: idField,
     homeName: z.string(),
     awayId: idField,

@@ -1,4 +1,5 @@
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import { sports } from "@brierly/shared/sports";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Heading, Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -8,9 +9,10 @@ import { BackButton } from "../../shell/back-header";
 import { PageLink } from "../../sport/page-link";
 import { joinDetails } from "../wording";
 
-function useStage({ round, surface }: SportEvent): string {
+function useStage({ sportId, round, surface, neutral }: SportEvent): string {
   const { t } = useTranslation("analysis");
-  return joinDetails(round, surface && t(`surfaces.${surface}`));
+  const venue = neutral && sports[sportId].playedBy === "teams" ? t("neutralVenue") : null;
+  return joinDetails(round, surface && t(`surfaces.${surface}`), venue);
 }
 
 /** The bar of an analysis that fills the screen. */
