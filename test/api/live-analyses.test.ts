@@ -1,5 +1,6 @@
 import { listeners } from "@brierly/api/services/forecasts/listeners";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
+import { eventRoutes } from "@brierly/shared/routes/events";
 import { MINUTE_MS } from "@brierly/shared/rules/days";
 import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import { analysisSchema } from "@brierly/shared/schemas/analysis";
@@ -141,4 +142,29 @@ it("tells listeners the old and new figures inside the writing transaction", asy
     before,
     after: await shown(),
   });
+});
+
+it("lets a lead grow safer with each report when the feed sends no clock", async () => {
+  const { reach, open } = await startMatch("Quillon", "Zephyr Bay");
+  const kickoff = server.clock.now().getTime() - 120 * MINUTE_MS;
+  async function homeChanceAt(minute: number) {
+    server.clock.set(new Date(kickoff + minute * MINUTE_MS));
+    await reach(minute, { clock: undefined, incidents: undefined });
+    return (await open()).probabilities[0].p;
+  }
+  const afterGoal = await homeChanceAt(30);
+  expect(await homeChanceAt(89)).toBeGreaterThan(afterGoal + 0.05);
+});
+
+it("tells of a neutral venue, and of a game on the day before that is yet to be played", async () => {
+  const league = smallLeague(server, "Harbour Hoops", ["Gannets", "Puffins"]);
+  const sportId = "basketball";
+  const second = league.fixture("second", 2, { sportId, neutral: true });
+  server.clock.set(new Date(TEST_NOW));
+  await league.report(league.fixture("first", 1, { sportId, awayName: "Skuas" }), second);
+
+  const params = { id: await league.idOf(second) };
+  const { analysis } = await pro.call(analysisRoutes.unlock, { params });
+  expect(analysis.why.factors.map(({ key }) => key)).toContain("rest");
+  expect((await pro.call(eventRoutes.read, { params })).event.neutral).toBe(true);
 });

@@ -1,5 +1,6 @@
 import type { Report } from "@brierly/analysis/live/report";
 import { getOrCreate } from "@brierly/shared/collections";
+import { MINUTE_MS } from "@brierly/shared/rules/days";
 import type { TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sql } from "kysely";
 
@@ -16,10 +17,17 @@ export interface TimelineEdit {
 
 export async function loadReports(db: Database, eventIds: readonly string[]): Promise<Report[]> {
   const rows = await selectMatches(db)
-    .select("events.clock")
+    .select(["clock", "startsAt", "timeConfirmed", "reportedAt"])
     .where("events.id", "=", anyOf(eventIds))
     .execute();
-  return rows.map((row) => ({ ...toMatch(row), clock: row.clock }));
+  return rows.map(({ clock, startsAt, timeConfirmed, reportedAt, ...row }) => ({
+    ...toMatch(row),
+    clock,
+    realMinutes:
+      timeConfirmed && reportedAt
+        ? (reportedAt.getTime() - startsAt.getTime()) / MINUTE_MS
+        : undefined,
+  }));
 }
 
 export async function loadTimelines(

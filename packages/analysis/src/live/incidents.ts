@@ -7,7 +7,7 @@ import { sports } from "@brierly/shared/sports";
 import { bySide } from "../appearances";
 import type { Names } from "../names";
 import type { Cause, Plotter } from "./points";
-import { clockAt, compareClocks, type Report } from "./report";
+import { clockAt, compareClocks, estimatedClock, type Report } from "./report";
 
 /** Without a cause, it only shows time passing. */
 interface Moment {
@@ -80,10 +80,11 @@ export function retellFromIncidents(
   plot: Plotter,
 ): TimelinePoint[] | null {
   const standing = incidentMoments(report, names);
-  if (now.clock.minute === undefined || !accountFor(standing, now)) return null;
+  const present = estimatedClock(report) ?? now.clock;
+  if (present.minute === undefined || !accountFor(standing, now)) return null;
 
   const tally = bySide(() => ({ score: 0, redCards: 0 }));
-  return [...passingTime(report, now.clock), ...disallowedGoals(points, standing), ...standing]
+  return [...passingTime(report, present), ...disallowedGoals(points, standing), ...standing]
     .sort((first, second) => compareClocks(first.clock, second.clock))
     .flatMap(({ clock, cause }) => {
       const before = plot({ clock, ...tally });

@@ -3,7 +3,7 @@ import { sharePlayed, type LiveState } from "@brierly/models/in-play/live-state"
 import type { TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sports } from "@brierly/shared/sports";
 
-import type { Report } from "./report";
+import { estimatedClock, type Report } from "./report";
 
 export type Cause = NonNullable<TimelinePoint["cause"]>;
 
@@ -23,13 +23,19 @@ function progressOf({ sportId, bestOf }: Report, { clock, home, away }: LiveStat
   return Math.min(1, (sets + shareOfSet) / (bestOf ?? count));
 }
 
+/** An estimated clock places a point and sets its probabilities, but is never shown as a fact. */
 export function plotterFor(report: Report, anchor: InPlayAnchor): Plotter {
-  return (state, cause) => ({
-    progress: progressOf(report, state),
-    clock: state.clock,
-    scoreHome: state.home.score,
-    scoreAway: state.away.score,
-    probabilities: inPlayProbabilities(anchor, state),
-    cause,
-  });
+  const estimate = estimatedClock(report);
+  return (state, cause) => {
+    const timed =
+      estimate && state.clock.period === undefined ? { ...state, clock: estimate } : state;
+    return {
+      progress: progressOf(report, timed),
+      clock: state.clock,
+      scoreHome: state.home.score,
+      scoreAway: state.away.score,
+      probabilities: inPlayProbabilities(anchor, timed),
+      cause,
+    };
+  };
 }

@@ -10,10 +10,17 @@ import { bySide } from "../appearances";
 /** A match that is under way or over, as last reported. */
 export interface Report extends Match {
   clock: MatchClock | null;
+  /** From the start to this report, where both times are known. */
+  realMinutes?: number;
 }
 
 /** No sport goes on with more players than this sent off. */
 const MOST_RED_CARDS = 7;
+
+/** A match, breaks included, usually takes this much of the time after which its result is overdue. */
+const USUAL_SHARE_OF_OVERDUE = 0.75;
+/** A match that is still live has some play left, however late it is. */
+const MOST_ESTIMATED_SHARE = 0.97;
 
 /** Null in a sport without a clock, and for an incident without a minute. */
 export function clockAt(
@@ -35,6 +42,24 @@ function latestIncidentClock({ sportId, incidents = [] }: Report): MatchClock {
   return clocks.sort(compareClocks).at(-1) ?? {};
 }
 
+/** For a report without a clock: how far play has probably come, unless an incident is later. */
+export function estimatedClock(report: Report): MatchClock | null {
+  const { status, clock, realMinutes, sportId } = report;
+  const { periods, overdueAfterMinutes } = sports[sportId];
+  const isTold = clock?.period !== undefined || clock?.minute !== undefined;
+  if (status !== "live" || isTold || realMinutes === undefined || periods.kind === "set")
+    return null;
+
+  const share = realMinutes / (USUAL_SHARE_OF_OVERDUE * overdueAfterMinutes);
+  const periodsPlayed = clamp(share, 0, MOST_ESTIMATED_SHARE) * periods.count;
+  const estimate = {
+    period: Math.floor(periodsPlayed) + 1,
+    minute: periods.minutes === null ? undefined : periodsPlayed * periods.minutes,
+  };
+  const latest = { period: 1, ...latestIncidentClock(report) };
+  return compareClocks(estimate, latest) > 0 ? estimate : null;
+}
+
 function closingClock(report: Report): MatchClock {
   const { kind, count, minutes } = sports[report.sportId].periods;
   const { home, away } = report;
@@ -52,7 +77,7 @@ function redCardsOf(report: Report, side: Side): number {
 }
 
 export function stateOf(report: Report): LiveState {
-  const running = report.clock ?? latestIncidentClock(report);
+  const running = estimatedClock(report) ? {} : (report.clock ?? latestIncidentClock(report));
   return {
     clock: report.status === "finished" ? closingClock(report) : running,
     ...bySide((side) => ({

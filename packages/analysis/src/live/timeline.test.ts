@@ -150,3 +150,16 @@ it.each(sportIds)(
     );
   },
 );
+
+it.each(["football", "basketball", "baseball"])(
+  "times a %s score that has no clock from the start, and shows no minute for it",
+  (sportId) => {
+    const presentAfter = (realMinutes) =>
+      follow([{ ...report("2-0", null, { sportId }), realMinutes }]).at(-1);
+    const [early, late, overdue] = [10, 100, 600].map(presentAfter);
+    expect(late.probabilities.home).toBeGreaterThan(early.probabilities.home);
+    expect(late.progress).toBeGreaterThan(0.5);
+    expect(late.clock).toEqual({});
+    expect(overdue.progress).toBeLessThan(1);
+  },
+);

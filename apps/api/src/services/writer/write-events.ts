@@ -60,9 +60,12 @@ export async function writeEvents(
     update: [],
   });
 
+  // Without a clock, the same score at a later time is news too.
+  const isTimedByUs = ({ status, clock }: EventRecord): boolean =>
+    isReport && status === "live" && !clock;
   await aftermath.eventsChanged(
     needed
-      .filter(({ before, after }) => !before || !hasSameFacts(before, after))
+      .filter(({ before, after }) => !before || !hasSameFacts(before, after) || isTimedByUs(after))
       .map(({ before, after }) => describeChange(before, after, now)),
   );
 }
