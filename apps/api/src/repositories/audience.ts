@@ -40,13 +40,24 @@ function concernedMembers(alert: Alert): RawBuilder<unknown> {
   `;
 }
 
+function messagesFor(isRecipient: RawBuilder<unknown>, alert: Alert): RawBuilder<unknown> {
+  return sql`
+    insert into inbox_messages (member_id, news_id, alert_id, predicted_label, created_at)
+    select member_id, ${alert.newsId}, ${alert.id}, predicted_label, ${alert.createdAt}
+    from audience where ${isRecipient}
+    on conflict (news_id, member_id) do nothing
+    returning id, member_id
+  `;
+}
+
 /**
  * Puts the alert in the inbox of each member whose rule and tier let it through, and answers with
  * the batches of pushes that this makes. A follower without such a rule is still told their
  * outcome, in the inbox alone. Run again, it adds nothing.
  */
 export async function fanOut(db: Database, alert: Alert, now: Date): Promise<number[]> {
-  const alerted = sql`select id, member_id from stored join audience using (member_id) where is_alerted`;
+  const isOwedOutcome = sql`not is_alerted and predicted_label is not null
+    and ${holdsFeature("audience.memberId", "tracking", now)}`;
   const { rows } = await sql<{ id: number }>`
     with audience as materialized (
       select concerned.*,
@@ -62,16 +73,10 @@ export async function fanOut(db: Database, alert: Alert, now: Date): Promise<num
       ) rule on true
       -- Passes over a member who is being deleted, where the foreign key would fail everyone.
       for key share of members
-    ), stored as (
-      insert into inbox_messages (member_id, news_id, alert_id, predicted_label, created_at)
-      select member_id, ${alert.newsId}, ${alert.id}, predicted_label, ${alert.createdAt}
-      from audience
-      where is_alerted
-        or (predicted_label is not null and ${holdsFeature("audience.memberId", "tracking", now)})
-      on conflict (news_id, member_id) do nothing
-      returning id, member_id
-    )
-    ${batchingOf(alerted, now)}
+    ),
+    alerted as (${messagesFor(sql`is_alerted`, alert)}),
+    informed as (${messagesFor(isOwedOutcome, alert)})
+    ${batchingOf(sql`select * from alerted`, now)}
   `.execute(db);
   return rows.map(({ id }) => id);
 }

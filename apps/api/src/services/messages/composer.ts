@@ -2,6 +2,7 @@ import { getOrCreate, unique } from "@brierly/shared/collections";
 import { languageOf, type Language } from "@brierly/shared/languages";
 import type { Outcome } from "@brierly/shared/outcomes";
 import { judgeFollow } from "@brierly/shared/rules/follows";
+import type { QuotaWeek } from "@brierly/shared/rules/weeks";
 import type { FollowOutcome } from "@brierly/shared/schemas/follow";
 import type { Message } from "@brierly/shared/schemas/message";
 
@@ -54,6 +55,7 @@ export async function composerFor(
   const alerts = new Map<number | null, Alert>(found.map((alert) => [alert.id, alert]));
   // An alert reads in a handful of ways, however many receive it.
   const composed = new Map<string, ComposedMessage>();
+  const weeks = new Map<string, QuotaWeek>();
 
   function subjectOf({ messageId, alertId, content, predictedLabel }: StoredMessage): Subject {
     if (content?.kind === "summary") return { content, path: content.path };
@@ -66,7 +68,9 @@ export async function composerFor(
 
   function maySeeForecast({ unlockedWeek }: StoredMessage, reader: Reader, alert: Alert): boolean {
     if (!reader.hasAlerts || unlockedWeek === null) return false;
-    return isUnlockInForce(unlockedWeek, weekOf(reader, now), alert.eventStatus);
+    const calendar = `${reader.timezone} ${reader.quotaWeek} ${reader.quotaWeekEndsAt?.getTime()}`;
+    const week = getOrCreate(weeks, calendar, () => weekOf(reader, now));
+    return isUnlockInForce(unlockedWeek, week, alert.eventStatus);
   }
 
   function compose(message: StoredMessage, reader: Reader): ComposedMessage {
