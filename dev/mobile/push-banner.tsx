@@ -1,7 +1,8 @@
 import { usePushPermission } from "@brierly/mobile/lib/push-permission";
 import type { PushMessage } from "@brierly/mobile/lib/services/push";
 import { useServices } from "@brierly/mobile/lib/services/services";
-import { ListGroup, ListRow } from "@brierly/ui/list";
+import { Card } from "@brierly/ui/card";
+import { ListRow } from "@brierly/ui/list";
 import { Logo } from "@brierly/ui/logo";
 import { Stack } from "@brierly/ui/stack";
 import { useEffect, useState, type ReactElement } from "react";
@@ -35,7 +36,7 @@ export function PushBanner({ push }: { push: StandInPush }): ReactElement | null
       width="92%"
       maxWidth="dialog"
     >
-      <ListGroup>
+      <Card tone="accent" padding={0}>
         <ListRow
           label={`Notification: ${shown.title}`}
           leading={<Logo />}
@@ -43,7 +44,7 @@ export function PushBanner({ push }: { push: StandInPush }): ReactElement | null
           subtitle={shown.body}
           onPress={() => push.emit({ ...shown, opened: true })}
         />
-      </ListGroup>
+      </Card>
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { followRoutes } from "@brierly/shared/routes/follows";
 import { inboxRoutes } from "@brierly/shared/routes/inbox";
+import { ticketRoutes } from "@brierly/shared/routes/tickets";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
@@ -21,7 +22,7 @@ const pushDataSchema = z.object({
   messageId: z.int().optional(),
 });
 
-const changedByNews = [inboxRoutes.list, followRoutes.list, analysisRoutes.read];
+const changedByNews = [inboxRoutes.list, followRoutes.list, analysisRoutes.read, ticketRoutes.list];
 
 /** The token is read again whenever the app comes to the front, since the system may replace it. */
 function useDeviceRegistration(): void {
