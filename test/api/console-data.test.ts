@@ -91,9 +91,23 @@ it("takes a live score, a red card, a shootout and a correction", async () => {
     away: { redCards: 1, regulationScore: 1 },
   });
 
+  expect((await edit(event, { date: "2027-03-09" })).play).toEqual(shootout.play);
+  const drawn = await edit(event, { status: "finished" });
+  expect(drawn.event.ending).toBeNull();
+  expect(drawn.play).toEqual({ home: { redCards: 0 }, away: { redCards: 1 } });
+
   const corrected = await edit(event, { scoreHome: 3 });
   expect(corrected.event).toMatchObject({ scoreHome: 3, scoreAway: 2, ending: null });
   expect(await lastDeed()).toBe("Oakhollow v Río Brackwater: finished 3–2 (was finished 2–2)");
+});
+
+it("refuses a result that contradicts itself", async () => {
+  const event = await addFixture();
+  const result = { status: "finished", scoreHome: 1, scoreAway: 3, ending: "shootout" };
+  await expect(edit(event, { ...result, winner: "home" })).rejects.toThrow("lower score");
+  await expect(edit(event, { ...result, home: { regulationScore: 2 } })).rejects.toThrow(
+    "exceed the final score",
+  );
 });
 
 it("finds names whatever their accents, and merges two", async () => {

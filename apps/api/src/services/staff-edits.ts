@@ -40,7 +40,7 @@ export interface NewFixture
 
 type SideEdit = Pick<SideDetails, "regulationScore" | "periodScores" | "stats">;
 
-/** Whatever is left out stays as it is. */
+/** Whatever is left out stays as it is, except that a status or a score restates how play ended. */
 export interface EventEdit
   extends Start, Partial<Pick<SourceMatch, "status" | "clock" | "ending" | "winner">> {
   scoreHome?: number;
@@ -112,6 +112,24 @@ export function addFixture({ db, clock }: Storage, fixture: NewFixture): Promise
   });
 }
 
+function keepingEnding({ details }: EventRecord, edit: EventEdit): EventEdit {
+  const statesResult = (edit.status ?? edit.scoreHome ?? edit.scoreAway) !== undefined;
+  if (statesResult) return edit;
+  return {
+    ending: details.ending,
+    winner: details.winner,
+    ...edit,
+    home: {
+      ...edit.home,
+      regulationScore: edit.home?.regulationScore ?? details.home?.regulationScore,
+    },
+    away: {
+      ...edit.away,
+      regulationScore: edit.away?.regulationScore ?? details.away?.regulationScore,
+    },
+  };
+}
+
 function editedMatch(
   event: EventRecord,
   { scoreHome, scoreAway, ...edit }: EventEdit,
@@ -160,7 +178,8 @@ export async function editEvent(
     await lockSports(transaction, [sportId], "shared");
     await lockCompetitions(transaction, [competitionId], []);
     // What the edit leaves out is taken from the event, so it is read again under the lock.
-    const match = editedMatch(await requireEvent(storage, eventId), edit);
+    const event = await requireEvent(storage, eventId);
+    const match = editedMatch(event, keepingEnding(event, edit));
     await writeAsStaff(storage, { matches: [match] });
   });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { sides } from "../outcomes";
 import { bounds } from "../records/bounds";
 import { endings, eventStatuses, injuryStatuses } from "../records/match";
 import { clockSchema } from "./event";
@@ -36,8 +37,7 @@ const sideEditSchema = z.object({
   regulationScore: wholeNumberField(bounds.score).optional(),
 });
 
-/** Whatever is left out stays as it is. */
-export const eventEditSchema = z
+const eventPartsSchema = z
   .object({
     ...startSchema.shape,
     status: z.enum(eventStatuses),
@@ -50,6 +50,33 @@ export const eventEditSchema = z
     away: sideEditSchema,
   })
   .partial();
+
+function refuseContradictions(
+  edit: z.infer<typeof eventPartsSchema>,
+  context: z.RefinementCtx,
+): void {
+  const { scoreHome: home, scoreAway: away, ending, winner } = edit;
+  if (home === undefined || away === undefined) return;
+  const scores = { home, away };
+  for (const side of sides) {
+    if ((edit[side]?.regulationScore ?? 0) <= scores[side]) continue;
+    context.addIssue({
+      code: "custom",
+      path: [side, "regulationScore"],
+      message: "must not exceed the final score",
+    });
+  }
+  if (ending === "shootout" && winner && scores[winner] < Math.max(home, away)) {
+    context.addIssue({
+      code: "custom",
+      path: ["winner"],
+      message: "must not have the lower score",
+    });
+  }
+}
+
+/** Whatever is left out stays as it is, except that a status or a score restates how play ended. */
+export const eventEditSchema = eventPartsSchema.superRefine(refuseContradictions);
 
 export const playDetailsSchema = z.object({
   winner: sideField.optional(),

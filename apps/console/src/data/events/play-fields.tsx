@@ -72,7 +72,13 @@ export function EndingFields({ event }: { event: SportEvent }): ReactElement {
           {...register("ending", optionalText)}
         />
         {needsWinner(ending) && (
-          <Select required label="Winner" options={winners} {...register("winner", optionalText)} />
+          <Select
+            required
+            label="Winner"
+            error={errors.winner}
+            options={winners}
+            {...register("winner", optionalText)}
+          />
         )}
       </div>
       {wentPastRegulation(ending) && (

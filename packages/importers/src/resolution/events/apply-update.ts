@@ -62,7 +62,8 @@ function lapseOf(stored: EventRecord, update: EventUpdate, channel: Channel): La
   if (channel === "feed") return "ending";
   const isCorrection =
     stored.status === "finished" && update.scoreHome !== null && !hasSameScore(stored, update);
-  return isCorrection ? "result" : "nothing";
+  if (isCorrection) return "result";
+  return channel === "staff" ? "ending" : "nothing";
 }
 
 function progressAfter(merger: PartMerger, stored: Progress, update: EventUpdate): Progress {
