@@ -107,6 +107,8 @@ describe("deleting an account", () => {
     for (const table of ["members", "apple_revocations", ...personal]) {
       delete before[`public.${table}`];
     }
+    expect(after["public.ticket_counts"]).toEqual([`(${after["public.tickets"].length},0,0)`]);
+    delete before["public.ticket_counts"];
     expect(after, "forecasts, accuracy and every other table").toMatchObject(before);
   });
 
