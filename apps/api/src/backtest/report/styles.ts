@@ -1,15 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 
+import { tokenStyles } from "@brierly/shared/design/tokens";
+
 const FONT_WEIGHTS = [500, 700];
 
 const RULES = `
-:root {
-  color-scheme: dark;
-  --background: #0d100f; --card: #171b19; --border: #2a302d;
-  --text: #f3f6f4; --muted: #9aa39e;
-  --home: #4ade9b; --home-tint: #11261d; --draw: #8c9590; --away: #a99bff; --gold: #f5c85b;
-}
+${tokenStyles()}
+:root { color-scheme: dark; }
 * { box-sizing: border-box; margin: 0; }
 body {
   max-width: 1120px; margin: auto; padding: 32px 16px;
@@ -20,7 +18,7 @@ header { display: grid; gap: 4px; margin-bottom: 24px; }
 .brand { display: flex; align-items: center; gap: 8px; margin-bottom: 20px; font-size: 20px; font-weight: 700; }
 h1 { font-size: 28px; line-height: 32px; }
 h2 { font-size: 16px; }
-p { color: var(--muted); }
+p { color: var(--text-muted); }
 main, .charts { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 @media (min-width: 1000px) { .charts { grid-template-columns: minmax(0, 400fr) minmax(0, 676fr); } }
 .card { padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
@@ -30,12 +28,12 @@ main, .charts { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px;
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 12px; font-weight: 500; text-align: right; white-space: nowrap; }
 th:first-child { width: 35%; min-width: 110px; text-align: left; white-space: normal; }
-thead th { color: var(--muted); font-size: 12px; }
+thead th { color: var(--text-muted); font-size: 12px; }
 tbody tr { border-top: 1px solid var(--border); }
-.featured > * { background: var(--home-tint); color: var(--home); font-weight: 700; }
+.featured > * { background: var(--accent-tint); color: var(--home); font-weight: 700; }
 
 .chart { display: block; width: 100%; max-height: 440px; }
-.chart text { fill: var(--muted); font-size: 12px; text-anchor: middle; dominant-baseline: middle; }
+.chart text { fill: var(--text-muted); font-size: 12px; text-anchor: middle; dominant-baseline: middle; }
 .chart .side { text-anchor: end; }
 .rule { stroke: var(--border); }
 .ideal { stroke: var(--border); stroke-width: 6; }
@@ -44,7 +42,7 @@ tbody tr { border-top: 1px solid var(--border); }
 .hollow { fill: var(--card); stroke: currentColor; stroke-dasharray: none; }
 .poisson { color: var(--draw); stroke-dasharray: 2 3; }
 .dixon_coles { color: var(--away); stroke-dasharray: 6 3; }
-.elo { color: var(--gold); stroke-dasharray: 9 3 2 3; }
+.elo { color: var(--warning); stroke-dasharray: 9 3 2 3; }
 .ml { color: var(--home); }
 .series.ml path { stroke-width: 2.25; }
 .legend { display: flex; flex-wrap: wrap; gap: 4px 16px; margin-top: 12px; padding: 0; font-size: 12px; }
