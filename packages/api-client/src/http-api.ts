@@ -53,7 +53,7 @@ export function createHttpApi(settings: HttpApiSettings): Api {
   ): Promise<Answer> {
     const deadline = new AbortController();
     const abort = (): void => deadline.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    const timer = setTimeout(abort, route.timeoutMs ?? timeoutMs);
     options.signal?.addEventListener("abort", abort);
     try {
       return await exchange(route, input, { token: options.token, signal: deadline.signal });

@@ -31,6 +31,8 @@ export interface Route {
   response?: z.ZodType;
   /** The media type of an answer that is text rather than JSON. */
   textResponse?: "text/csv" | "text/html" | "text/plain";
+  /** How long a client waits for a large answer, in place of its usual limit. */
+  timeoutMs?: number;
   /** Refusals particular to this route. */
   errors?: readonly ErrorCode[];
 }

@@ -1,5 +1,7 @@
 import type { AccuracyFigures, AccuracyTotal } from "@brierly/shared/schemas/accuracy";
 
+import type { Format } from "../../lib/i18n/locale-provider";
+
 export type ForecastKind = "published" | "backTested";
 
 /** Fewer forecasts than this say more about luck than about the model. */
@@ -7,6 +9,12 @@ export const ENOUGH_TO_JUDGE = 100;
 
 export function kindOf({ backTested }: { backTested: boolean }): ForecastKind {
   return backTested ? "backTested" : "published";
+}
+
+/** Spanish writes months in lower case, except at the start of a title. */
+export function monthTitle(month: string, format: Format): string {
+  const name = format.date(month, "monthYear");
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 export function hitRateOf({ hits, predictions }: AccuracyFigures): number {

@@ -11,7 +11,7 @@ import { useFormat } from "../../lib/i18n/locale-provider";
 import { openForSport } from "../../lib/sport-param";
 import { joinDetails } from "../analysis/wording";
 import { ExportButton } from "./export-button";
-import { hitRateOf, kindOf } from "./figures";
+import { hitRateOf, kindOf, monthTitle } from "./figures";
 import { useHitShare } from "./use-hit-share";
 
 interface MonthListProps {
@@ -37,7 +37,7 @@ export function MonthList({ months, sport }: MonthListProps): ReactElement {
         {latestFirst.map(([month, figures]) => (
           <ListRow
             key={month}
-            title={format.date(month, "monthYear")}
+            title={monthTitle(month, format)}
             subtitle={figures.map(summaryOf).join("\n")}
             onPress={() => openForSport(`/accuracy/${month}`, sport)}
           />

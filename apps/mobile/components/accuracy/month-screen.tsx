@@ -17,7 +17,7 @@ import { OfflineStamp } from "../shell/offline-notes";
 import { SectionedList } from "../shell/sectioned-list";
 import { ExportButton } from "./export-button";
 import { FigureTiles } from "./figure-tiles";
-import { kindOf } from "./figures";
+import { kindOf, monthTitle } from "./figures";
 import { ForecastRow } from "./forecast-row";
 
 interface MonthProps {
@@ -80,7 +80,7 @@ export function MonthScreen({ month, sport }: MonthProps): ReactElement {
   }
 
   const scope = sport ? t(`common:sports.${sport}`) : t("month.allSports");
-  const header = <BackHeader title={format.date(month, "monthYear")} subtitle={scope} />;
+  const header = <BackHeader title={monthTitle(month, format)} subtitle={scope} />;
   return (
     <Screen header={header} scroll={false}>
       <Gate feature="accuracy">

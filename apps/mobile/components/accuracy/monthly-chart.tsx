@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
-import { kindOf, type ForecastKind } from "./figures";
+import { kindOf, monthTitle, type ForecastKind } from "./figures";
 
 export interface MonthlyProps {
   accuracy: Accuracy;
@@ -65,7 +65,7 @@ export function MonthlyChart(props: MonthlyChartProps): ReactElement {
 
   const readings = columns.map(({ month, figures }): PointReading => {
     const lines = figures.map((own) => `${t(`kinds.${kindOf(own)}`)}: ${describe(own)}`);
-    return { title: format.date(month, "monthYear"), detail: lines.join("\n") || t("noEvents") };
+    return { title: monthTitle(month, format), detail: lines.join("\n") || t("noEvents") };
   });
 
   const yRange = rangeAround(accuracy.months.map(heightOf), step);

@@ -11,6 +11,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
+import { useIsCramped } from "../../lib/use-is-cramped";
 import { RuledRow } from "../analysis/ruled-row";
 import { QueryState } from "../shell/query-state";
 
@@ -19,14 +20,17 @@ const columns = ["settled", "expected", "cameTrue"] as const;
 function SizeRow({ size, settled, expected, cameTrue }: SizeRecord): ReactElement {
   const { t } = useTranslation("picks");
   const format = useFormat();
+  const isCramped = useIsCramped();
   const figures = {
     settled: format.number(settled),
     expected: format.number(expected, 1),
     cameTrue: format.number(cameTrue),
   };
   const name = t("legs", { size });
+  const reading = t("record.reading", { name, ...figures });
+  if (isCramped) return <Text color="textSoft">{reading}</Text>;
   return (
-    <Figure label={t("record.reading", { name, ...figures })}>
+    <Figure label={reading}>
       <RuledRow minHeight={36} gap="xs">
         <Text variant="caption" color="textSoft" flex={1}>
           {name}
@@ -43,18 +47,21 @@ function SizeRow({ size, settled, expected, cameTrue }: SizeRecord): ReactElemen
 
 function RecordFigures({ record }: { record: SizeRecord[] }): ReactElement {
   const { t } = useTranslation("picks");
+  const isCramped = useIsCramped();
   if (record.length === 0) return <Text color="textSoft">{t("record.none")}</Text>;
   return (
     <>
-      <Stack>
-        <Row aria-hidden gap="xs" paddingBottom="sm">
-          <Stack flex={1} />
-          {columns.map((column) => (
-            <Text key={column} variant="caption" flex={1} textAlign="right">
-              {t(`record.${column}`)}
-            </Text>
-          ))}
-        </Row>
+      <Stack gap={isCramped ? "sm" : 0}>
+        {!isCramped && (
+          <Row aria-hidden gap="xs" paddingBottom="sm">
+            <Stack flex={1} />
+            {columns.map((column) => (
+              <Text key={column} variant="caption" flex={1} textAlign="right">
+                {t(`record.${column}`)}
+              </Text>
+            ))}
+          </Row>
+        )}
         {record.map((tally) => (
           <SizeRow key={tally.size} {...tally} />
         ))}

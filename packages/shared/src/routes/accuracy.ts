@@ -44,6 +44,7 @@ export const accuracyRoutes = {
     query: forecastsQuery,
     response: z.string(),
     textResponse: "text/csv",
+    timeoutMs: 120_000,
   }),
 };
 
