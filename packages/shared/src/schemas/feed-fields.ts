@@ -11,16 +11,26 @@ import {
 } from "../records/stats";
 import { dayField, sideField, textField } from "./fields";
 
-/** Refuses an overlong list before any of its items is checked. */
+const SHORT_LIST_ITEMS = 50;
+
+/**
+ * Refuses an overlong list before any of its items is checked. A long one is checked only up to its
+ * first faulty item, since a report of every fault could fill the memory.
+ */
 export function boundedList<Item extends z.ZodType>(
   item: Item,
   maxItems: number,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
   return z.preprocess((list: z.input<Item>[], context) => {
-    if (Array.isArray(list) && list.length > maxItems) {
+    if (!Array.isArray(list)) return list;
+    if (list.length > maxItems) {
       context.addIssue(`must have at most ${maxItems} items`);
+      return list;
     }
-    return list;
+    if (list.length <= SHORT_LIST_ITEMS) return list;
+
+    const firstFaulty = list.findIndex((entry) => !z.validate(item, entry));
+    return firstFaulty === -1 ? list : list.slice(0, firstFaulty + 1);
   }, z.array(item).max(maxItems));
 }
 

@@ -46,6 +46,7 @@ export const idField = z.guid().toLowerCase();
 export const dayField = z.iso.date().refine(inSupportedYears, YEAR_RANGE_MESSAGE);
 export const instantField = z.iso
   .datetime({ offset: true })
+  .refine((text) => !/[+-](1[5-9]|2\d):\d\d$/.test(text), "must have an offset of under 15 hours")
   .refine(inSupportedYears, YEAR_RANGE_MESSAGE);
 export const timezoneField = z
   .string()
