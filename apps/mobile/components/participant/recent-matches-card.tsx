@@ -14,16 +14,19 @@ import { ResultRow } from "../analysis/matches/match-rows";
 import { ShortList } from "../analysis/short-list";
 import { joinDetails } from "../analysis/wording";
 
-function RatingChange({ change }: { change: number }): ReactElement {
+function RatingChange({ change }: { change?: number | null }): ReactElement {
+  const { signed } = useFormat();
+  const isKnown = typeof change === "number";
+  const color = isKnown && change < 0 ? "danger" : "accent";
   return (
     <Text
       variant="label"
       minWidth={32}
       flexShrink={0}
       textAlign="right"
-      color={change < 0 ? "danger" : "accent"}
+      color={change ? color : "textMuted"}
     >
-      {useFormat().signed(change)}
+      {isKnown ? signed(change) : "–"}
     </Text>
   );
 }
@@ -63,7 +66,7 @@ export function RecentMatchesCard({ page }: { page: ParticipantPage }): ReactEle
               participantId={match[`${side}Id`]}
               note={describe(contribution)}
             >
-              {typeof change === "number" && <RatingChange change={change} />}
+              {ratingHistory && <RatingChange change={change} />}
             </ResultRow>
           )}
         </ShortList>

@@ -8,10 +8,14 @@ import { useTranslation } from "react-i18next";
 import { InjuryBadge } from "../analysis/injuries-card";
 import { NamedLink } from "../analysis/named-link";
 import { RuledRow } from "../analysis/ruled-row";
+import { joinDetails } from "../analysis/wording";
 import { PageColumns } from "../pages/page-columns";
 
 /** From the back to the front. Sources word positions as they like, so any other comes after. */
 const LINE_UP = [/goal|keeper/i, /defen|guard/i, /midfield/i, /forward|attack|striker/i, /./, /^$/];
+
+/** A code such as PG makes a poor heading, so it goes under the name instead. */
+const LONGEST_CODE = 3;
 
 function lineOf({ position }: SquadPlayer): number {
   return LINE_UP.findIndex((line) => line.test(position ?? ""));
@@ -35,13 +39,13 @@ function PositionCard({
   return (
     <Card role="group" aria-label={title} title={title} aside={String(players.length)}>
       <Stack marginBottom={-12}>
-        {players.map(({ id, name, injury }) => (
+        {players.map(({ id, name, position, injury }) => (
           <RuledRow key={id}>
             <NamedLink
               page="player"
               id={id}
               title={name}
-              detail={injury?.reason ?? undefined}
+              detail={joinDetails(position !== title && position, injury?.reason)}
               crest={name}
             />
             {injury && <InjuryBadge status={injury.status} />}
@@ -54,9 +58,8 @@ function PositionCard({
 
 export function Squad({ players }: { players: readonly SquadPlayer[] }): ReactElement {
   const { t } = useTranslation("participants");
-  const groups = groupBy(
-    [...players].sort(byPositionAndName),
-    ({ position }) => position ?? t("tabs.players"),
+  const groups = groupBy([...players].sort(byPositionAndName), ({ position }) =>
+    position && position.length > LONGEST_CODE ? position : t("tabs.players"),
   );
   const tiles = Array.from(groups, ([title, group]) => ({
     rows: group.length,

@@ -128,16 +128,18 @@ export function ResultRow({
     sports[sportId].playedBy === "teams" && t(`outcomes.${side}`),
     match.surface && metric(match.surface)?.name,
   );
+  // Five sets beside the name would leave it no room.
+  const sets = match.sets && scoresFor(match, side).join(", ");
   return (
     <RuledRow>
       <NamedLink
         page={sidePage(sportId)}
         id={match[`${opponent}Id`]}
         title={match[`${opponent}Name`]}
-        detail={note ? `${detail}\n${note}` : detail}
+        detail={[detail, sets, note].filter(Boolean).join("\n")}
         crest={match[`${opponent}Name`]}
       />
-      <Scores match={match} side={side} />
+      <Scores match={{ ...match, sets: undefined }} side={side} />
       <RecentForm results={resultFor(match, side)} />
       {children}
     </RuledRow>
