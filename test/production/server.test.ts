@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import https from "node:https";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
@@ -15,6 +15,7 @@ import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { startRelay } from "../faults/relay";
 import { createTestDatabase } from "../support/databases";
+import { launch } from "../support/processes";
 import { buildServer, productionEnvironment } from "../support/production";
 import { writeCertificate } from "./certificate";
 
@@ -122,6 +123,19 @@ it("replaces a worker that dies, and leaves none behind when it is killed itself
 
   expect(await server.stop("SIGKILL")).toBeNull();
   expect(server.output()).toContain("worker stopped");
+});
+
+it("stops when the npm that started it is told to", async () => {
+  const scripts = { start: "node server-main.js --no-worker" };
+  await writeFile(join(build.folder, "package.json"), JSON.stringify({ type: "module", scripts }));
+  const npm = launch("npm", ["start", "--offline", "--no-update-notifier"], {
+    cwd: build.folder,
+    environment: settings,
+  });
+  await npm.line("listening");
+
+  await npm.stop("SIGTERM");
+  expect(npm.output()).toContain('"msg":"stopped"');
 });
 
 it("leaves jobs to a worker that runs apart, and both tell of the queue", async () => {

@@ -29,10 +29,17 @@ export function bareEnvironment(): Environment {
   return Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
 }
 
-/** Runs Node in a process of its own. */
-export function launchNode(args: string[], { cwd, environment }: LaunchOptions): Launched {
+export function launchNode(args: string[], options: LaunchOptions): Launched {
+  return launch(process.execPath, args, options);
+}
+
+export function launch(
+  program: string,
+  args: string[],
+  { cwd, environment }: LaunchOptions,
+): Launched {
   const env = { ...bareEnvironment(), ...environment };
-  const child = spawn(process.execPath, args, { cwd, env, stdio: ["ignore", "pipe", "pipe"] });
+  const child = spawn(program, args, { cwd, env, stdio: ["ignore", "pipe", "pipe"] });
   const kill = (): boolean => child.kill("SIGKILL");
   process.setMaxListeners(0).once("exit", kill);
   const exited = once(child, "close").then(() => {

@@ -8,6 +8,8 @@ import { createDependencies, type Dependencies } from "./dependencies";
 import type { Settings } from "./settings";
 import { observeQueue } from "./worker/metrics";
 
+const PARENT_CHECK_MS = 250;
+
 export async function openDependencies(settings: Settings): Promise<Dependencies> {
   await prepareDatabase(settings.DATABASE_URL);
   return createDependencies(settings, systemClock);
@@ -31,11 +33,19 @@ export function outliveDatabaseOutages(logger: Logger): void {
   });
 }
 
+/** npm passes a signal only to the script's shell, and some shells end without passing it on. */
+function whenScriptShellEnds(listener: () => void): void {
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && listener(), PARENT_CHECK_MS).unref();
+}
+
 /** Settles on a signal, or when the process that started this one goes away. */
 export function askedToStop(): Promise<void> {
   return new Promise((resolve) => {
     if (process.send && !process.connected) resolve();
     // Signals often come twice, from the terminal and from npm; the second must not cut work short.
     process.on("SIGINT", resolve).on("SIGTERM", resolve).on("disconnect", resolve);
+    whenScriptShellEnds(resolve);
   });
 }

@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import { setTimeout as pause } from "node:timers/promises";
 
-import { run, type WorkerEvents } from "graphile-worker";
+import { run, type Runner, type Worker, type WorkerEvents } from "graphile-worker";
 import { Registry } from "prom-client";
 
 import type { Dependencies } from "../dependencies";
@@ -27,6 +27,28 @@ function trackOwnWork(events: WorkerEvents): OwnWork {
   return { runnerIds, runningJobIds };
 }
 
+/** A runner whose first look at the queue fails never recovers, so that must fail the start. */
+function untilEachHasLooked(events: WorkerEvents): Promise<void> {
+  const runnerIds = new Set<string>();
+  return new Promise((resolve, reject) => {
+    function note({ worker }: { worker: Worker }): void {
+      runnerIds.add(worker.workerPool.id);
+      if (runnerIds.size === jobsByRunner.length) resolve();
+    }
+    events.on("worker:getJob:empty", note).on("job:start", note);
+    events.on("worker:getJob:error", ({ error }) => reject(error));
+  });
+}
+
+async function startRunners(dependencies: Dependencies, events: WorkerEvents): Promise<Runner[]> {
+  const concurrency = dependencies.settings.WORKER_CONCURRENCY;
+  const starting = jobsByRunner.map((names) =>
+    run({ ...runnerOptions(dependencies, names), concurrency, events }),
+  );
+  const [runners] = await Promise.all([Promise.all(starting), untilEachHasLooked(events)]);
+  return runners;
+}
+
 /** Answers with how long to wait before the next. */
 async function tick({ db, logger }: Dependencies, presence: Presence): Promise<number> {
   try {
@@ -43,15 +65,10 @@ export async function startWorker(
   dependencies: Dependencies,
   metrics: Registry = new Registry(),
 ): Promise<RunningWorker> {
-  const { DATABASE_URL, WORKER_CONCURRENCY: concurrency } = dependencies.settings;
   const events: WorkerEvents = new EventEmitter();
-  const presence = createPresence(DATABASE_URL, trackOwnWork(events));
+  const presence = createPresence(dependencies.settings.DATABASE_URL, trackOwnWork(events));
   observeJobs(events, metrics);
-  const runners = await Promise.all(
-    jobsByRunner.map((names) =>
-      run({ ...runnerOptions(dependencies, names), concurrency, events }),
-    ),
-  );
+  const runners = await startRunners(dependencies, events);
 
   const stopping = new AbortController();
   const { signal } = stopping;

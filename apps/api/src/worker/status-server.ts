@@ -4,8 +4,9 @@ import type { Registry } from "prom-client";
 import type { Dependencies } from "../dependencies";
 import type { HttpEnv } from "../http/context";
 import { answerFailure } from "../http/failures";
-import { listen, type RunningServer } from "../http/listen";
+import { listen, portTaken, type RunningServer } from "../http/listen";
 import { mountEndpoints } from "../http/mount";
+import { OperatorError } from "../operator-error";
 import { operationsEndpoints } from "../routes/operations";
 import { requireTls } from "../settings/tls";
 
@@ -23,7 +24,9 @@ export async function serveWorkerStatus(
   app.onError((error, context) => answerFailure(error, context, logger));
 
   const tls = requireTls(settings);
-  const server = await listen(app, { host, port, tls });
+  const server = await listen(app, { host, port, tls }).catch((error: unknown) => {
+    throw error instanceof OperatorError ? portTaken(port, "WORKER_PORT") : error;
+  });
   logger.info({ host, port: server.port, tls: tls !== undefined }, "worker listening");
   return server;
 }
