@@ -22,3 +22,7 @@ it("uses no word from betting", () => {
     /\b(bets?|betting|odds|stakes?|parlay|accumulator|bookmakers?|tipsters?|cuotas|combinadas)\b/i;
   expect(flatten(resources).filter(([, text]) => betting.test(text))).toEqual([]);
 });
+
+it("writes every per cent sign against its figure, as the app's own figures are", () => {
+  expect(flatten(resources).filter(([, text]) => /\s%/.test(text))).toEqual([]);
+});

@@ -14,6 +14,7 @@ import picks from "./picks.json" with { type: "json" };
 import profile from "./profile.json" with { type: "json" };
 import search from "./search.json" with { type: "json" };
 import support from "./support.json" with { type: "json" };
+import terms from "./terms.json" with { type: "json" };
 import tracking from "./tracking.json" with { type: "json" };
 import welcome from "./welcome.json" with { type: "json" };
 
@@ -23,6 +24,7 @@ export const en = {
   events,
   analysis,
   metrics,
+  terms,
   paywall,
   profile,
   tracking,

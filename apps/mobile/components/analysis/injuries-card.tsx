@@ -7,6 +7,7 @@ import X from "lucide-react-native/icons/x";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../lib/i18n/locale-provider";
 import type { Matchup } from "./matchup";
 import { NamedLink } from "./named-link";
 import { RuledRow } from "./ruled-row";
@@ -33,6 +34,7 @@ export const InjuriesCard = memo(function InjuriesCard({
   matchup,
 }: InjuriesProps): ReactElement {
   const { t } = useTranslation("analysis");
+  const { term } = useFormat();
   const title = t("injuries.title");
   return (
     <Card role="group" aria-label={title} title={title}>
@@ -46,7 +48,7 @@ export const InjuriesCard = memo(function InjuriesCard({
                 page="player"
                 id={playerId}
                 title={name}
-                detail={joinDetails(position, reason)}
+                detail={joinDetails(term("position", position), term("injury", reason))}
                 crest={matchup.names[side]}
               />
               <InjuryBadge status={status} />

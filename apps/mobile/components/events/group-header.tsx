@@ -9,6 +9,7 @@ import Star from "lucide-react-native/icons/star";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../lib/i18n/locale-provider";
 import { sportIcon } from "../sport/sport-icons";
 
 const cardTop = {
@@ -53,12 +54,14 @@ export const CompetitionHeader = memo(function CompetitionHeader({
   sportId,
   round,
 }: CompetitionHeaderProps): ReactElement {
+  const { term } = useFormat();
+
   return (
     <Tappable role="link" {...cardTop} onPress={() => router.push(`/competition/${id}`)}>
       <Icon icon={sportIcon(sportId)} size={16} />
       <Row {...titleLine}>
         <Text variant="label">{name}</Text>
-        <Text variant="caption">{round}</Text>
+        <Text variant="caption">{term("round", round)}</Text>
       </Row>
       <Icon icon={ChevronRight} size={16} color="textMuted" />
     </Tappable>

@@ -56,7 +56,9 @@ export function Matches({ subject, chosen, onChoose, top }: MatchesProps): React
   function sectionOf(item: Item): Section {
     if ("part" in item) return { label: t(`parts.${item.part.key}.title`) };
     if (subject.kind !== "competition") return { label: item.competition };
-    return { label: item.round ?? format.date(eventDay(item, format), "monthYear") };
+    return {
+      label: format.term("round", item.round) ?? format.date(eventDay(item, format), "monthYear"),
+    };
   }
 
   function renderRow(item: Item): ReactElement {

@@ -8,6 +8,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../lib/i18n/locale-provider";
 import { joinDetails } from "../analysis/wording";
 import { EventRow } from "../events/event-row";
 import { useOpenEvent } from "../events/use-open-event";
@@ -15,6 +16,7 @@ import { PageLink } from "../sport/page-link";
 
 export function NextMatchCard({ event }: { event: SportEvent }): ReactElement {
   const { t } = useTranslation("participants");
+  const { term } = useFormat();
   const { openEvent, openingId } = useOpenEvent();
   return (
     <ListGroup>
@@ -29,7 +31,9 @@ export function NextMatchCard({ event }: { event: SportEvent }): ReactElement {
           <Icon icon={CalendarDays} size={16} />
           <Row flex={1} flexWrap="wrap" alignItems="baseline" columnGap="sm">
             <Text variant="label">{t(event.status === "live" ? "playingNow" : "nextMatch")}</Text>
-            <Text variant="caption">{joinDetails(event.competition, event.round)}</Text>
+            <Text variant="caption">
+              {joinDetails(event.competition, term("round", event.round))}
+            </Text>
           </Row>
           <Icon icon={ChevronRight} size={16} color="textMuted" />
         </Row>

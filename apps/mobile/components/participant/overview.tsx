@@ -22,7 +22,7 @@ function InjuryBanner({ injury: { status, reason, since } }: { injury: OpenInjur
     <Banner
       icon={Bandage}
       tone={status === "out" ? "danger" : "warning"}
-      title={joinDetails(t(`analysis:injuries.${status}`), reason)}
+      title={joinDetails(t(`analysis:injuries.${status}`), format.term("injury", reason))}
       message={t("injuredSince", { day: format.date(since, "long") })}
     />
   );

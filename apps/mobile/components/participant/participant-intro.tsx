@@ -30,7 +30,7 @@ function useSummary({ subject, standing }: ParticipantPage): string {
 
   return joinDetails(
     affiliation ?? t(`sports.${sportId}`),
-    position,
+    format.term("position", position),
     rank !== null && t("analysis:ranked", { rank }),
     placed && joinDetails(format.ordinal(placed.position), tally),
   );

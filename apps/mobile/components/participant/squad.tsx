@@ -5,6 +5,7 @@ import { Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../lib/i18n/locale-provider";
 import { InjuryBadge } from "../analysis/injuries-card";
 import { NamedLink } from "../analysis/named-link";
 import { RuledRow } from "../analysis/ruled-row";
@@ -36,8 +37,10 @@ function PositionCard({
   title: string;
   players: readonly SquadPlayer[];
 }): ReactElement {
+  const { term } = useFormat();
+  const heading = term("position", title);
   return (
-    <Card role="group" aria-label={title} title={title} aside={String(players.length)}>
+    <Card role="group" aria-label={heading} title={heading} aside={String(players.length)}>
       <Stack marginBottom={-12}>
         {players.map(({ id, name, position, injury }) => (
           <RuledRow key={id}>
@@ -45,7 +48,7 @@ function PositionCard({
               page="player"
               id={id}
               title={name}
-              detail={joinDetails(position !== title && position, injury?.reason)}
+              detail={joinDetails(position !== title && position, term("injury", injury?.reason))}
               crest={name}
             />
             {injury && <InjuryBadge status={injury.status} />}

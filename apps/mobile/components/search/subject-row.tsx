@@ -7,6 +7,7 @@ import { Text } from "@brierly/ui/text";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../lib/i18n/locale-provider";
 import { joinDetails } from "../analysis/wording";
 import { FavouriteStar } from "../favourites/favourite-star";
 import { PageLink } from "../sport/page-link";
@@ -27,10 +28,11 @@ function highlighted(name: string, typed: string): ReactNode[] {
 
 export function SubjectRow({ subject, typed }: { subject: Subject; typed: string }): ReactElement {
   const { t } = useTranslation(["common", "analysis"]);
+  const { term } = useFormat();
   const { id, kind, name, sportId, position, affiliation, rank } = subject;
   const detail = joinDetails(
     t(`sports.${sportId}`),
-    [position, affiliation].filter(Boolean).join(", "),
+    [term("position", position), affiliation].filter(Boolean).join(", "),
     rank !== null && t("analysis:ranked", { rank }),
   );
   const emblem =

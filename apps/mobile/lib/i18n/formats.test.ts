@@ -1,3 +1,6 @@
+import { resources } from "@brierly/locales";
+import { translateTerm } from "@brierly/shared/rules/source-terms";
+
 import { statusLabel } from "../../components/events/event-status";
 import { createDateFormats } from "./format-dates";
 import { createNumberFormats } from "./format-numbers";
@@ -83,4 +86,29 @@ describe("an event's status", () => {
     const t = createI18n("en").getFixedT("en", "events");
     expect(statusLabel({ ...scheduled, ...changes }, t, datesIn("Europe/Madrid"))).toBe(label);
   });
+});
+
+it.each([
+  ["en", "−0.08"],
+  ["es", "−0,08"],
+] as const)("writes a negative figure inside a sentence in %s as %s", (language, written) => {
+  expect(createI18n(language).t("metrics:phrases.lowScoreCorrection", { rho: -0.08 })).toContain(
+    written,
+  );
+});
+
+it.each([
+  ["es", "round", "Matchday 3", "Jornada 3"],
+  ["es", "round", "ROUND 10", "Jornada 10"],
+  ["es", "round", "Semi-final", "Semifinal"],
+  ["es", "round", "Round of 16", "Octavos de final"],
+  ["es", "round", "R64", "Ronda de 64"],
+  ["en", "round", "QF", "Quarter-final"],
+  ["es", "round", "Apertura 2027", "Apertura 2027"],
+  ["es", "round", "constructor", "constructor"],
+  ["es", "position", "midfielder", "Centrocampista"],
+  ["es", "position", "SF", "SF"],
+  ["es", "injury", "Knee injury", "Rodilla"],
+] as const)("in %s, the %s %s reads %s", (language, kind, written, expected) => {
+  expect(translateTerm(resources[language].terms[kind], written)).toBe(expected);
 });

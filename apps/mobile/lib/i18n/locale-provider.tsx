@@ -1,5 +1,7 @@
+import { resources } from "@brierly/locales";
 import { languageOf, type Language } from "@brierly/shared/languages";
 import { dayInZone } from "@brierly/shared/rules/days";
+import { translateTerm, type TermKind } from "@brierly/shared/rules/source-terms";
 import { isTimezone } from "@brierly/shared/schemas/fields";
 import { createContext, useMemo, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -17,6 +19,8 @@ export interface Format extends DateFormats, NumberFormats {
   timezone: string;
   /** The member's calendar day by the server's clock, as `YYYY-MM-DD`. */
   today: string;
+  /** A round, position or injury, which sources write in English. */
+  term: (kind: TermKind, written: string | null | undefined) => string | undefined;
 }
 
 const FormatContext = createContext<Format | null>(null);
@@ -33,7 +37,9 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
   const format = useMemo((): Format => {
     const locale = formattingLocale(language);
     const dates = createDateFormats({ locale, timezone, today, t: i18n.getFixedT(language) });
-    return { language, timezone, today, ...dates, ...createNumberFormats(locale) };
+    const term: Format["term"] = (kind, written) =>
+      written ? translateTerm(resources[language].terms[kind], written) : undefined;
+    return { language, timezone, today, term, ...dates, ...createNumberFormats(locale) };
   }, [i18n, language, timezone, today]);
 
   return (

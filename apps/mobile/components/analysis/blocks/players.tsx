@@ -6,6 +6,7 @@ import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../../lib/i18n/locale-provider";
 import type { Matchup } from "../matchup";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
@@ -45,6 +46,7 @@ export function Players({
 }): ReactElement {
   const { t } = useTranslation("analysis");
   const { metric, figure } = useWording();
+  const { term } = useFormat();
   const isStacked = useIsCramped();
   const columns = block.columns
     .map((column, index) => ({ ...column, index }))
@@ -80,7 +82,7 @@ export function Players({
             page="player"
             id={id}
             title={name}
-            detail={position}
+            detail={term("position", position)}
             crest={matchup.names[side]}
           />
           <Stack width={width} paddingBottom={isStacked ? "sm" : 0}>

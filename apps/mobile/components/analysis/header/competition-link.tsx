@@ -5,14 +5,16 @@ import { Heading, Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFormat } from "../../../lib/i18n/locale-provider";
 import { BackButton } from "../../shell/back-header";
 import { PageLink } from "../../sport/page-link";
 import { joinDetails } from "../wording";
 
 function useStage({ sportId, round, surface, neutral }: SportEvent): string {
   const { t } = useTranslation("analysis");
+  const { term } = useFormat();
   const venue = neutral && sports[sportId].playedBy === "teams" ? t("neutralVenue") : null;
-  return joinDetails(round, surface && t(`surfaces.${surface}`), venue);
+  return joinDetails(term("round", round), surface && t(`surfaces.${surface}`), venue);
 }
 
 /** The bar of an analysis that fills the screen. */
