@@ -1,6 +1,5 @@
 import {
   sql,
-  type Compilable,
   type CompiledQuery,
   type PostgresPool,
   type PostgresPoolClient,
@@ -18,7 +17,11 @@ class Slot<Values> {
 }
 
 /** Stands for one of the values that each call of a statement brings. */
-type SlotFor<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+export type SlotFor<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+
+interface Compilable<Row> {
+  compile(db: Database): CompiledQuery<Row>;
+}
 
 type Statement<Values, Row> = (db: Database, values: Values) => Promise<Row[]>;
 
@@ -34,8 +37,8 @@ export function statement<Values>(name: string): StatementBuilder<Values> {
   const slot: SlotFor<Values> = (valueName) => sql`${new Slot<Values>(valueName)}`;
   const isSlot = (parameter: unknown): parameter is Slot<Values> => parameter instanceof Slot;
 
-  function compile<Row>(query: Compilable<Row>): CompiledQuery<Row> {
-    const compiled = query.compile();
+  function compile<Row>(db: Database, query: Compilable<Row>): CompiledQuery<Row> {
+    const compiled = query.compile(db);
     return { ...compiled, sql: `/* ${name} */ ${compiled.sql}` };
   }
 
@@ -43,7 +46,7 @@ export function statement<Values>(name: string): StatementBuilder<Values> {
     as<Row>(build: (db: Database, slot: SlotFor<Values>) => Compilable<Row>) {
       let compiled: CompiledQuery<Row> | undefined;
       return async (db, values) => {
-        compiled ??= compile(build(db, slot));
+        compiled ??= compile(db, build(db, slot));
         const parameters = compiled.parameters.map((given) =>
           isSlot(given) ? values[given.name] : given,
         );

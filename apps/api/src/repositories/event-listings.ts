@@ -1,7 +1,9 @@
+import { unique } from "@brierly/shared/collections";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { sportIds, type SportId } from "@brierly/shared/sports";
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
 
+import { lookUps } from "../database/look-ups";
 import type { Database, Tables } from "../database/schema";
 import { statement } from "../database/statements";
 import { currentId } from "./redirects";
@@ -80,12 +82,13 @@ export async function findListing(
   return listing;
 }
 
-const selectByIds = statement<{ eventIds: string[] }>("event_listings").as((db, slot) =>
-  selectListings(db).where("events.id", "=", sql<string>`any(${slot("eventIds")})`),
+const selectByIds = lookUps<{ id: string }>("event_listings", { id: "uuid" }).as((db, slot) =>
+  selectListings(db).where("events.id", "=", slot("id")),
 );
 
-export function findListings(db: Database, eventIds: string[]): Promise<EventListing[]> {
-  return selectByIds(db, { eventIds });
+export async function findListings(db: Database, eventIds: string[]): Promise<EventListing[]> {
+  const keys = unique(eventIds).map((id) => ({ id }));
+  return (await selectByIds(db, keys)).flat();
 }
 
 function ofSport(query: ListingQuery, sportId: SportId | undefined): ListingQuery {

@@ -2,8 +2,8 @@ import type { SubscriptionState } from "@brierly/shared/rules/subscriptions";
 import type { Insertable, Selectable } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
+import { lookUps, sharingTrips } from "../database/look-ups";
 import type { Database, Tables } from "../database/schema";
-import { statement } from "../database/statements";
 import type { StartedWeekColumns } from "./members";
 
 export type HeldSubscription = SubscriptionState &
@@ -27,34 +27,36 @@ export async function insertSession(
   await db.insertInto("sessions").values(session).execute();
 }
 
-const selectHolder = statement<{ tokenHash: Buffer }>("session_holder").as((db, slot) =>
-  db
-    .selectFrom("sessions")
-    .innerJoin("members", "members.id", "sessions.memberId")
-    .select((query) => [
-      "sessions.id as sessionId",
-      "sessions.expiresAt as sessionExpiresAt",
-      "members.id",
-      "members.authProvider",
-      "members.emailSealed",
-      "members.accountToken",
-      "members.timezone",
-      "members.locale",
-      "members.createdAt",
-      "members.quotaWeek",
-      "members.quotaWeekEndsAt",
-      jsonArrayFrom(
-        query
-          .selectFrom("subscriptions")
-          .select(["store", "tier", "period", "status"])
-          // Keys inside JSON keep PostgreSQL's spelling, so these are single words.
-          .select(["productId as product", "willRenew as renews"])
-          .select(["subscriptions.expiresAt as expires", "checkedAt as checked"])
-          .whereRef("subscriptions.memberId", "=", "members.id"),
-      ).as("subscriptions"),
-    ])
-    .where("sessions.tokenHash", "=", slot("tokenHash")),
+const selectHolders = lookUps<{ tokenHash: Buffer }>("session_holders", { tokenHash: "bytea" }).as(
+  (db, slot) =>
+    db
+      .selectFrom("sessions")
+      .innerJoin("members", "members.id", "sessions.memberId")
+      .select((query) => [
+        "sessions.id as sessionId",
+        "sessions.expiresAt as sessionExpiresAt",
+        "members.id",
+        "members.authProvider",
+        "members.emailSealed",
+        "members.accountToken",
+        "members.timezone",
+        "members.locale",
+        "members.createdAt",
+        "members.quotaWeek",
+        "members.quotaWeekEndsAt",
+        jsonArrayFrom(
+          query
+            .selectFrom("subscriptions")
+            .select(["store", "tier", "period", "status"])
+            // Keys inside JSON keep PostgreSQL's spelling, so these are single words.
+            .select(["productId as product", "willRenew as renews"])
+            .select(["subscriptions.expiresAt as expires", "checkedAt as checked"])
+            .whereRef("subscriptions.memberId", "=", "members.id"),
+        ).as("subscriptions"),
+      ])
+      .where("sessions.tokenHash", "=", slot("tokenHash")),
 );
+const selectHolder = sharingTrips(selectHolders);
 
 /** Everything a request needs to know of its member, in one query. */
 export async function findSessionHolder(

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 
+import { lookUps, sharingTrips } from "../database/look-ups";
 import type { Database, Tables } from "../database/schema";
 import { statement } from "../database/statements";
 
@@ -7,15 +8,18 @@ type NewUnlock = Omit<Tables["unlocks"], "id">;
 
 export type Unlock = Pick<NewUnlock, "eventId" | "isoWeek">;
 
-const selectAmong = statement<{ memberId: string; eventIds: string }>("unlocks_among").as(
-  (db, slot) =>
-    db
-      .selectFrom("unlocks")
-      .select(["eventId", "isoWeek"])
-      .where("memberId", "=", slot("memberId"))
-      // Written so, the ids are hashed once, and not searched for each of a member's unlocks.
-      .where(sql<boolean>`(event_id in (select unnest(${slot("eventIds")}::uuid[]))) is true`),
+const selectEachAmong = lookUps<{ memberId: string; eventIds: string }>("unlocks_among", {
+  memberId: "uuid",
+  eventIds: "text",
+}).as((db, slot) =>
+  db
+    .selectFrom("unlocks")
+    .select(["eventId", "isoWeek"])
+    .where("memberId", "=", slot("memberId"))
+    // Written so, the ids are hashed once, and not searched for each of a member's unlocks.
+    .where(sql<boolean>`(event_id in (select unnest(${slot("eventIds")}::uuid[]))) is true`),
 );
+const selectAmong = sharingTrips(selectEachAmong);
 
 export async function findUnlocks(
   db: Database,

@@ -15,7 +15,7 @@ export function operationsEndpoints(
   product: readonly Endpoint[],
 ): Endpoint[] {
   const routes = [...product.map(({ route }) => route), ...Object.values(operationsRoutes)];
-  let description: string | undefined;
+  let description: Record<string, unknown> | undefined;
 
   return [
     endpoint(operationsRoutes.health, async () => ({ status: "ok" as const })),
@@ -33,9 +33,9 @@ export function operationsEndpoints(
       throw new ApiError("not_found", "There is no such route.");
     }),
 
-    endpoint(operationsRoutes.description, async ({ context }) => {
-      description ??= JSON.stringify(describeApi(routes));
-      return context.body(description, 200, { "Content-Type": "application/json" });
+    endpoint(operationsRoutes.description, async () => {
+      description ??= Object.freeze({ ...describeApi(routes) });
+      return description;
     }),
   ];
 }

@@ -17,6 +17,8 @@ import { findUnlockedIds, weekOf } from "./quota";
 import type { Member } from "./sessions";
 
 const ROWS_KEPT = 30_000;
+/** Counted for each page besides its rows, so that empty ones cannot pile up. */
+const PAGE_OVERHEAD = 10;
 
 interface KeptPage extends Page<EventListing> {
   guestList?: DayList;
@@ -63,7 +65,7 @@ export function createDayLister({
     keyOf,
     topicsOf: ({ window }) => [-1, 0, 1].map((days) => shiftDay(window.day, days)),
     capacity: ROWS_KEPT,
-    sizeOf: ({ rows }) => rows.length + 1,
+    sizeOf: ({ rows }) => rows.length + PAGE_OVERHEAD,
   });
 
   return async (member, query) => {
