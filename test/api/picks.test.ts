@@ -1,3 +1,4 @@
+import { REACH_MS } from "@brierly/analysis/publishing";
 import { insertRevisions } from "@brierly/api/repositories/revisions";
 import { mergeTeams } from "@brierly/api/services/merge-teams";
 import { editEvent } from "@brierly/api/services/staff-edits";
@@ -62,6 +63,20 @@ it("needs Elite", async () => {
     const refused = pro.call(route, { query: {}, params: { id: pro.id } });
     await expect(refused).rejects.toMatchObject({ code: "tier_required" });
   }
+});
+
+it("lists a pick only from its coming within reach until its start, with no write", async () => {
+  const reachHours = REACH_MS / HOUR_MS;
+  const id = await pick(0.7, reachHours + 2);
+  async function listedAfter(hours: number) {
+    server.clock.set(inHours(hours));
+    return (await list()).picks.map(({ analysisId }) => analysisId);
+  }
+
+  expect(await listedAfter(1)).toEqual([]);
+  expect(await listedAfter(2)).toEqual([id]);
+  expect(await listedAfter(reachHours - 2)).toEqual([id]);
+  expect(await listedAfter(1)).toEqual([]);
 });
 
 it("picks upcoming analyses with a reliability of 80, likeliest first, a page at a time", async () => {

@@ -10,23 +10,14 @@ export interface PickRow extends ProbabilityColumns {
   sportId: SportId;
   homeId: string;
   awayId: string;
+  startsAt: Date;
   reliability: number;
-}
-
-export type PickPosition = [p: number, eventId: string];
-
-interface PickFilter {
-  now: Date;
-  withinMs: number;
-  sportId?: SportId;
-  after?: PickPosition;
-  limit?: number;
 }
 
 /** Upcoming analyses of high reliability, by the chance of their likeliest outcome. */
 export function listPicks(
   db: Database,
-  { now, withinMs, sportId, after, limit }: PickFilter,
+  { now, withinMs }: { now: Date; withinMs: number },
 ): Promise<PickRow[]> {
   const chance = sql`greatest(p_home, p_draw, p_away)`;
   // The limit keeps this a look-up for each event, and not a join with the whole view.
@@ -35,18 +26,16 @@ export function listPicks(
     .select(["pHome", "pDraw", "pAway", "reliability"])
     .where("eventId", "=", sql.ref<string>("events.id"))
     .limit(1);
-  let query = db
+  return db
     .selectFrom("events")
     .innerJoinLateral(revision.as("revision"), (join) => join.onTrue())
-    .select(["events.id as eventId", "sportId", "homeId", "awayId"])
+    .select(["events.id as eventId", "sportId", "homeId", "awayId", "startsAt"])
     .selectAll("revision")
     .where("status", "=", "scheduled")
     .where("startsAt", ">", now)
     .where("startsAt", "<=", new Date(now.getTime() + withinMs))
-    .where("reliability", ">=", HIGH_RELIABILITY);
-
-  if (sportId) query = query.where("sportId", "=", sportId);
-  if (after) query = query.where(sql<boolean>`(${chance}, events.id) < (${sql.join(after)})`);
-  if (limit) query = query.limit(limit);
-  return query.orderBy(chance, "desc").orderBy("events.id", "desc").execute();
+    .where("reliability", ">=", HIGH_RELIABILITY)
+    .orderBy(chance, "desc")
+    .orderBy("events.id", "desc")
+    .execute();
 }

@@ -5,10 +5,12 @@ import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../database/schema";
 
 const RESULTS_OF_A_KIND = 20;
+/** The stricter is tried first, since far fewer names have to be compared. */
+const LIKENESSES = [0.6, 0.4];
 const LAST_CHARACTER = "\u{10FFFF}";
 
 /** That index holds each name once, by its first word. */
-const inTrigramIndex = sql`place = 1`;
+export const inTrigramIndex = sql`place = 1`;
 
 /** The words of a search, spelt as the stored names are. They hold no punctuation. */
 export async function toSearchWords(db: Database, text: string): Promise<string[]> {
@@ -57,7 +59,7 @@ function firstOfEachKind(beginning: string): RawBuilder<unknown> {
 }
 
 function bestOfEachKind(
-  matches: RawBuilder<unknown>,
+  names: RawBuilder<unknown>,
   closeness: RawBuilder<unknown>,
 ): RawBuilder<unknown> {
   return sql`
@@ -65,7 +67,7 @@ function bestOfEachKind(
       select *, row_number() over (
         partition by kind order by closeness desc, octet_length(words)
       ) as standing
-      from (select *, ${closeness} as closeness from search_names where ${matches}) found
+      from (select *, ${closeness} as closeness from ${names}) found
     ) ranked
     where standing <= ${RESULTS_OF_A_KIND}
   `;
@@ -79,8 +81,7 @@ export function findByBeginnings(
 ): Promise<string[]> {
   if (words.length === 1) return inOrder(db, firstOfEachKind(words.join("")), activeSince);
   const beginnings = words.map((word) => sql`words like ${`% ${word}%`}`);
-  const matches = sql.join([inTrigramIndex, ...beginnings], sql` and `);
-  return inOrder(db, bestOfEachKind(matches, wholeness(words)), activeSince);
+  return inOrder(db, bestOfEachKind(namesWhere(beginnings), wholeness(words)), activeSince);
 }
 
 export function findByAnyWord(
@@ -88,9 +89,15 @@ export function findByAnyWord(
   words: readonly string[],
   activeSince: string,
 ): Promise<string[]> {
+  const firstOfEachWord = sql`(
+    select earliest.*
+    from unnest(${subjectKinds}::text[]) as wanted, unnest(${words}::text[]) as spelling, lateral (
+      select * from search_names where kind = wanted and word = spelling
+      order by octet_length(words) limit ${RESULTS_OF_A_KIND}
+    ) earliest
+  ) spelt`;
   const isWholeName = sql`(words = ' ' || word)::int`;
-  const matches = sql`kind = any(${subjectKinds}) and word = any(${words})`;
-  return inOrder(db, bestOfEachKind(matches, isWholeName), activeSince);
+  return inOrder(db, bestOfEachKind(firstOfEachWord, isWholeName), activeSince);
 }
 
 /** Names with a stretch that shares enough of its trigrams with the words. */
@@ -101,11 +108,17 @@ export function findByLikeness(
 ): Promise<string[]> {
   const phrase = words.join(" ");
   const best = bestOfEachKind(
-    sql`${inTrigramIndex} and ${phrase} <% words`,
+    namesWhere([sql`${phrase} <% words`]),
     sql`similarity(${phrase}, words)`,
   );
   return db.transaction().execute(async (transaction) => {
-    await sql`set local pg_trgm.word_similarity_threshold = 0.4`.execute(transaction);
-    return inOrder(transaction, best, activeSince);
+    for (const likeness of LIKENESSES) {
+      await sql`set local pg_trgm.word_similarity_threshold = ${sql.lit(likeness)}`.execute(
+        transaction,
+      );
+      const ids = await inOrder(transaction, best, activeSince);
+      if (ids.length > 0) return ids;
+    }
+    return [];
   });
 }

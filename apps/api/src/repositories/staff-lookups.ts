@@ -1,19 +1,19 @@
 import { everydayKind } from "@brierly/importers/resolution/names/entity";
 import { injuryStatuses } from "@brierly/shared/records/match";
-import { foldName } from "@brierly/shared/records/names";
 import type { CurrentInjury, KnownName, NameSearch } from "@brierly/shared/routes/staff-data";
 import { sql, type RawBuilder } from "kysely";
 
 import type { Database } from "../database/schema";
+import { inTrigramIndex } from "./search";
 
 const NAMES_OFFERED = 50;
 
 /** True of a row whose name holds the text, or any of whose aliases does, accents aside. */
 export function isCalledLike(text: string | undefined): RawBuilder<boolean> {
   if (text === undefined) return sql`true`;
-  return sql`(
-    strpos(lower(name), lower(${text})) > 0
-    or id in (select entity_id from aliases where strpos(split_part(key, ':name:', 2), ${foldName(text)}) > 0)
+  return sql`id in (
+    select entity_id from search_names
+    where ${inTrigramIndex} and words like '%' || nullif(ltrim(search_words(${text})), '') || '%'
   )`;
 }
 

@@ -2,7 +2,7 @@ import { pickRoutes } from "@brierly/shared/routes/picks";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { readPicks } from "../services/picks/picks";
+import { createPickReader } from "../services/picks/picks";
 import {
   readPastSelections,
   readSelection,
@@ -10,8 +10,9 @@ import {
 } from "../services/picks/selections";
 
 export function pickEndpoints(dependencies: Dependencies): Endpoint[] {
+  const readPicks = createPickReader(dependencies);
   return [
-    endpoint(pickRoutes.list, ({ member, query }) => readPicks(dependencies, member, query)),
+    endpoint(pickRoutes.list, ({ member, query }) => readPicks(member, query)),
     endpoint(pickRoutes.record, async () => ({ record: await readSelectionRecord(dependencies) })),
     endpoint(pickRoutes.past, ({ member, query }) =>
       readPastSelections(dependencies, member, query),
