@@ -13,7 +13,7 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TitleHeader({ title, leading, children }: HeaderProps): ReactElement {
   return (
-    <Row gap="sm" minHeight={60} paddingHorizontal="lg" paddingVertical="sm">
+    <Row gap="sm" minHeight="header" paddingHorizontal="lg" paddingVertical="sm">
       {leading}
       <Heading level={1} variant="title" flex={1} maxFontSizeMultiplier={1.4}>
         {title}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -36,7 +36,7 @@ export function ModalFrame({
     <Modal
       isVisible={open}
       aria-label={label}
-      avoidKeyboard
+
       statusBarTranslucent
       deviceWidth={width}
       deviceHeight={height}
@@ -49,28 +49,41 @@ export function ModalFrame({
       backdropOpacity={0.75}
       customBackdrop={<Stack flex={1} backgroundColor="backdrop" onPress={onClose} />}
       onBackButtonPress={onClose}
-      style={[atBottom ? styles.bottom : styles.centre, { paddingTop: insets.top + space.lg }]}
+      style={styles.window}
     >
-      <Stack
-        width="100%"
-        maxWidth="dialog"
-        flexShrink={1}
-        paddingBottom={atBottom ? insets.bottom : 0}
-        borderRadius="sheet"
-        borderBottomLeftRadius={atBottom ? 0 : "sheet"}
-        borderBottomRightRadius={atBottom ? 0 : "sheet"}
-        borderWidth={1}
-        borderColor="border"
-        backgroundColor="card"
-        onAccessibilityEscape={onClose}
+      {/* The library's own keyboard avoidance is for iOS alone, and Android no longer resizes an edge-to-edge window. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.frame,
+          atBottom ? styles.bottom : styles.centre,
+          { paddingTop: insets.top + space.lg },
+        ]}
       >
-        {children}
-      </Stack>
+        <Stack
+          width="100%"
+          maxWidth="dialog"
+          flexShrink={1}
+          marginBottom={atBottom ? 0 : insets.bottom + space.lg}
+          paddingBottom={atBottom ? insets.bottom : 0}
+          borderRadius="sheet"
+          borderBottomLeftRadius={atBottom ? 0 : "sheet"}
+          borderBottomRightRadius={atBottom ? 0 : "sheet"}
+          borderWidth={1}
+          borderColor="border"
+          backgroundColor="card"
+          onAccessibilityEscape={onClose}
+        >
+          {children}
+        </Stack>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  bottom: { margin: 0, alignItems: "center", justifyContent: "flex-end" },
-  centre: { margin: space.xl, alignItems: "center" },
+  window: { margin: 0 },
+  frame: { flex: 1, alignItems: "center", pointerEvents: "box-none" },
+  bottom: { justifyContent: "flex-end" },
+  centre: { justifyContent: "center", paddingHorizontal: space.xl },
 });

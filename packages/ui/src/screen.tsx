@@ -45,6 +45,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Uses a tablet's whole width in place of a readable column. */
   wide?: boolean;
+  /** Inside another screen, which is then the main landmark. */
+  embedded?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -54,6 +56,7 @@ export function Screen({
   footer,
   scroll = true,
   wide,
+  embedded,
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
@@ -69,6 +72,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <Stack
+        role={embedded ? undefined : "main"}
         flex={1}
         paddingTop={insets.top}
         paddingRight={insets.right}

@@ -20,6 +20,7 @@ export const size = {
   chip: 36,
   touch: 44,
   button: 48,
+  header: 60,
   eventRow: 72,
   rail: 80,
   list: 384,
@@ -50,6 +51,7 @@ export const tamaguiConfig = createTamagui({
     defaultPosition: "relative",
     allowedStyleValues: "somewhat-strict",
     disableSSR: true,
+    optimizeFor: "first-render",
   },
 });
 

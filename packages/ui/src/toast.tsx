@@ -10,7 +10,7 @@ import { Icon } from "./icon";
 import { useUiLabels } from "./labels";
 import { Row } from "./stack";
 import { Text } from "./text";
-import { space } from "./theme";
+import { size, space } from "./theme";
 
 const marks = {
   success: { icon: CircleCheck, color: "accent" },
@@ -42,6 +42,7 @@ function renderToast({ toast: shown, index }: ToastItemRenderProps): ReactElemen
   );
 }
 
+/** Under the header, where they cover none of its controls and the keyboard cannot cover them. */
 export function Toasts(): ReactElement {
   const labels = useUiLabels();
   const insets = useSafeAreaInsets();
@@ -50,7 +51,7 @@ export function Toasts(): ReactElement {
       <Toast.Viewport
         label={labels.messages}
         portalToRoot={false}
-        offset={space.lg}
+        offset={{ top: size.header, left: space.lg, right: space.lg }}
         top={insets.top}
       >
         <Toast.List renderItem={renderToast} />

@@ -57,7 +57,7 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
 
   const bar = event ? <CompetitionBar event={event} /> : <BackHeader />;
   return (
-    <Screen wide header={embedded ? undefined : bar} onRefresh={refresh}>
+    <Screen wide embedded={embedded} header={embedded ? undefined : bar} onRefresh={refresh}>
       <View style={styles.content} onLayout={onLayout}>
         {event && (
           <MatchHeader

@@ -21,7 +21,7 @@ export function EventsScreen(): ReactElement {
         <>
           <EventsHeader />
           <SportChips value={filter.sport} onChange={browser.setSport} />
-          <DateStrip days={days} value={filter.date} onChange={browser.setDay} withResultsLink />
+          <DateStrip days={days} value={filter.date} onChange={browser.setDay} />
           <EventList
             key={`${filter.date} ${filter.sport}`}
             {...selection}

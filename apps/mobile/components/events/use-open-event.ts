@@ -19,6 +19,13 @@ function pushEvent(eventId: string): void {
   router.push(eventPath(eventId));
 }
 
+/** A pane beside the list can take the event now, and is still there after signing in. */
+function showAfterSignIn(eventId: string, show: (eventId: string) => void): void {
+  if (show === pushEvent) return openSignIn(eventPath(eventId));
+  show(eventId);
+  openSignIn();
+}
+
 /** A tap on an event that is over or off only shows its preview, where the member can choose. */
 function tapUnlocks(event: SportEvent): boolean {
   const isOn = event.status === "scheduled" || event.status === "live";
@@ -53,7 +60,7 @@ export function useOpenEvent(show: (eventId: string) => void = pushEvent): Event
   const openEvent = useCallback(
     (event: SportEvent): void => {
       if (isUnlocking.current) return;
-      if (!signedIn) openSignIn(eventPath(event.id));
+      if (!signedIn) showAfterSignIn(event.id, show);
       else if (online && tapUnlocks(event)) void unlockAndShow(event.id);
       else show(event.id);
     },

@@ -77,6 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   if (isTablet) {
     return (
       <Stack
+        role="navigation"
         width={size.rail + insets.left}
         alignItems="center"
         gap="xl"
@@ -94,8 +95,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
   return (
-    <Row
-      role="tablist"
+    <Stack
+      role="navigation"
       paddingBottom={insets.bottom}
       paddingLeft={insets.left}
       paddingRight={insets.right}
@@ -103,7 +104,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       borderColor="border"
       backgroundColor="card"
     >
-      {buttons}
-    </Row>
+      <Row role="tablist">{buttons}</Row>
+    </Stack>
   );
 }

@@ -23,7 +23,7 @@ function incidentMoments({ sportId, incidents = [] }: Report, names: Names): Mom
     if (!clock || incident.kind === "yellow-card") return [];
     const kind = incident.kind === "red-card" ? "red-card" : "score";
     const playerName = incident.player && names.get(incident.player)?.name;
-    return [{ clock, cause: { kind, side: incident.side, playerName } }];
+    return [{ clock, cause: { kind, side: incident.side, playerId: incident.player, playerName } }];
   });
 }
 
@@ -54,7 +54,7 @@ function disallowedGoals(points: readonly TimelinePoint[], standing: readonly Mo
     unlisted.splice(unlisted.indexOf(goal), 1);
     moments.push(goal, {
       clock: compareClocks(clock, goal.clock) > 0 ? clock : goal.clock,
-      cause: { ...cause, playerName: goal.cause?.playerName },
+      cause: { ...goal.cause, kind: cause.kind },
     });
   }
   return moments;

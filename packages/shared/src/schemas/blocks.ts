@@ -109,6 +109,7 @@ const timelinePointSchema = z.object({
     .object({
       kind: z.enum(timelineCauses),
       side: sideField.optional(),
+      playerId: z.string().optional(),
       playerName: z.string().optional(),
     })
     .optional(),

@@ -5,8 +5,8 @@ import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import type { Matchup } from "../matchup";
-import { useIsCramped } from "../use-is-cramped";
 import { useWording } from "../wording";
 
 export type RowLook = "headline" | "plain" | "bars";

@@ -7,10 +7,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import type { Matchup } from "../matchup";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
-import { useIsCramped } from "../use-is-cramped";
 import { isKnownMetric, useWording } from "../wording";
 
 type Column = PlayersBlock["columns"][number];

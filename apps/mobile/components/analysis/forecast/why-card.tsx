@@ -6,9 +6,9 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import { ExplainedCard } from "../explained-card";
 import type { Matchup } from "../matchup";
-import { useIsCramped } from "../use-is-cramped";
 import { baselineOf, factorsOf, summariseWhy, type Factor } from "./why-summary";
 
 const BARS_WIDTH = 84;

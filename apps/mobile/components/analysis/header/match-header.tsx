@@ -5,7 +5,7 @@ import { Card } from "@brierly/ui/card";
 import { Row, Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 
-import { useIsCramped } from "../use-is-cramped";
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import { CompetitionLine } from "./competition-link";
 import { Scoreboard } from "./scoreboard";
 import { SideSummary } from "./side-summary";

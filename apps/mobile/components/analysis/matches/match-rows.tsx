@@ -7,11 +7,11 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import { PageLink, sidePage } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
-import { useIsCramped } from "../use-is-cramped";
 import { joinDetails, longestWordIn, useWording } from "../wording";
 import { resultFor, scoresFor, sideIn } from "./past-match";
 

@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
 import { clockLabel } from "../../events/event-status";
+import { PageLink } from "../../sport/page-link";
 import { sportIcon } from "../../sport/sport-icons";
 import type { Matchup } from "../matchup";
 import { RuledRow } from "../ruled-row";
@@ -74,6 +75,12 @@ function MomentRow({ moment, matchup }: { moment: Moment; matchup: Matchup }): R
   const name = nameOf(moment, sportId, t);
   const who = joinDetails(cause.playerName, cause.side && names[cause.side]);
   const helped = to > from ? "home" : "away";
+  const words = (
+    <>
+      <Text variant="label">{cause.kind === "red-card" ? name : `${name}, ${scoreAt(point)}`}</Text>
+      {who !== "" && <Text variant="caption">{who}</Text>}
+    </>
+  );
 
   return (
     <RuledRow paddingVertical="sm">
@@ -83,12 +90,13 @@ function MomentRow({ moment, matchup }: { moment: Moment; matchup: Matchup }): R
         </Text>
       )}
       <CauseIcon cause={cause} sportId={sportId} />
-      <Stack flex={1}>
-        <Text variant="label">
-          {cause.kind === "red-card" ? name : `${name}, ${scoreAt(point)}`}
-        </Text>
-        {who !== "" && <Text variant="caption">{who}</Text>}
-      </Stack>
+      {cause.playerId ? (
+        <PageLink page="player" id={cause.playerId} flex={1} marginVertical={-4}>
+          {words}
+        </PageLink>
+      ) : (
+        <Stack flex={1}>{words}</Stack>
+      )}
       <Stack alignItems="flex-end">
         <Text fontFamily="bold" color={to === from ? "textSoft" : helped}>
           {format.signed(to - from)}
