@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useLayout } from "./layout";
 import { Row, Stack, type StackProps } from "./stack";
 import { Heading, Text } from "./text";
 import { tones, type ColorName, type Tone } from "./theme";
@@ -61,8 +62,9 @@ interface StatTileProps {
 
 /** One figure and its name. Tiles share a row equally. */
 export function StatTile({ value, label, color = "text" }: StatTileProps): ReactElement {
+  const { isNarrow } = useLayout();
   return (
-    <Card flex={1} alignSelf="stretch" gap="xs" padding="md">
+    <Card flex={1} alignSelf="stretch" gap="xs" padding={isNarrow ? "sm" : "md"}>
       <Text variant="heading" color={color}>
         {value}
       </Text>

@@ -3,6 +3,7 @@ import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 
+import { useIsCramped } from "../../lib/use-is-cramped";
 import { PageLink, type PageKind } from "../sport/page-link";
 
 interface NamedLinkProps {
@@ -12,14 +13,24 @@ interface NamedLinkProps {
   detail?: string;
   /** Whose initials the crest carries. */
   crest: string;
+  /** The crest repeats the name, so a cramped row does without it. */
+  crestIsOptional?: boolean;
 }
 
 /** The start of a list's row: a crest, a name and a line about it, leading to its page. */
-export function NamedLink({ page, id, title, detail, crest }: NamedLinkProps): ReactElement {
+export function NamedLink({
+  page,
+  id,
+  title,
+  detail,
+  crest,
+  crestIsOptional,
+}: NamedLinkProps): ReactElement {
+  const hidesCrest = useIsCramped() && crestIsOptional;
   return (
     <PageLink page={page} id={id} flex={1} paddingVertical="sm">
       <Row gap="md">
-        <Crest name={crest} size={28} />
+        {!hidesCrest && <Crest name={crest} size={28} />}
         <Stack flex={1}>
           <Text variant="label">{title}</Text>
           {Boolean(detail) && <Text variant="caption">{detail}</Text>}

@@ -4,6 +4,7 @@ import { Spinner } from "@brierly/ui/spinner";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement, ReactNode } from "react";
 
+import { useIsCramped } from "../../lib/use-is-cramped";
 import { useOpenEvent } from "../events/use-open-event";
 import { Reliability } from "../sport/reliability";
 import { useFavouriteWords } from "./wording";
@@ -31,9 +32,11 @@ export function FavouriteRow({ favourite, trailing, ...row }: FavouriteRowProps)
 }
 
 export function PickRow({ pick }: { pick: ExpertPick }): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <FavouriteRow
       favourite={pick}
+      chevron={!isCramped}
       leading={<Reliability small index={pick.reliability} />}
       trailing={<Text variant="heading" flexShrink={0}>{`${pick.percent}%`}</Text>}
     />

@@ -1,3 +1,4 @@
+import { initialsOf } from "@brierly/shared/design/crests";
 import type { GridBlock } from "@brierly/shared/schemas/blocks";
 import { Figure } from "@brierly/ui/figure";
 import { Row, Stack } from "@brierly/ui/stack";
@@ -12,6 +13,8 @@ import type { Matchup } from "../matchup";
 const CELL_HEIGHT = 36;
 const AXIS_WIDTH = 20;
 const SCORES_READ_OUT = 5;
+/** The upright axis has one short line. A longer name goes by the initials on its crest. */
+const LONGEST_UPRIGHT_NAME = 14;
 const BRIGHT_FROM = 0.7;
 
 /** The grid's size is fixed, so its text grows only a little; the reading has the figures too. */
@@ -20,7 +23,7 @@ function GridText(props: TextProps): ReactElement {
     <Text
       variant="captionStrong"
       textAlign="center"
-      numberOfLines={1}
+
       maxFontSizeMultiplier={1.2}
       {...props}
     />
@@ -78,6 +81,8 @@ export function ScoreGrid({
   const likeliest = likeliestScores(block);
   const highest = likeliest[0]?.chance ?? 1;
   const scores = likeliest.map(({ score, chance }) => `${score}, ${format.percent(chance, 1)}`);
+  const { away } = matchup.names;
+  const uprightName = away.length > LONGEST_UPRIGHT_NAME ? initialsOf(away) : away;
   const height = block.rows.length * (CELL_HEIGHT + space.xs);
 
   return (
@@ -88,7 +93,7 @@ export function ScoreGrid({
       <Row alignItems="flex-end">
         <Stack width={AXIS_WIDTH} height={height} alignItems="center" justifyContent="center">
           <Stack width={height} rotate="-90deg">
-            <GridText color="away">{t("scores.axis", { name: matchup.names.away })}</GridText>
+            <GridText color="away">{t("scores.axis", { name: uprightName })}</GridText>
           </Stack>
         </Stack>
         <Stack flex={1} gap="xs">

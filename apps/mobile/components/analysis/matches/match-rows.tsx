@@ -24,9 +24,18 @@ const LONGEST_WORD_BESIDE_DATE = 12;
 const dateBeside = { width: 68 } as const;
 const dateAbove = { width: "100%", textAlign: "center", marginTop: "sm" } as const;
 
+/** Sets go one under the other where the name beside them needs the room. */
 function Scores({ match, side }: { match: PastMatch; side: Side }): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <Row gap="xs" maxWidth={128} flexWrap="wrap" justifyContent="flex-end" paddingVertical="xs">
+    <Row
+      flexDirection={isCramped ? "column" : "row"}
+      gap="xs"
+      maxWidth={128}
+      flexWrap="wrap"
+      justifyContent="flex-end"
+      paddingVertical="xs"
+    >
       {scoresFor(match, side).map((score, index) => (
         <Stack
           key={index}
@@ -66,6 +75,7 @@ function WinnerRow({ match, winner }: { match: PastMatch; winner: Side }): React
   return (
     <RuledRow>
       <NamedLink
+        crestIsOptional
         page="player"
         id={match[`${winner}Id`]}
         title={t("won", { name })}
@@ -133,6 +143,7 @@ export function ResultRow({
   return (
     <RuledRow>
       <NamedLink
+        crestIsOptional
         page={sidePage(sportId)}
         id={match[`${opponent}Id`]}
         title={match[`${opponent}Name`]}
