@@ -9,8 +9,10 @@ const RESULTS_OF_A_KIND = 20;
 const LIKENESSES = [0.6, 0.4];
 const LAST_CHARACTER = "\u{10FFFF}";
 
-/** That index holds each name once, by its first word. */
-export const inTrigramIndex = sql`place = 1`;
+/** The trigram index holds each name once, by its first word. */
+export function namesWhere(conditions: readonly RawBuilder<unknown>[]): RawBuilder<unknown> {
+  return sql`search_names where place = 1 and ${sql.join(conditions, sql` and `)}`;
+}
 
 /** The words of a search, spelt as the stored names are. They hold no punctuation. */
 export async function toSearchWords(db: Database, text: string): Promise<string[]> {

@@ -4,17 +4,15 @@ import type { CurrentInjury, KnownName, NameSearch } from "@brierly/shared/route
 import { sql, type RawBuilder } from "kysely";
 
 import type { Database } from "../database/schema";
-import { inTrigramIndex } from "./search";
+import { namesWhere } from "./search";
 
 const NAMES_OFFERED = 50;
 
 /** True of a row whose name holds the text, or any of whose aliases does, accents aside. */
 export function isCalledLike(text: string | undefined): RawBuilder<boolean> {
   if (text === undefined) return sql`true`;
-  return sql`id in (
-    select entity_id from search_names
-    where ${inTrigramIndex} and words like '%' || nullif(ltrim(search_words(${text})), '') || '%'
-  )`;
+  const holdsText = sql`words like '%' || nullif(ltrim(search_words(${text})), '') || '%'`;
+  return sql`id in (select entity_id from ${namesWhere([holdsText])})`;
 }
 
 const latestCompetition = sql<string | null>`(
