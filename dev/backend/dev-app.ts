@@ -3,6 +3,7 @@ import { createApp } from "@brierly/api/http/app";
 import type { HttpEnv } from "@brierly/api/http/context";
 import { parseInput } from "@brierly/api/http/input";
 import { instantField } from "@brierly/shared/schemas/fields";
+import { TIER_HEADER } from "@brierly/shared/tiers";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { z } from "zod";
@@ -36,7 +37,7 @@ export function createDevApp(
   app.use(
     cors({
       origin: (origin, context) => (isOwnPage(origin, context.req.url) ? origin : null),
-      exposeHeaders: ["X-Server-Time", "Retry-After"],
+      exposeHeaders: ["X-Server-Time", "Retry-After", TIER_HEADER],
       maxAge: 600,
     }),
   );

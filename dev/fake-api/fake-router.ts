@@ -1,6 +1,6 @@
 import { ApiError, errorStatuses } from "@brierly/shared/errors";
 import { routerPath, type ParsedInput, type Route, type RouteAnswer } from "@brierly/shared/route";
-import { hasFeature } from "@brierly/shared/tiers";
+import { hasFeature, TIER_HEADER } from "@brierly/shared/tiers";
 import { Hono, type Context } from "hono";
 import { z } from "zod";
 
@@ -53,6 +53,7 @@ export function createFakeRouter(state: FakeState, endpoints: FakeEndpoint[]): H
     app.on(route.method, routerPath(route), async (context) => {
       const token = context.req.header("Authorization")?.replace("Bearer ", "") ?? "";
       const member = state.sessions.get(token);
+      context.header(TIER_HEADER, member?.user.tier);
       checkAccess(route, token, member);
       const answer = endpoint.handle({ ...(await readInput(route, context)), member, token });
       if (route.textResponse) return context.text(String(answer));

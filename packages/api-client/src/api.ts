@@ -4,6 +4,8 @@ export interface CallOptions {
   /** The session token, sent as a bearer header. */
   token?: string | null;
   signal?: AbortSignal;
+  /** Hears which tier the server took the member to have. */
+  onTier?: (tier: string) => void;
 }
 
 /** The backend, as the app sees it. A refusal is thrown as an `ApiError`. */

@@ -2,6 +2,7 @@ import { ApiError } from "@brierly/shared/errors";
 import type { Route, RouteAnswer, RouteInput } from "@brierly/shared/route";
 import { routeUrl, type UrlParts } from "@brierly/shared/route-url";
 import { errorAnswerSchema } from "@brierly/shared/schemas/error";
+import { TIER_HEADER } from "@brierly/shared/tiers";
 
 import { UnreachableError, type Api, type CallOptions } from "./api";
 
@@ -26,7 +27,7 @@ export function createHttpApi(settings: HttpApiSettings): Api {
   async function exchange(
     route: Route,
     input: UrlParts & { body?: unknown },
-    { token, signal }: CallOptions,
+    { token, signal, onTier }: CallOptions,
   ): Promise<Answer> {
     const headers: Record<string, string> = {};
     if (token) headers.Authorization = `Bearer ${token}`;
@@ -41,6 +42,8 @@ export function createHttpApi(settings: HttpApiSettings): Api {
 
     const serverTime = response.headers.get("X-Server-Time");
     if (serverTime) serverClockLeadMs = Number(serverTime) - Date.now();
+    const tier = response.headers.get(TIER_HEADER);
+    if (tier) onTier?.(tier);
 
     const isText = response.status === 204 || (response.ok && route.textResponse !== undefined);
     return { ok: response.ok, content: isText ? await response.text() : await response.json() };
@@ -56,7 +59,7 @@ export function createHttpApi(settings: HttpApiSettings): Api {
     const timer = setTimeout(abort, route.timeoutMs ?? timeoutMs);
     options.signal?.addEventListener("abort", abort);
     try {
-      return await exchange(route, input, { token: options.token, signal: deadline.signal });
+      return await exchange(route, input, { ...options, signal: deadline.signal });
     } catch (cause) {
       if (options.signal?.aborted) throw cause;
       throw new UnreachableError("The server did not answer.", { cause });

@@ -1,6 +1,9 @@
 export const tiers = ["free", "starter", "pro", "elite"] as const;
 export type Tier = (typeof tiers)[number];
 
+/** Names the member's tier on every answer to them, so that the open app notices a change. */
+export const TIER_HEADER = "X-Member-Tier";
+
 /** Analyses a member may unlock in a week; null is unlimited. */
 export const weeklyAllowance: Record<Tier, number | null> = {
   free: 3,

@@ -1,9 +1,10 @@
 import type { Staff } from "@brierly/shared/schemas/staff";
+import { TIER_HEADER } from "@brierly/shared/tiers";
 
 import type { Dependencies } from "../dependencies";
 import { requireFeedKey } from "../services/feed-keys";
 import { memberOfSession, signedOut, type Member } from "../services/sessions";
-import { bearerToken, type HttpContext } from "./context";
+import { bearerToken, setHeader, type HttpContext } from "./context";
 import { requireAgent, requireOperator } from "./staff-access";
 
 /** What a handler learns of its caller, for each kind of access. */
@@ -26,6 +27,7 @@ const requireMember: Guard<Callers["member"]> = async (dependencies, context) =>
   const token = bearerToken(context);
   if (!token) throw signedOut();
   const member = await memberOfSession(dependencies, token);
+  setHeader(context, TIER_HEADER, member.tier);
   return { member, callerId: member.id };
 };
 
