@@ -17,20 +17,17 @@ import type { Follow } from "@brierly/shared/schemas/follow";
 
 import { analysedEvent, openAnalysis, seenBy } from "./fake-events";
 import { fake, type FakeEndpoint } from "./fake-router";
-import type { FakeMember, FakeState } from "./fake-state";
+import type { FakeState } from "./fake-state";
 import { fixedId } from "./sample-events";
-
-/** A member's follows, by event. */
-type FollowsOf = (member: FakeMember) => Map<string, Follow>;
 
 function requireUnstarted({ status, startsAt }: SportEvent): void {
   requireFollowable({ status, startsAt: new Date(startsAt) }, new Date());
 }
 
-function fakeFollows(state: FakeState, followsOf: FollowsOf): FakeEndpoint[] {
+function fakeFollows(state: FakeState): FakeEndpoint[] {
   return [
     fake(followRoutes.list, ({ member, query }) => {
-      const follows = state.events.flatMap(({ id }) => followsOf(member).get(id) ?? []);
+      const follows = state.events.flatMap(({ id }) => member.follows.get(id) ?? []);
       const tallies = follows.map(({ event, outcome }) => ({
         sportId: event.sportId,
         outcome,
@@ -47,14 +44,14 @@ function fakeFollows(state: FakeState, followsOf: FollowsOf): FakeEndpoint[] {
       };
     }),
     fake(followRoutes.ofAnalysis, ({ member, params }) => ({
-      follow: followsOf(member).get(params.id) ?? null,
+      follow: member.follows.get(params.id) ?? null,
     })),
     fake(followRoutes.save, ({ member, body: { analysisId, predictedLabel } }) => {
       const { event, probabilities } = openAnalysis(member, analysedEvent(state, analysisId));
       const chosen = predictedLabel ?? likeliestOutcome(probabilitiesByOutcome(probabilities));
       requireUnstarted(event);
       requireOutcomeOf(event.sportId, chosen);
-      const follow = getOrCreate(followsOf(member), analysisId, (): Follow => ({
+      const follow = getOrCreate(member.follows, analysisId, (): Follow => ({
         id: fixedId(6, state.nextNumber()),
         analysisId,
         event,
@@ -69,23 +66,21 @@ function fakeFollows(state: FakeState, followsOf: FollowsOf): FakeEndpoint[] {
       return { follow };
     }),
     fake(followRoutes.remove, ({ member, params }) => {
-      const follow = [...followsOf(member).values()].find(({ id }) => id === params.id);
+      const follow = [...member.follows.values()].find(({ id }) => id === params.id);
       if (!follow) throw new ApiError("not_found", "There is no such follow.");
       requireUnstarted(follow.event);
-      followsOf(member).delete(follow.analysisId);
+      member.follows.delete(follow.analysisId);
     }),
   ];
 }
 
-function fakeAlertRules({ events }: FakeState, followsOf: FollowsOf): FakeEndpoint[] {
-  const rulesByMember = new Map<FakeMember, AlertRule[]>();
+function fakeAlertRules({ events }: FakeState): FakeEndpoint[] {
   const isKnown = ({ eventId }: AlertRule): boolean =>
     eventId === null || events.some(({ id }) => id === eventId);
 
   return [
     fake(alertRoutes.read, ({ member, query }) => {
-      const rules = rulesByMember.get(member) ?? [];
-      const follows = followsOf(member);
+      const { alertRules: rules, follows } = member;
       const watchedIds = [query.eventId, ...follows.keys(), ...rules.map(({ eventId }) => eventId)];
       const watched = events.filter(({ id }) => watchedIds.includes(id));
       return {
@@ -98,7 +93,7 @@ function fakeAlertRules({ events }: FakeState, followsOf: FollowsOf): FakeEndpoi
     }),
     fake(alertRoutes.save, ({ member, body }) => {
       if (!body.rules.every(isKnown)) throw new ApiError("not_found", "There is no such event.");
-      rulesByMember.set(member, body.rules);
+      member.alertRules = body.rules;
       return body;
     }),
     fake(alertRoutes.registerDevice, () => {}),
@@ -107,11 +102,9 @@ function fakeAlertRules({ events }: FakeState, followsOf: FollowsOf): FakeEndpoi
 
 /** No match is ever played here, so follows stay pending and the inbox stays empty. */
 export function fakeMatchDay(state: FakeState): FakeEndpoint[] {
-  const followsByMember = new Map<FakeMember, Map<string, Follow>>();
-  const followsOf: FollowsOf = (member) => getOrCreate(followsByMember, member, () => new Map());
   return [
-    ...fakeFollows(state, followsOf),
-    ...fakeAlertRules(state, followsOf),
+    ...fakeFollows(state),
+    ...fakeAlertRules(state),
     fake(inboxRoutes.list, () => ({ messages: [], nextCursor: null })),
     fake(inboxRoutes.unread, () => ({ unread: 0 })),
     fake(inboxRoutes.markAllRead, () => {}),

@@ -1,13 +1,13 @@
 import { ApiError } from "@brierly/shared/errors";
 import { planOf } from "@brierly/shared/products";
-import { accountRoutes } from "@brierly/shared/routes/account";
+import { accountRoutes, type AccountExport } from "@brierly/shared/routes/account";
 import { subscriptionRoutes } from "@brierly/shared/routes/subscriptions";
 import type { User } from "@brierly/shared/schemas/user";
 
 import { isInForce, receiptOf, type Purchase } from "../purchases/purchase";
 import { purchaseRoutes } from "../purchases/routes";
 import { fake, type FakeEndpoint } from "./fake-router";
-import type { FakeState } from "./fake-state";
+import type { FakeMember, FakeState } from "./fake-state";
 
 export function entitlementOf(purchase?: Purchase): Pick<User, "tier" | "tierExpiresAt" | "plan"> {
   const plan = purchase && isInForce(purchase) && planOf(purchase.productId);
@@ -19,6 +19,24 @@ export function entitlementOf(purchase?: Purchase): Pick<User, "tier" | "tierExp
     tier: plan.tier,
     tierExpiresAt: receiptOf(purchase).expiresAt,
     plan: { store, productId, period: plan.period, status, willRenew },
+  };
+}
+
+function exportOf(member: FakeMember, events: FakeState["events"]): AccountExport {
+  const { user, alertRules, tickets } = member;
+  const unlocks = [...member.unlockedIds].map((eventId) => ({ eventId }));
+  const follows = [...member.follows].map(([eventId, { predictedLabel, outcome, createdAt }]) => ({
+    eventId,
+    predictedLabel,
+    outcome,
+    createdAt,
+  }));
+  const namedIds = [...unlocks, ...alertRules].map(({ eventId }) => eventId);
+  return {
+    exportedAt: new Date().toISOString(),
+    user,
+    records: { unlocks, follows, alertRules, tickets },
+    events: events.filter(({ id }) => namedIds.includes(id)),
   };
 }
 
@@ -46,12 +64,7 @@ export function fakeMembership({ members, sessions, events, ledger }: FakeState)
     fake(subscriptionRoutes.verify, ({ member, body }) => ({
       user: verify(member.user, body.originalTransactionId),
     })),
-    fake(accountRoutes.export, ({ member: { user, unlockedIds, tickets } }) => ({
-      exportedAt: new Date().toISOString(),
-      user,
-      records: { unlocks: [...unlockedIds].map((eventId) => ({ eventId })), tickets },
-      events: events.filter(({ id }) => unlockedIds.has(id)),
-    })),
+    fake(accountRoutes.export, ({ member }) => exportOf(member, events)),
     fake(accountRoutes.delete, ({ member }) => {
       for (const register of [members, sessions]) {
         for (const [key, holder] of register) if (holder === member) register.delete(key);

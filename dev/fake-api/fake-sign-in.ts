@@ -21,6 +21,8 @@ function newMember(state: FakeState, login: Login, request: SignInRequest): Fake
   };
   return {
     unlockedIds: new Set(),
+    follows: new Map(),
+    alertRules: [],
     tickets: [],
     user: {
       id: fixedId(4, number),

@@ -1,5 +1,7 @@
 import { dayInZone } from "@brierly/shared/rules/days";
+import type { AlertRule } from "@brierly/shared/schemas/alert-rule";
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import type { Follow } from "@brierly/shared/schemas/follow";
 import type { TicketThread } from "@brierly/shared/schemas/ticket";
 import type { User } from "@brierly/shared/schemas/user";
 
@@ -9,6 +11,9 @@ import { sampleEvents } from "./sample-events";
 export interface FakeMember {
   user: User;
   unlockedIds: Set<string>;
+  /** By event. */
+  follows: Map<string, Follow>;
+  alertRules: AlertRule[];
   /** Newest first. */
   tickets: TicketThread[];
 }

@@ -40,5 +40,5 @@ export async function signIn(api: Api, subject: string = randomUUID()) {
 
   const { events } = await call(eventRoutes.list, { query: { date: tomorrow } });
   const analysisIds = events.flatMap((event) => event.analysisId ?? []);
-  return { user, call, events, analysisIds };
+  return { token, user, call, events, analysisIds };
 }
