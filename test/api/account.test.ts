@@ -125,6 +125,29 @@ describe("deleting an account", () => {
     expect(hasGrant(subject)).toBe(false);
     expect(await server.db.selectFrom("appleRevocations").select("id").execute()).toEqual([]);
   });
+
+  it.each(["before", "after"])(
+    "revokes a grant that Apple could not hand over at sign-in, if it is back %s the deletion",
+    async (when) => {
+      const subject = randomUUID();
+      const code = appleGrants.issueCode(subject);
+      appleGrants.interfere(outage);
+      const { token, user } = await signInWithAppleCode(server, subject, code);
+
+      const calls: string[] = [];
+      appleGrants.interfere((context, next) => {
+        calls.push(context.req.path.split("/").at(-1));
+        return next();
+      });
+      if (when === "before") await server.settle();
+      await server.guest.call(accountRoutes.delete, {}, { token });
+      expect(valuesFoundIn(await dumpDatabase(server), [code, subject, user.id])).toEqual([]);
+
+      await server.settle();
+      expect(calls).toEqual(["token", "revoke"]);
+      expect(hasGrant(subject)).toBe(false);
+    },
+  );
 });
 
 it("signs in without keeping a grant when Apple's code is wrong or someone else's", async () => {

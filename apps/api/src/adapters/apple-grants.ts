@@ -9,11 +9,16 @@ import { signAssertion } from "./assertions";
 import { createUpstream, type UpstreamAnswer } from "./upstream";
 
 const tokensSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
-const alreadyRevokedSchema = z.object({ error: z.literal("invalid_grant") });
+/** The code or token is wrong, spent or already revoked. */
+const invalidGrantSchema = z.object({ error: z.literal("invalid_grant") });
 
 /** A member's consent to Sign in with Apple, which Apple requires us to end on deletion. */
 export interface AppleGrants {
-  exchange(clientId: string, code: string): Promise<{ refreshToken: string; subject?: string }>;
+  /** Null when Apple refuses the code. */
+  exchange(
+    clientId: string,
+    code: string,
+  ): Promise<{ refreshToken: string; subject: string } | null>;
   revoke(clientId: string, refreshToken: string): Promise<void>;
 }
 
@@ -46,14 +51,17 @@ export function createAppleGrants(
       const isWebFlow = clientId !== settings.APP_BUNDLE_ID;
       if (isWebFlow && settings.APPLE_RETURN_URL) fields.redirect_uri = settings.APPLE_RETURN_URL;
 
-      const tokens = apple.expect(await post("/auth/token", clientId, fields), tokensSchema);
-      return { refreshToken: tokens.refresh_token, subject: decodeJwt(tokens.id_token).sub };
+      const answer = await post("/auth/token", clientId, fields);
+      if (invalidGrantSchema.safeParse(answer.body).success) return null;
+      const tokens = apple.expect(answer, tokensSchema);
+      const subject = z.string().parse(decodeJwt(tokens.id_token).sub);
+      return { refreshToken: tokens.refresh_token, subject };
     },
 
     async revoke(clientId, refreshToken) {
       const fields = { token: refreshToken, token_type_hint: "refresh_token" };
       const answer = await post("/auth/revoke", clientId, fields);
-      if (!alreadyRevokedSchema.safeParse(answer.body).success) apple.expect(answer, z.unknown());
+      if (!invalidGrantSchema.safeParse(answer.body).success) apple.expect(answer, z.unknown());
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Dependencies } from "../dependencies";
+import { exchangeAppleCode } from "../services/apple-grants";
 import type { JobName, JobPayloads } from "../worker/queue";
 import { checkPurchases } from "./check-purchases";
 import { fanOutAlerts } from "./fan-out-alerts";
@@ -28,6 +29,7 @@ export const jobs: { [Name in JobName]: Job<Name> } = {
   outlooks,
   checkPurchases,
   findRefunds,
+  exchangeAppleCode,
   revokeAppleGrant,
   processUpload,
   prune,

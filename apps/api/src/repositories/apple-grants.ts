@@ -4,6 +4,20 @@ import type { Database, Tables } from "../database/schema";
 
 export type Revocation = Selectable<Tables["appleRevocations"]>;
 
+/** The member cannot be deleted until the transaction ends. */
+export async function holdMemberOfSubject(
+  db: Database,
+  subjectHash: Buffer,
+): Promise<string | undefined> {
+  const member = await db
+    .selectFrom("members")
+    .select("id")
+    .where("subjectHash", "=", subjectHash)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return member?.id;
+}
+
 export async function saveGrant(
   db: Database,
   grant: Insertable<Tables["appleGrants"]>,
@@ -31,6 +45,13 @@ export async function scheduleRevocations(
     .columns(["clientId", "refreshTokenSealed", "createdAt", "dueAt"])
     .expression(grants)
     .execute();
+}
+
+export async function insertRevocation(
+  db: Database,
+  revocation: Insertable<Tables["appleRevocations"]>,
+): Promise<void> {
+  await db.insertInto("appleRevocations").values(revocation).execute();
 }
 
 export function findDueRevocation(db: Database, now: Date): Promise<Revocation | undefined> {

@@ -1,5 +1,7 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from "node:crypto";
 
+import type { AuthProvider } from "@brierly/shared/schemas/user";
+
 import { OperatorError } from "../operator-error";
 import type { KeySettings } from "../settings/keys";
 
@@ -54,4 +56,8 @@ export function createKeyring({ ENCRYPTION_KEYS: keys, LOOKUP_KEY }: KeySettings
 
 export function emailHash(keyring: Keyring, email: string): Buffer {
   return keyring.lookupHash("email", email.trim().toLowerCase());
+}
+
+export function subjectHash(keyring: Keyring, provider: AuthProvider, subject: string): Buffer {
+  return keyring.lookupHash(`${provider} subject`, subject);
 }

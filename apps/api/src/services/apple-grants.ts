@@ -1,20 +1,44 @@
-import type { Identity } from "../adapters/identity-verifier";
-import type { Dependencies } from "../dependencies";
-import { saveGrant } from "../repositories/apple-grants";
+import { MINUTE_MS } from "@brierly/shared/rules/days";
 
-/** Keeps what deletion needs in order to revoke. Signing in goes ahead even if Apple refuses. */
+import type { Dependencies } from "../dependencies";
+import { holdMemberOfSubject, insertRevocation, saveGrant } from "../repositories/apple-grants";
+import { subjectHash } from "../security/keyring";
+import { queueJob, type JobPayloads } from "../worker/queue";
+
+const CODE_LIFE_MS = 5 * MINUTE_MS;
+
+/** The grant goes to the member whom Apple names. If they have left already, it is revoked. */
+export async function exchangeAppleCode(
+  { db, clock, keyring, appleGrants }: Dependencies,
+  { clientId, codeSealed, usableUntil }: JobPayloads["exchangeAppleCode"],
+): Promise<void> {
+  const now = clock.now();
+  if (now.getTime() > usableUntil) return;
+  const tokens = await appleGrants?.exchange(clientId, keyring.open(codeSealed));
+  if (!tokens) return;
+
+  const grant = { clientId, refreshTokenSealed: keyring.seal(tokens.refreshToken) };
+  const subject = subjectHash(keyring, "apple", tokens.subject);
+  await db.transaction().execute(async (transaction) => {
+    const memberId = await holdMemberOfSubject(transaction, subject);
+    if (memberId) await saveGrant(transaction, { ...grant, memberId });
+    else await insertRevocation(transaction, { ...grant, createdAt: now, dueAt: now });
+  });
+}
+
+/** Keeps what deletion needs in order to revoke. If Apple fails, the worker tries again. */
 export async function keepAppleGrant(
-  { db, keyring, logger, appleGrants }: Dependencies,
-  memberId: string,
-  { clientId, subject }: Identity,
+  dependencies: Dependencies,
+  clientId: string,
   authorizationCode: string,
 ): Promise<void> {
+  const { db, clock, keyring, logger } = dependencies;
+  const usableUntil = clock.now().getTime() + CODE_LIFE_MS;
+  const code = { clientId, codeSealed: keyring.seal(authorizationCode), usableUntil };
   try {
-    const grant = await appleGrants?.exchange(clientId, authorizationCode);
-    if (grant?.subject !== subject) return;
-    const refreshTokenSealed = keyring.seal(grant.refreshToken);
-    await saveGrant(db, { memberId, clientId, refreshTokenSealed });
+    await exchangeAppleCode(dependencies, code);
   } catch (error) {
-    logger.warn({ err: error }, "Apple's authorisation code could not be exchanged");
+    logger.warn({ err: error }, "Apple's authorisation code could not be exchanged yet");
+    await queueJob(db, "exchangeAppleCode", code);
   }
 }

@@ -2,7 +2,7 @@ import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/
 
 import type { Dependencies } from "../dependencies";
 import { upsertMember } from "../repositories/members";
-import { emailHash } from "../security/keyring";
+import { emailHash, subjectHash } from "../security/keyring";
 import { keepAppleGrant } from "./apple-grants";
 import { describeMember } from "./profile";
 import { memberOfSession, openSession } from "./sessions";
@@ -21,7 +21,7 @@ export async function signIn(
   const token = await db.transaction().execute(async (transaction) => {
     const memberId = await upsertMember(transaction, {
       authProvider: provider,
-      subjectHash: keyring.lookupHash(`${provider} subject`, subject),
+      subjectHash: subjectHash(keyring, provider, subject),
       subjectSealed: keyring.seal(subject),
       emailHash: email === null ? null : emailHash(keyring, email),
       emailSealed: email === null ? null : keyring.seal(email),
@@ -34,7 +34,7 @@ export async function signIn(
 
   const member = await memberOfSession(dependencies, token);
   if (provider === "apple" && authorizationCode) {
-    await keepAppleGrant(dependencies, member.id, identity, authorizationCode);
+    await keepAppleGrant(dependencies, identity.clientId, authorizationCode);
   }
   return { token, user: describeMember(dependencies, member) };
 }

@@ -3,13 +3,14 @@ import { sql } from "kysely";
 import type { Database } from "../database/schema";
 import type { PurchaseChecks } from "../repositories/purchase-checks";
 
-/** Each job's payload. Payloads hold ids only, never a personal value. */
+/** Each job's payload. None holds a personal value. */
 export interface JobPayloads {
   sweep: Record<string, never>;
   forecast: { poolId: string };
   outlooks: { poolId: string };
   checkPurchases: PurchaseChecks;
   findRefunds: Record<string, never>;
+  exchangeAppleCode: { clientId: string; codeSealed: string; usableUntil: number };
   revokeAppleGrant: Record<string, never>;
   processUpload: { uploadId: string };
   prune: Record<string, never>;
