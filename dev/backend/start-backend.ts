@@ -9,6 +9,7 @@ import type { Environment } from "@brierly/api/settings/environment";
 import { countReadyJobs } from "@brierly/api/worker/queue";
 
 import { startStandIns, type RunningStandIns } from "../stand-ins/start-stand-ins";
+import { askGooglePlay } from "./ask-google-play";
 import { createAdjustableClock, type AdjustableClock } from "./clock";
 import { createDevApp } from "./dev-app";
 import { developmentKeys } from "./keys";
@@ -58,9 +59,14 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     clock,
     apiUrl: () => url,
     purchasesFile: options.purchasesFile,
+    onPlayChange: (purchaseToken) => askGooglePlay(dependencies, purchaseToken),
   });
   const environment = { ...chosen, ...standIns.environment, ...options.overrides };
-  const dependencies = createDependencies(readSettings(environment), clock, options.logger);
+  const dependencies: Dependencies = createDependencies(
+    readSettings(environment),
+    clock,
+    options.logger,
+  );
   const worker = await options.worker(dependencies, environment);
 
   async function drainQueue(): Promise<void> {
@@ -84,8 +90,14 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     await settle();
   }
 
+  /** What was set off before the jump happens before it, as it would if time really passed. */
+  async function finishAndTravelTo(now: string): Promise<void> {
+    await drainQueue();
+    await travelTo(now);
+  }
+
   const { HOST: host, PORT: port } = dependencies.settings;
-  const app = createDevApp(dependencies, standIns.controls, travelTo);
+  const app = createDevApp(dependencies, standIns.controls, finishAndTravelTo);
   const server = await listen(app, { host, port });
   const url: string = `http://${host === "0.0.0.0" ? "127.0.0.1" : host}:${server.port}`;
 

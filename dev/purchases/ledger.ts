@@ -12,6 +12,7 @@ export interface Ledger {
   change(id: string, change: PurchaseChange): Purchase;
   acknowledge(purchase: Purchase): void;
   find(id: string): Purchase | undefined;
+  soldBy(store: Store, id: string): Purchase | undefined;
   all(): Purchase[];
   inForceFor(accountTokens: string[]): Purchase[];
 }
@@ -36,6 +37,7 @@ function newPurchase(order: Order, now: number): Purchase {
   const purchase: Purchase = {
     id: newId(store),
     store,
+    awaitsStore: order.store === undefined,
     productId,
     nextProductId: productId,
     accountToken,
@@ -96,6 +98,12 @@ export function createLedger(clock: { now(): Date }, book?: LedgerBook): Ledger 
     find,
     all,
     acknowledge: (purchase) => void record({ ...purchase, acknowledged: true }),
+
+    soldBy(store, id) {
+      const purchase = find(id);
+      if (purchase?.awaitsStore) return record({ ...purchase, store, awaitsStore: false });
+      return purchase?.store === store ? purchase : undefined;
+    },
 
     buy(order) {
       const earlier = order.replaces ? find(order.replaces) : undefined;

@@ -15,6 +15,8 @@ export type StoreStatus = (typeof storeStatuses)[number];
 export interface Purchase {
   id: string;
   store: Store;
+  /** The order named no store, so it goes to the first that is asked about it. */
+  awaitsStore: boolean;
   productId: string;
   /** Differs from `productId` while a downgrade waits for the next renewal. */
   nextProductId: string;

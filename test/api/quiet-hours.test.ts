@@ -90,3 +90,12 @@ it("sends no summary after a downgrade", async () => {
   await server.travelTo("2027-11-13T07:00:00Z");
   expect(fan.pushes()).toEqual([]);
 });
+
+it("holds a goal that comes just before the development clock jumps to the morning", async () => {
+  const { match, fan } = await sleeperAndMatch("2027-11-14T02:00:00Z");
+  await match.send({ status: "live", scoreHome: 1, scoreAway: 0 });
+
+  const body = JSON.stringify({ now: "2027-11-14T07:00:00Z" });
+  await fetch(`${server.url}/dev/clock`, { method: "POST", body });
+  expect(fan.pushTitles()).toEqual(["During your quiet hours"]);
+});

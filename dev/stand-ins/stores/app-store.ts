@@ -106,8 +106,8 @@ export async function createStandInAppStore(
   service.use(bearerAuth({ verifyToken: (token) => key.accepts(token, claims) }));
   service.get("/:environment/inApps/v1/subscriptions/:id", async (context) => {
     const { environment, id } = context.req.param();
-    const purchase = ledger.find(id);
-    if (purchase?.store !== "apple" || environmentOf(purchase) !== environment) {
+    const purchase = ledger.soldBy("apple", id);
+    if (!purchase || environmentOf(purchase) !== environment) {
       return context.json({ errorCode: 4_040_010, errorMessage: "Transaction id not found." }, 404);
     }
     const last = { originalTransactionId: id, ...(await signedState(purchase, signatory)) };

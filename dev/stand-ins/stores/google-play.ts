@@ -78,8 +78,8 @@ function purchasesApi(ledger: Ledger, accessToken: string): Hono {
   api.use(bearerAuth({ token: accessToken }));
 
   api.get("/subscriptionsv2/tokens/:token", (context) => {
-    const purchase = ledger.find(context.req.param("token"));
-    if (purchase?.store !== "google") return context.json(INVALID_TOKEN, 400);
+    const purchase = ledger.soldBy("google", context.req.param("token"));
+    if (!purchase) return context.json(INVALID_TOKEN, 400);
     return context.json(describe(purchase));
   });
 

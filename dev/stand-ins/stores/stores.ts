@@ -22,6 +22,8 @@ const BUNDLE_ID = "app.brierly";
 export interface StoresContext extends StandInContext {
   /** Where purchases are kept from one run to the next; in memory unless given. */
   purchasesFile?: string;
+  /** Google Play notifies nobody, so after a change by hand the server is made to ask at once. */
+  onPlayChange?: (purchaseToken: string) => Promise<void>;
 }
 
 interface StoreActions {
@@ -44,7 +46,7 @@ function fileBook(file: string): LedgerBook {
   };
 }
 
-function createControls(actions: StoreActions): Hono {
+function createControls(actions: StoreActions, onPlayChange: StoresContext["onPlayChange"]): Hono {
   const { buy, list, change, outage: outageRoute } = purchaseRoutes;
   const controls = new Hono();
 
@@ -59,7 +61,9 @@ function createControls(actions: StoreActions): Hono {
   controls.post(routerPath(change), async (context) => {
     const { id } = parseInput(change.params, context.req.param());
     const body = parseInput(change.body, await context.req.json());
-    return context.json(await actions.change(id, body));
+    const receipt = await actions.change(id, body);
+    if (receipt.store === "google") await onPlayChange?.(id);
+    return context.json(receipt);
   });
   controls.post(outageRoute.path, async (context) => {
     const { down } = parseInput(outageRoute.body, await context.req.json());
@@ -71,7 +75,7 @@ function createControls(actions: StoreActions): Hono {
 
 /** The App Store and Google Play, over one ledger that runs on the development clock. */
 export async function createStores(
-  { clock, apiUrl, purchasesFile }: StoresContext,
+  { clock, apiUrl, purchasesFile, onPlayChange }: StoresContext,
   rsaKeys: GenerateKeyPairResult,
 ): Promise<Stores> {
   const ledger = createLedger(clock, purchasesFile ? fileBook(purchasesFile) : undefined);
@@ -104,7 +108,7 @@ export async function createStores(
   return {
     ...actions,
     service,
-    controls: createControls(actions),
+    controls: createControls(actions, onPlayChange),
     appleSignatory: apple.signatory,
     environment: (serviceUrl) => ({
       APP_BUNDLE_ID: BUNDLE_ID,
