@@ -61,6 +61,21 @@ describe.each(stores)("a purchase from %s", (store) => {
     expect(await tierOf(other)).toBe("free");
   });
 
+  it("can be ordered with no store named, and a change by hand arrives at once", async () => {
+    const member = await server.signIn();
+    const { call } = server.guest;
+    const body = { productId: PRO, accountToken: member.user.accountToken };
+    const receipt = await call(purchaseRoutes.buy, { body });
+    expect((await verify(member, { ...receipt, store })).plan).toMatchObject({ store });
+
+    const params = { id: receipt.originalTransactionId };
+    for (const status of ["grace", "expired", "active", "revoked"] as const) {
+      await call(purchaseRoutes.change, { params, body: { status } });
+      const { records } = await member.call(accountRoutes.export);
+      expect(records.subscriptions).toMatchObject([{ status }]);
+    }
+  });
+
   it("renews without a word from the app", async () => {
     const { member, receipt } = await subscriber(server, store);
     await passTime(server, 70 * DAY_MS);
@@ -155,6 +170,21 @@ describe.each(stores)("a purchase from %s", (store) => {
     );
     expect(outcomes.sort()).toEqual(["pro", "purchase_owned", "purchase_owned", "purchase_owned"]);
   });
+});
+
+it("gives a released App Store purchase to its receipt, however old, and not to its id", async () => {
+  const { member, receipt } = await subscriber(server, "apple");
+  await member.call(accountRoutes.delete);
+  await passTime(server, 32 * DAY_MS);
+  const [guesser, holder] = [await server.signIn(), await server.signIn()];
+
+  const nearMiss = new Date(Date.parse(receipt.expiresAt) + 1000).toISOString();
+  for (const expiresAt of [undefined, null, "soon", nearMiss]) {
+    await expect(verify(guesser, { ...receipt, expiresAt })).rejects.toMatchObject({
+      code: "purchase_owned",
+    });
+  }
+  expect((await verify(holder, receipt)).tier).toBe("pro");
 });
 
 it("gives the highest tier among the subscriptions in force", async () => {

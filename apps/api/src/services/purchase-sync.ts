@@ -1,7 +1,10 @@
 import { ApiError } from "@brierly/shared/errors";
 import { planOf, type Plan } from "@brierly/shared/products";
+import type { Verification } from "@brierly/shared/routes/subscriptions";
 import { idField } from "@brierly/shared/schemas/fields";
 import type { Store, SubscriptionStatus } from "@brierly/shared/schemas/user";
+import { secondsInDay } from "date-fns/constants";
+import { getUnixTime } from "date-fns/getUnixTime";
 
 import type { StoreAdapter, StorePurchase } from "../adapters/stores/store";
 import type { Dependencies } from "../dependencies";
@@ -21,6 +24,11 @@ import { nextCheckTime } from "./purchase-schedule";
 export interface PurchaseReference {
   store: Store;
   transactionId: string;
+}
+
+/** A member and their receipt, which matter only if the purchase turns out to be released. */
+export interface Claim extends Pick<Verification, "expiresAt" | "automatic"> {
+  memberId: string;
 }
 
 interface StoreReading {
@@ -47,6 +55,10 @@ export function requireStore<Adapter extends StoreAdapter>(adapter: Adapter | nu
   throw new ApiError("upstream_unavailable", "Purchases from this store are not set up.");
 }
 
+export function ownedByAnother(): ApiError {
+  return new ApiError("purchase_owned", "This purchase belongs to another account.");
+}
+
 /** The member whose token the purchase carries or, after their deletion, whoever restored it. */
 export async function findOwner(
   { db, keyring }: Dependencies,
@@ -56,6 +68,16 @@ export async function findOwner(
   const token = idField.safeParse(accountToken);
   const holderId = token.success ? await findTokenHolder(db, token.data) : undefined;
   return holderId ?? (await findSubscription(db, purchaseHash(keyring, reference)))?.memberId;
+}
+
+/**
+ * Google's tokens cannot be guessed, but Apple's ids can, so the receipt must also know the second
+ * at which the purchase expires. The day is left out, since it moves with each renewal.
+ */
+function provenClaimant({ reference, purchase }: StoreReading, claim: Claim): string | undefined {
+  const expiryGap = getUnixTime(purchase.expiresAt) - getUnixTime(claim.expiresAt ?? NaN);
+  if (reference.store === "apple" && expiryGap % secondsInDay !== 0) throw ownedByAnother();
+  return claim.automatic ? undefined : claim.memberId;
 }
 
 /** Google may go on calling a purchase active after it was replaced or charged back. */
@@ -106,14 +128,15 @@ async function storeReading(
 function storeForOwner(
   dependencies: Dependencies,
   reading: StoreReading,
-  claimantId: string | undefined,
+  claim: Claim | undefined,
 ): Promise<string | undefined> {
   const { reference, purchase } = reading;
   return dependencies.db.transaction().execute(async (transaction) => {
     const within = { ...dependencies, db: transaction };
     await lockPurchase(transaction, purchaseHash(dependencies.keyring, reference));
 
-    const ownerId = (await findOwner(within, reference, purchase.accountToken)) ?? claimantId;
+    const holderId = await findOwner(within, reference, purchase.accountToken);
+    const ownerId = holderId ?? (claim && provenClaimant(reading, claim));
     if (!ownerId || !(await lockMember(transaction, ownerId))) return undefined;
     await storeReading(within, ownerId, reading);
     return ownerId;
@@ -122,12 +145,12 @@ function storeForOwner(
 
 /**
  * Asks the store about a purchase and stores the answer for its owner. This is the only way in
- * which a subscription is granted. A released purchase goes to `claimantId`, if there is one.
+ * which a subscription is granted. A released purchase goes to whoever claims it with its receipt.
  */
 export async function syncPurchase(
   dependencies: Dependencies,
   reference: PurchaseReference,
-  claimantId?: string,
+  claim?: Claim,
 ): Promise<SyncOutcome> {
   const { db, clock, logger, stores } = dependencies;
   const store = requireStore(stores[reference.store]);
@@ -138,7 +161,7 @@ export async function syncPurchase(
   if (!purchase || !plan) return { known: false };
 
   const reading = { reference, purchase, plan, number, askedAt };
-  const ownerId = await storeForOwner(dependencies, reading, claimantId);
+  const ownerId = await storeForOwner(dependencies, reading, claim);
   if (ownerId) {
     // Until it is acknowledged the purchase is checked every few minutes, which tries again.
     await purchase.acknowledge?.().catch((error: unknown) => {

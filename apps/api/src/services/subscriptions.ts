@@ -10,9 +10,11 @@ import { insertPendingReceipt } from "../repositories/purchase-checks";
 import { retryTime } from "./purchase-schedule";
 import {
   findOwner,
+  ownedByAnother,
   purchaseHash,
   requireStore,
   syncPurchase,
+  type Claim,
   type PurchaseReference,
   type SyncOutcome,
 } from "./purchase-sync";
@@ -21,11 +23,12 @@ import {
 async function syncOrKeep(
   dependencies: Dependencies,
   reference: PurchaseReference,
-  { memberId, mayClaim }: { memberId: string; mayClaim: boolean },
+  memberId: string,
+  claim?: Claim,
 ): Promise<SyncOutcome> {
   const { db, clock, keyring, stores } = dependencies;
   try {
-    return await syncPurchase(dependencies, reference, mayClaim ? memberId : undefined);
+    return await syncPurchase(dependencies, reference, claim);
   } catch (error) {
     if (hasErrorCode(error, "upstream_unavailable") && stores[reference.store]) {
       await insertPendingReceipt(db, {
@@ -41,18 +44,16 @@ async function syncOrKeep(
   }
 }
 
-/** Takes only the store and the id from the receipt: the rest is for the store to say. */
+/** The receipt only says which purchase to ask about: what it grants is for the store to say. */
 export async function verifyPurchase(
   dependencies: Dependencies,
   memberId: string,
-  { store, originalTransactionId: transactionId, automatic }: Verification,
+  { store, originalTransactionId: transactionId, expiresAt, automatic }: Verification,
 ): Promise<void> {
-  const asker = { memberId, mayClaim: !automatic };
-  const outcome = await syncOrKeep(dependencies, { store, transactionId }, asker);
+  const claim = { memberId, expiresAt, automatic };
+  const outcome = await syncOrKeep(dependencies, { store, transactionId }, memberId, claim);
   if (!outcome.known) throw new ApiError("not_found", "The store knows no such purchase.");
-  if (outcome.ownerId && outcome.ownerId !== memberId) {
-    throw new ApiError("purchase_owned", "This purchase belongs to another account.");
-  }
+  if (outcome.ownerId && outcome.ownerId !== memberId) throw ownedByAnother();
 }
 
 /** Notifications repeat and overtake each other, so one is only ever a prompt to ask the store. */
@@ -66,6 +67,6 @@ export async function receiveAppleNotification(
 
   const reference = { store: "apple", transactionId: transaction.originalTransactionId } as const;
   const memberId = await findOwner(dependencies, reference, transaction.appAccountToken);
-  if (memberId) await syncOrKeep(dependencies, reference, { memberId, mayClaim: false });
+  if (memberId) await syncOrKeep(dependencies, reference, memberId);
   await markNotificationHandled(db, id, clock.now());
 }
