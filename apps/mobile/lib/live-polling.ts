@@ -1,5 +1,6 @@
 import type { SportEvent } from "@brierly/shared/schemas/event";
-import { useIsFocused } from "expo-router";
+import { useNavigation } from "expo-router";
+import { startTransition, useEffect, useState } from "react";
 
 import { useNow } from "./clock";
 
@@ -12,6 +13,25 @@ export function isInPlay(event: SportEvent, now: Date): boolean {
   return isDue && new Date(event.startsAt) <= now;
 }
 
+/** Unlike `useIsFocused`, it redraws a covered screen only after the one that covers it. */
+function useIsOnShow(): boolean {
+  const navigation = useNavigation();
+  const [isOnShow, setIsOnShow] = useState(navigation.isFocused);
+
+  useEffect(() => {
+    const check = (): void => startTransition(() => setIsOnShow(navigation.isFocused()));
+    const stopOnFocus = navigation.addListener("focus", check);
+    const stopOnBlur = navigation.addListener("blur", check);
+    check();
+    return () => {
+      stopOnFocus();
+      stopOnBlur();
+    };
+  }, [navigation]);
+
+  return isOnShow;
+}
+
 interface LivePolling<Data> {
   subscribed: boolean;
   refetchInterval: (query: { state: { data: Data | undefined } }) => number | false;
@@ -21,7 +41,7 @@ interface LivePolling<Data> {
 export function useLivePolling<Data>(
   eventsIn: (data: Data) => readonly SportEvent[],
 ): LivePolling<Data> {
-  const subscribed = useIsFocused();
+  const subscribed = useIsOnShow();
   const now = useNow();
   return {
     subscribed,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
 
 import { Figure } from "./figure";
-import { Row, Stack } from "./stack";
-import { Text } from "./text";
+import { colors, fontFamilies, radius } from "./theme";
 
-const pipColors = { W: "accent", D: "draw", L: "danger" } as const;
+const pipColors = { W: colors.accent, D: colors.draw, L: colors.danger };
 
 export type FormResult = keyof typeof pipColors;
 
@@ -17,23 +17,27 @@ export interface Pip {
 export function FormPips({ pips, label }: { pips: readonly Pip[]; label: string }): ReactElement {
   return (
     <Figure label={label}>
-      <Row gap={3}>
+      <View style={styles.pips}>
         {pips.map(({ result, letter }, index) => (
-          <Stack
-            key={index}
-            width={20}
-            height={20}
-            alignItems="center"
-            justifyContent="center"
-            borderRadius="small"
-            backgroundColor={pipColors[result]}
-          >
-            <Text variant="small" fontFamily="bold" color="background" allowFontScaling={false}>
+          <View key={index} style={[styles.pip, { backgroundColor: pipColors[result] }]}>
+            <Text allowFontScaling={false} style={styles.letter}>
               {letter}
             </Text>
-          </Stack>
+          </View>
         ))}
-      </Row>
+      </View>
     </Figure>
   );
 }
+
+const styles = StyleSheet.create({
+  pips: { flexDirection: "row", gap: 3 },
+  pip: {
+    width: 20,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.small,
+  },
+  letter: { color: colors.background, fontFamily: fontFamilies.bold, fontSize: 11, lineHeight: 16 },
+});

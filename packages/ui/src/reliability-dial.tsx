@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { CircularProgressBase } from "react-native-circular-progress-indicator";
 import Svg, { Circle } from "react-native-svg";
 
+import { Deferred } from "./deferred";
 import { Figure } from "./figure";
 import { Stack } from "./stack";
 import { Text } from "./text";
@@ -53,15 +54,17 @@ export function ReliabilityDial({
           <Track size={size} stroke={stroke} />
         </Stack>
         <Stack position="absolute">
-          <CircularProgressBase
-            value={value * SWEEP}
-            radius={size / 2}
-            rotation={-135}
-            activeStrokeColor={colors[color]}
-            activeStrokeWidth={stroke}
-            inActiveStrokeWidth={stroke}
-            inActiveStrokeOpacity={0}
-          />
+          <Deferred>
+            <CircularProgressBase
+              value={value * SWEEP}
+              radius={size / 2}
+              rotation={-135}
+              activeStrokeColor={colors[color]}
+              activeStrokeWidth={stroke}
+              inActiveStrokeWidth={stroke}
+              inActiveStrokeOpacity={0}
+            />
+          </Deferred>
         </Stack>
         <Text variant={small ? "cardTitle" : "heading"} allowFontScaling={false}>
           {value}

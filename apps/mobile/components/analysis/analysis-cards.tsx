@@ -2,6 +2,7 @@ import type { BlockKey } from "@brierly/shared/block-catalogue";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import { sports } from "@brierly/shared/sports";
 import { Footnote } from "@brierly/ui/banner";
+import { Deferred } from "@brierly/ui/deferred";
 import { Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +27,9 @@ function forecastTile(analysis: Analysis, matchup: Matchup): Tile {
   const card = (
     <Stack key="forecast" gap="md">
       <ForecastCard analysis={analysis} matchup={matchup} />
-      <AnalysisActions analysis={analysis} />
+      <Deferred>
+        <AnalysisActions analysis={analysis} />
+      </Deferred>
     </Stack>
   );
   return { card, rows: 6 };

@@ -1,18 +1,18 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 const ITEMS_EACH_FRAME = 2;
 
 /**
- * How many of `total` items to draw: a few more on each frame, so that the top of a long screen
- * opens at once and no frame is slow. Infinity once all have been drawn.
+ * How many of `total` items to draw: the first, then a few more on each frame, so that the top of a
+ * long screen opens at once and no frame is slow. Infinity once all have been drawn.
  */
 export function useGradualCount(total: number): number {
-  const [count, setCount] = useState(ITEMS_EACH_FRAME);
+  const [count, setCount] = useState(1);
 
   useEffect(() => {
     if (count === Infinity) return undefined;
     const next = count >= total ? Infinity : count + ITEMS_EACH_FRAME;
-    const frame = requestAnimationFrame(() => setCount(next));
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(next)));
     return () => cancelAnimationFrame(frame);
   }, [count, total]);
 
