@@ -1,9 +1,9 @@
 import { crestColorOf, initialsOf } from "@brierly/shared/design/crests";
 import type { ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
 
 import { Stack } from "./stack";
-import { Text } from "./text";
-import type { ColorName } from "./theme";
+import { colors, fontFamilies, radius, type ColorName } from "./theme";
 
 interface CrestProps {
   name: string;
@@ -14,25 +14,19 @@ interface CrestProps {
 
 /** Initials on a disc. It is decoration: the name is always written beside it. */
 export function Crest({ name, size = 24, ring }: CrestProps): ReactElement {
+  const fontSize = Math.round(size * 0.38);
   const disc = (
-    <Stack
+    <View
       aria-hidden
-      width={size}
-      height={size}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="pill"
-      backgroundColor={crestColorOf(name)}
+      style={[styles.disc, { width: size, height: size, backgroundColor: crestColorOf(name) }]}
     >
       <Text
-        fontFamily="bold"
-        fontSize={Math.round(size * 0.38)}
-        lineHeight={1.25}
         allowFontScaling={false}
+        style={[styles.initials, { fontSize, lineHeight: fontSize * 1.25 }]}
       >
         {initialsOf(name)}
       </Text>
-    </Stack>
+    </View>
   );
   if (!ring) return disc;
   return (
@@ -53,3 +47,8 @@ export function CrestPair({ home, away }: { home: string; away: string }): React
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  initials: { color: colors.text, fontFamily: fontFamilies.bold, fontVariant: ["tabular-nums"] },
+});

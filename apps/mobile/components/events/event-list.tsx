@@ -63,7 +63,11 @@ interface EventListProps {
 }
 
 const keyOf = (item: ListItem): string => item.key;
-const kindOf = (item: ListItem): string => item.kind;
+
+/** A row is reused for an event of the same status, which needs new words but no new parts. */
+function kindOf(item: ListItem): string {
+  return item.kind === "event" ? item.event.status : item.kind;
+}
 
 export function EventList({
   query,

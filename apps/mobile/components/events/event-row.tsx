@@ -2,11 +2,11 @@ import type { SportEvent } from "@brierly/shared/schemas/event";
 import { Crest } from "@brierly/ui/crest";
 import { useLayout } from "@brierly/ui/layout";
 import { Spinner } from "@brierly/ui/spinner";
-import { Row, Stack } from "@brierly/ui/stack";
 import { Tappable } from "@brierly/ui/tappable";
-import { Text } from "@brierly/ui/text";
+import { colors, fontFamilies, space } from "@brierly/ui/theme";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, Text, View, type TextStyle } from "react-native";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { AccessMark, useEventAccess } from "./event-access";
@@ -23,22 +23,13 @@ interface SideLineProps {
 function SideLine({ withCrest, name, score, otherScore }: SideLineProps): ReactElement {
   const isBehind = score !== null && otherScore !== null && score < otherScore;
   return (
-    <Row gap="sm">
+    <View style={styles.side}>
       {withCrest && <Crest name={name} />}
-      <Text variant="label" lineHeight="17px" flex={1}>
-        {name}
-      </Text>
-      {score !== null && (
-        <Text variant="cardTitle" color={isBehind ? "textMuted" : "text"} flexShrink={0}>
-          {score}
-        </Text>
-      )}
-    </Row>
+      <Text style={styles.name}>{name}</Text>
+      {score !== null && <Text style={[styles.score, isBehind && styles.behind]}>{score}</Text>}
+    </View>
   );
 }
-
-const timeColumn = { width: 68, alignItems: "center" } as const;
-const timeLine = { width: "100%", flexDirection: "row", alignItems: "center", gap: "sm" } as const;
 
 interface EventRowProps {
   event: SportEvent;
@@ -90,10 +81,10 @@ export const EventRow = memo(function EventRow({
       backgroundColor={selected ? "accentTint" : "transparent"}
       onPress={() => onPress(event)}
     >
-      <Stack {...(hasLargeText ? timeLine : timeColumn)}>
+      <View style={hasLargeText ? styles.timeLine : styles.timeColumn}>
         <EventTime event={event} showDay={showDay} />
-      </Stack>
-      <Stack flex={1} gap={isTight ? "md" : "xs"} marginLeft={2} marginRight="md">
+      </View>
+      <View style={[styles.sides, isTight && styles.tightSides]}>
         <SideLine
           withCrest={!isTight}
           name={event.homeName}
@@ -106,7 +97,7 @@ export const EventRow = memo(function EventRow({
           score={event.scoreAway}
           otherScore={event.scoreHome}
         />
-      </Stack>
+      </View>
       {busy ? (
         <Spinner />
       ) : (
@@ -114,4 +105,22 @@ export const EventRow = memo(function EventRow({
       )}
     </Tappable>
   );
+});
+
+const lettering: TextStyle = {
+  color: colors.text,
+  fontFamily: fontFamilies.semibold,
+  fontVariant: ["tabular-nums"],
+};
+
+// A fast scroll redraws a row on every frame, and plain views cost less than styled ones.
+const styles = StyleSheet.create({
+  timeColumn: { width: 68, alignItems: "center" },
+  timeLine: { width: "100%", flexDirection: "row", alignItems: "center", gap: space.sm },
+  sides: { flex: 1, gap: space.xs, marginLeft: 2, marginRight: space.md },
+  tightSides: { gap: space.md },
+  side: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  name: { ...lettering, flex: 1, minWidth: 0, fontSize: 14, lineHeight: 17 },
+  score: { ...lettering, flexShrink: 0, fontSize: 16, lineHeight: 20 },
+  behind: { color: colors.textMuted },
 });

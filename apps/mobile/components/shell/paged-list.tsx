@@ -10,7 +10,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { OfflineStamp, useIsSavedCopy, type WatchedQuery } from "./offline-notes";
+import { PausedWhileHidden } from "./paused-while-hidden";
 import { QueryState } from "./query-state";
+
+/** How far beyond the screen rows are kept drawn, in points. */
+const DRAW_DISTANCE = 250;
 
 interface PagedQuery extends WatchedQuery {
   hasNextPage: boolean;
@@ -71,23 +75,26 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      {...rows}
-      data={items}
-      contentContainerStyle={items.length === 0 ? styles.emptyContent : styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onEndReached={loadMore}
-      onEndReachedThreshold={2}
-      ListHeaderComponent={header ?? stamp}
-      ListFooterComponent={<NextPage query={query} />}
-      ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton} stamp={false}>
-          {() => empty}
-        </QueryState>
-      }
-    />
+    <PausedWhileHidden>
+      <FlashList
+        {...rows}
+        data={items}
+        contentContainerStyle={items.length === 0 ? styles.emptyContent : styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={header ?? stamp}
+        ListFooterComponent={<NextPage query={query} />}
+        ListEmptyComponent={
+          <QueryState query={query} skeleton={skeleton} stamp={false}>
+            {() => empty}
+          </QueryState>
+        }
+      />
+    </PausedWhileHidden>
   );
 }
 

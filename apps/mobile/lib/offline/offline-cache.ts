@@ -57,7 +57,8 @@ export function createOfflineCache(queryClient: QueryClient): OfflineCache {
     const mayHaveChanged = type === "updated" || type === "removed" || type === "observerAdded";
     if (!mayHaveChanged || saveIsQueued) return;
     saveIsQueued = true;
-    void inTurn(save);
+    // Encoding a long list must not lengthen the task that has just read it.
+    setTimeout(() => void inTurn(save));
   });
 
   return {
