@@ -6,5 +6,5 @@ if (Platform.OS === "web") {
   BackHandler.addEventListener = () => ({ remove: () => undefined });
 }
 
-// Deprecation notices from inside the dial's and the dialogs' libraries.
-LogBox.ignoreLogs([/createAnimatedPropAdapter/, /InteractionManager has been deprecated/]);
+// A deprecation notice from inside the dialogs' library.
+LogBox.ignoreLogs([/InteractionManager has been deprecated/]);
