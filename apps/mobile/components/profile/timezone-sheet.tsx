@@ -1,4 +1,5 @@
 import { foldName } from "@brierly/shared/records/names";
+import { formatInZone } from "@brierly/shared/rules/days";
 import { isTimezone } from "@brierly/shared/schemas/fields";
 import { Icon } from "@brierly/ui/icon";
 import { RowContent } from "@brierly/ui/list";
@@ -9,7 +10,6 @@ import { Text } from "@brierly/ui/text";
 import { TextField } from "@brierly/ui/text-field";
 import { FlashList } from "@shopify/flash-list";
 import timezones from "@vvo/tzdb/time-zones-names.json";
-import { formatInTimeZone } from "date-fns-tz";
 import Check from "lucide-react-native/icons/check";
 import Search from "lucide-react-native/icons/search";
 import { useState, type ReactElement } from "react";
@@ -45,7 +45,7 @@ function ZoneRow({ zone, now, selected, onPress }: ZoneRowProps): ReactElement {
         title={timezoneName(zone)}
         subtitle={zone === deviceTimezone() ? t("timezone.device") : undefined}
         color={selected ? "accent" : "text"}
-        value={isTimezone(zone) ? formatInTimeZone(now, zone, "HH:mm") : undefined}
+        value={isTimezone(zone) ? formatInZone(now, zone, "HH:mm") : undefined}
         trailing={<Stack width={20}>{selected && <Icon icon={Check} color="accent" />}</Stack>}
       />
       <Divider />

@@ -1,5 +1,6 @@
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
+import { lightFormat } from "date-fns/lightFormat";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -14,8 +15,13 @@ export function shiftDay(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** The library's own `formatInTimeZone` would bring the whole of date-fns into the app. */
+export function formatInZone(instant: Date, timezone: string, pattern: string): string {
+  return lightFormat(toZonedTime(instant, timezone), pattern);
+}
+
 export function dayInZone(instant: Date, timezone: string): string {
-  return formatInTimeZone(instant, timezone, "yyyy-MM-dd");
+  return formatInZone(instant, timezone, "yyyy-MM-dd");
 }
 
 export function startOfDayInZone(day: string, timezone: string): Date {
