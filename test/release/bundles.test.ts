@@ -24,16 +24,27 @@ const STAND_IN_TEXTS = [
   "brierly.session",
 ];
 
+const settings = {
+  EXPO_PUBLIC_API_URL: API_URL,
+  EXPO_PUBLIC_APPLE_SERVICES_ID: "app.brierly.web",
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: "ios-client",
+  EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: "android-client",
+};
+
 let output: string;
+
+function exportRelease(changes = {}) {
+  // Plain text is quicker to make and to search, and minifying could only take things out.
+  const options = ["--no-bytecode", "--no-minify", "--source-maps", "--output-dir", output];
+  return promisify(execFile)(process.execPath, [EXPO_CLI, "export", ...options], {
+    cwd: APP_FOLDER,
+    env: { ...process.env, ...quietExpo, NODE_ENV: "production", ...settings, ...changes },
+  });
+}
 
 beforeAll(async () => {
   output = await mkdtemp(join(tmpdir(), "brierly-bundles-"));
-  // Plain text is quicker to make and to search, and minifying could only take things out.
-  const options = ["--no-bytecode", "--no-minify", "--source-maps", "--output-dir", output];
-  await promisify(execFile)(process.execPath, [EXPO_CLI, "export", ...options], {
-    cwd: APP_FOLDER,
-    env: { ...process.env, ...quietExpo, NODE_ENV: "production", EXPO_PUBLIC_API_URL: API_URL },
-  });
+  await exportRelease();
 }, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rm(output, { recursive: true, force: true }));
@@ -42,6 +53,18 @@ async function readBundle(platform: string, suffix = "") {
   const { fileMetadata } = JSON.parse(await readFile(join(output, "metadata.json"), "utf8"));
   return readFile(join(output, fileMetadata[platform].bundle + suffix), "utf8");
 }
+
+it(
+  "stops a build with an http address or a missing setting, and names both",
+  async () => {
+    const build = exportRelease({
+      EXPO_PUBLIC_API_URL: "http://api.brierly.test",
+      EXPO_PUBLIC_APPLE_SERVICES_ID: "",
+    });
+    await expect(build).rejects.toThrow(/must be an https address.*EXPO_PUBLIC_APPLE_SERVICES_ID/s);
+  },
+  EXPORT_TIMEOUT_MS,
+);
 
 describe.each(["ios", "android"])("the %s release", (platform) => {
   it("is built from the real services and from no development, test or server file", async () => {

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
-import { z } from "zod";
+
+import { checkReleaseEnvironment } from "./release-environment";
 
 export interface BuildSettings {
   apiUrl: string;
@@ -7,25 +8,14 @@ export interface BuildSettings {
   googleClientId: string;
 }
 
-const clientId = z.string("must be set").min(1, "must be set");
-
-const environmentSchema = z.object({
-  EXPO_PUBLIC_API_URL: z.url({ protocol: /^https$/, error: "must be an https address" }),
-  EXPO_PUBLIC_APPLE_SERVICES_ID: clientId,
-  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: clientId,
-  EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: clientId,
-});
-
 export function readBuildSettings(): BuildSettings {
   // The bundler fills in only variables that are spelt out like this.
-  const { data, error } = environmentSchema.safeParse({
+  const data = checkReleaseEnvironment({
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
     EXPO_PUBLIC_APPLE_SERVICES_ID: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
   });
-  if (error)
-    throw new Error(`Correct apps/mobile/.env and build again.\n${z.prettifyError(error)}`);
 
   return {
     apiUrl: data.EXPO_PUBLIC_API_URL,
