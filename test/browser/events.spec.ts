@@ -61,6 +61,42 @@ test("a tablet shows list and analysis side by side, and keeps both when turned"
   }
 });
 
+test("on a tablet, a guest comes back from signing in to the list and its pane", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1194, height: 834 });
+  await page.goto("/");
+  await page.getByRole("button", { name: "Browse" }).click();
+  await chooseTomorrow(page);
+  await eventRows(page, "Locked").nth(1).click();
+  await signInAsNewMember(page);
+
+  const detail = page.getByRole("region", { name: "Analysis" });
+  await expect(detail.getByRole("button", { name: "Unlock analysis" })).toBeVisible();
+  await expect(eventRows(page, "Locked").nth(1)).toHaveAttribute("aria-current", "true");
+  await expect(page.getByRole("main")).toHaveCount(1);
+  await expect(page.getByRole("navigation").getByRole("tab")).toHaveCount(3);
+});
+
+test("a phone shows all eight days, and a toast leaves the header free", async ({
+  page,
+  openAs,
+}) => {
+  await openAs({ tier: "free" });
+  await expect(page.getByRole("radio", { name: "Wednesday 17 March" })).toBeInViewport({
+    ratio: 1,
+  });
+
+  await chooseTomorrow(page);
+  await page.route("**/unlock", (route) => route.abort());
+  await eventRows(page, "Locked").first().click();
+  const toast = page.getByText("We could not reach Brierly").first();
+  const search = await page.getByRole("button", { name: "Search" }).boundingBox();
+  await expect
+    .poll(async () => (await toast.boundingBox()).y)
+    .toBeGreaterThan(search.y + search.height);
+});
+
 test("a live row follows the score, and is polled only while it is on show", async ({
   page,
   server,

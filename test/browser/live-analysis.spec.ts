@@ -76,6 +76,7 @@ test("an open analysis follows its match through kickoff, a goal, a delay and th
       homeChanceIn(atKickoff),
     );
     await expect(card(page, "Probability timeline")).toContainText("23'Goal, 1–0Nico Adair");
+    await expect(page.getByRole("link", { name: /^Goal, 1–0 Nico Adair/ })).toBeVisible();
     await expect(card(page, "Match stats")).toContainText("7Shots2");
   });
 

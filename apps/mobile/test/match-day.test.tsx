@@ -3,15 +3,12 @@ import { fixedId } from "@brierly/dev/fake-api/sample-events";
 import { createStandInPush } from "@brierly/dev/mobile/stand-ins/push";
 import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { dayInZone, dayNumber } from "@brierly/shared/rules/days";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { press } from "./press";
 import { renderApp } from "./render-app";
 
 const tomorrowsEvent = `/event/${fixedId(dayNumber(dayInZone(new Date(), "UTC")) + 1, 2)}`;
-
-async function press(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 it("opens the locked preview from a push that launched the app, and follows from there", async () => {
   const push = createStandInPush();

@@ -1,14 +1,11 @@
 import { createFakeApi } from "@brierly/dev/fake-api/fake-api";
 import { StandInBilling } from "@brierly/dev/mobile/stand-ins/billing";
 import { onlineManager } from "@tanstack/react-query";
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { yearlySaving } from "../components/paywall/offer";
+import { press } from "./press";
 import { displays, renderApp } from "./render-app";
-
-async function press(name: string | RegExp, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -30,15 +27,15 @@ describe("Paywall", () => {
     await expectText(/It comes with Pro\.$/);
 
     await billing.chooseOutcome("cancel");
-    await press("Buy Pro");
+    await press("button", "Buy Pro");
     await expectText(/^Purchase cancelled/);
 
     await billing.chooseOutcome("failure");
-    await press("Buy Pro");
+    await press("button", "Buy Pro");
     await expectText(/^The purchase did not go through/);
 
     await billing.chooseOutcome("unverified");
-    await press("Buy Pro");
+    await press("button", "Buy Pro");
     await expectText("Paid, and waiting for the store");
 
     onlineManager.setOnline(false);
@@ -55,9 +52,9 @@ describe("Paywall", () => {
     expect(screen.getByRole("button", { name: "Buy Elite" })).toBeDisabled();
 
     onlineManager.setOnline(true);
-    await press("Buy Elite");
-    await press("Continue with Apple");
-    await press("Restore purchases");
+    await press("button", "Buy Elite");
+    await press("button", "Continue with Apple");
+    await press("button", "Restore purchases");
     await expectText(/no active subscription to restore/);
   });
 
@@ -84,14 +81,14 @@ describe("Profile", () => {
   it("asks for notifications, and changes the time zone and the language", async () => {
     await renderApp("/profile", { tier: "elite" });
     await expectText("Priority");
-    await press(/Notifications/);
+    await press("button", /Notifications/);
     await expectText("Allowed");
 
-    await press(/Time zone/);
+    await press("button", /Time zone/);
     fireEvent.changeText(await screen.findByLabelText("Search for a city"), "são paulo");
-    await press(/Sao Paulo/, "radio");
-    await press(/Language/);
-    await press("Español", "radio");
+    await press("radio", /Sao Paulo/);
+    await press("button", /Language/);
+    await press("radio", "Español");
 
     expect(await screen.findByRole("button", { name: /Zona horaria/ })).toHaveTextContent(
       /America\/Sao Paulo/,
@@ -100,15 +97,15 @@ describe("Profile", () => {
 
   it("shares the export, and deletes the account only after DELETE is typed", async () => {
     const { sharing, sessionStore } = await renderApp("/profile", { tier: "starter" });
-    await press(/Export my data/);
+    await press("button", /Export my data/);
     await waitFor(() => expect(sharing.share).toHaveBeenCalled());
     const [[file]] = jest.mocked(sharing.share).mock.calls;
     expect(JSON.parse(file.content).user.email).toBe("test-starter@example.com");
 
-    await press("Delete account");
+    await press("button", "Delete account");
     expect(await screen.findByRole("button", { name: "Delete my account" })).toBeDisabled();
     fireEvent.changeText(screen.getByLabelText("Type DELETE to confirm"), "DELETE");
-    await press("Delete my account");
+    await press("button", "Delete my account");
 
     await expectText("Continue with Apple");
     expect(await sessionStore.read()).toBeNull();

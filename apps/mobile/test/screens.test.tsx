@@ -5,11 +5,8 @@ import { RefreshControl } from "react-native";
 
 import * as eventAccess from "../components/events/event-access";
 import { listItems } from "../components/events/list-items";
+import { press } from "./press";
 import { displays, renderApp } from "./render-app";
-
-async function press(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 describe("Welcome", () => {
   it("leads a new member to Events", async () => {

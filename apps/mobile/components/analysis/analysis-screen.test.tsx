@@ -5,18 +5,15 @@ import { eventRoutes } from "@brierly/shared/routes/events";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import type { Tier } from "@brierly/shared/tiers";
 import { LineChart } from "@brierly/ui/line-chart";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
+import { press } from "../../test/press";
 import { renderApp } from "../../test/render-app";
 
 async function pathOf(api: Api, homeName: string) {
   const { events } = await api.call(eventRoutes.list, { query: {} });
   return `/event/${events.find((event) => event.homeName === homeName)?.id}`;
-}
-
-async function press(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 /** Unlocks the fake's analysis, with changes that may go beyond what this version knows. */
@@ -31,7 +28,7 @@ async function unlockWith(tier: Tier, changesTo: (analysis: Analysis) => object 
     return answer;
   };
   await renderApp(await pathOf(fake, "Alderwick"), { tier, services: { api: { ...fake, call } } });
-  await press("Unlock analysis");
+  await press("button", "Unlock analysis");
   await screen.findByText(/Probabilities are estimates/);
 }
 
@@ -50,7 +47,7 @@ it("gives the forecast, its record and its reasons in words, and explains a metr
   ).toBeOnTheScreen();
   expect(screen.getAllByRole("button", { name: "Upgrade to Pro" })).toHaveLength(3);
 
-  await press("About Season stats");
+  await press("button", "About Season stats");
   expect(await screen.findByText(/average number of goals scored/)).toBeOnTheScreen();
 });
 
@@ -90,7 +87,7 @@ it("counts each side's wins wherever they were played, and unfolds older meeting
 
   expect(screen.getByLabelText("Wins: Alderwick 4, Draws 1, Marrow Vale 1")).toBeOnTheScreen();
   expect(screen.queryByText("0–4")).toBeNull();
-  await press("All 6 meetings");
+  await press("button", "All 6 meetings");
   expect(screen.getByText("0–4")).toBeOnTheScreen();
 });
 
@@ -143,7 +140,7 @@ it("offers no unlock until the analysis is generated", async () => {
 
 it("sends a guest to sign in", async () => {
   await renderApp(await pathOf(createFakeApi(), "Alderwick"));
-  await press("Sign in to unlock");
+  await press("button", "Sign in to unlock");
 
   expect(await screen.findByRole("button", { name: "Continue with Google" })).toBeOnTheScreen();
 });

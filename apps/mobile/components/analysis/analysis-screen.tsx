@@ -1,7 +1,3 @@
-import { useAnalysis } from "@brierly/api-client/analyses";
-import { useEvent } from "@brierly/api-client/events";
-import type { Analysis } from "@brierly/shared/schemas/analysis";
-import type { SportEvent } from "@brierly/shared/schemas/event";
 import { useLayout } from "@brierly/ui/layout";
 import { useMeasuredWidth } from "@brierly/ui/measured-width";
 import { Screen } from "@brierly/ui/screen";
@@ -9,7 +5,6 @@ import { size, space } from "@brierly/ui/theme";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useLivePolling } from "../../lib/live-polling";
 import { BackHeader } from "../shell/back-header";
 import { OfflineStamp } from "../shell/offline-notes";
 import { ErrorState } from "../shell/query-state";
@@ -19,6 +14,7 @@ import { CompetitionBar } from "./header/competition-link";
 import { EventNotice } from "./header/event-notice";
 import { MatchHeader } from "./header/match-header";
 import { UnopenedAnalysis } from "./unopened-analysis";
+import { useEventAnalysis } from "./use-event-analysis";
 
 const TWO_COLUMNS_FROM = 660;
 
@@ -29,12 +25,8 @@ interface AnalysisScreenProps {
 }
 
 function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): ReactElement {
-  const analysisPolling = useLivePolling<{ analysis: Analysis }>((data) => [data.analysis.event]);
-  const analysisQuery = useAnalysis(eventId, analysisPolling);
+  const { eventQuery, analysisQuery } = useEventAnalysis(eventId);
   const analysis = analysisQuery.data?.analysis;
-
-  const eventPolling = useLivePolling<{ event: SportEvent }>((data) => [data.event]);
-  const eventQuery = useEvent(eventId, { ...eventPolling, enabled: !analysis });
   const event = analysis?.event ?? eventQuery.data?.event;
 
   const layout = useLayout();

@@ -6,9 +6,12 @@ import { Text, type TextProps } from "@brierly/ui/text";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { longestWordIn } from "../analysis/wording";
+
 const POSITION_WIDTH = 18;
 /** A narrower display drops the crests, so that names keep their words whole. */
 const CRESTS_FROM = 385;
+const LONGEST_WORD_BESIDE_CREST = 11;
 
 /** A figure or a heading in a column, which widens with the text. */
 export function Cell({ span, ...props }: TextProps & { span: number }): ReactElement {
@@ -33,11 +36,12 @@ export function PlacedTeam({
 }: {
   entry: TableEntry;
 }): ReactElement {
-  const { width, fontScale } = useLayout();
+  const { width, fontScale, isTablet } = useLayout();
+  const fits = isTablet || longestWordIn(name) <= LONGEST_WORD_BESIDE_CREST;
   return (
     <Row flex={1} gap={6} paddingVertical="xs" paddingRight="xs">
       <Cell span={POSITION_WIDTH}>{position}</Cell>
-      {width / fontScale >= CRESTS_FROM && <Crest name={name} size={22} />}
+      {fits && width / fontScale >= CRESTS_FROM && <Crest name={name} size={22} />}
       <Text variant="captionStrong" flex={1}>
         {deducted === 0 ? name : `${name}*`}
       </Text>
