@@ -139,6 +139,29 @@ test("a second account on the same device sees nothing of the first", async ({
   await expect(card(page, "How likely")).toHaveCount(0);
 });
 
+test("a sign-out made offline ends the session and its pushes after a restart", async ({
+  page,
+  server,
+  openAs,
+}) => {
+  await page.addInitScript(() => localStorage.setItem("brierly.push-permission", "granted"));
+  const member = await openAs({ tier: "pro" }, "/profile");
+  const devices = () =>
+    server.db.selectFrom("devices").select("id").where("memberId", "=", member.id).execute();
+  await expect.poll(devices).toHaveLength(1);
+
+  await cutOffServer(page, server);
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("button", { name: "Continue with Apple" })).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem("brierly.push-token"))).toBeNull();
+  await page.goto("about:blank");
+
+  await page.unrouteAll();
+  await page.goto("/");
+  await expect.poll(devices).toHaveLength(0);
+  await expect(member.call(meRoutes.read)).rejects.toMatchObject({ code: "unauthenticated" });
+});
+
 test("a session that the server has ended leads to Welcome", async ({ page, openAs }) => {
   const member = await openAs({ tier: "free" });
   await chooseTomorrow(page);

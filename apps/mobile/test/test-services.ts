@@ -29,6 +29,7 @@ export async function createTestServices({
 }: ViewerOptions = {}): Promise<Services> {
   const api = services?.api ?? createFakeApi();
   let token: string | null = null;
+  let ended: string[] = [];
   if (tier) {
     const body = { ...(await identityFor(api, tier)), locale };
     ({ token } = await api.call(authRoutes.apple, { body }));
@@ -41,6 +42,8 @@ export async function createTestServices({
       read: async () => token,
       write: async (newToken) => void (token = newToken),
       clear: async () => void (token = null),
+      readEnded: async () => ended,
+      writeEnded: async (tokens) => void (ended = [...tokens]),
     },
     push: createStandInPush(),
     sharing: { share: jest.fn(async () => {}) },

@@ -38,6 +38,8 @@ export function createStandInPush(): StandInPush {
       return { token, platform: Platform.OS === "android" ? "android" : "ios" };
     },
 
+    release: () => AsyncStorage.removeItem(TOKEN_KEY),
+
     onReceive(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

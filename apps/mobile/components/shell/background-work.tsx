@@ -2,6 +2,7 @@ import { useConnectivityWatch } from "../../lib/offline/connectivity";
 import { useSavedServerClock } from "../../lib/offline/saved-clock";
 import { usePurchaseWatch } from "../../lib/purchases/use-purchase-watch";
 import { useServices } from "../../lib/services/services";
+import { useSignOutDelivery } from "../../lib/session/sign-outs";
 import { useSessionWatch } from "../../lib/session/use-session-watch";
 import { usePushWatch } from "../../lib/use-push-watch";
 
@@ -11,6 +12,7 @@ export function BackgroundWork(): null {
   useConnectivityWatch(api);
   useSavedServerClock(api);
   useSessionWatch();
+  useSignOutDelivery();
   usePurchaseWatch();
   usePushWatch();
   return null;

@@ -13,6 +13,7 @@ jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
 }));
 jest.mock("expo-notifications/build/PushTokenManager", () => ({
   getDevicePushTokenAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   addListener() {},
 }));
 jest.mock("expo-notifications/build/NotificationPermissionsModule", () => ({
@@ -20,6 +21,9 @@ jest.mock("expo-notifications/build/NotificationPermissionsModule", () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationPresenterModule", () => ({
+  dismissAllNotificationsAsync: jest.fn(),
+}));
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
 function mockEmittingModule() {
@@ -119,4 +123,16 @@ it("reports the tap that launched the app, once", () => {
   stop();
   devicePush.onReceive(listener)();
   expect(listener.mock.calls.flat()).toEqual([{ ...message, opened: true }]);
+});
+
+it("clears the tray on release, even when the token cannot be given up", async () => {
+  const { unregisterForNotificationsAsync } = native("PushTokenManager");
+  unregisterForNotificationsAsync.mockRejectedValue(new Error("SERVICE_NOT_AVAILABLE"));
+
+  await devicePush.release();
+
+  expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(native("NotificationPresenterModule").dismissAllNotificationsAsync).toHaveBeenCalledTimes(
+    1,
+  );
 });

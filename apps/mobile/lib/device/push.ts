@@ -75,6 +75,14 @@ export const devicePush: Push = {
     return native && { token: String(native.data), platform };
   },
 
+  async release() {
+    // Android needs the network to give up its token, which must not keep the tray from clearing.
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
+
   onReceive(listener) {
     Notifications.setNotificationHandler({ handleNotification: async () => whileAppIsOpen });
     const arrivals = Notifications.addNotificationReceivedListener((notification) => {

@@ -25,14 +25,6 @@ function probe(api: Api): void {
   noteReachability(api.call(operationsRoutes.health, {})).catch(() => undefined);
 }
 
-export function whenBackOnline(action: () => void): void {
-  const stopWaiting = onlineManager.subscribe((online) => {
-    if (!online) return;
-    stopWaiting();
-    action();
-  });
-}
-
 export function useOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

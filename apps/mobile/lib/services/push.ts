@@ -19,6 +19,8 @@ export interface Push {
   requestPermission(): Promise<PushPermission>;
   /** Null where the device cannot receive pushes. */
   getToken(): Promise<PushToken | null>;
+  /** Gives up the token and clears what has been shown, so that the next member sees none of it. */
+  release(): Promise<void>;
   /** Returns the way to stop listening. */
   onReceive(listener: (message: PushMessage) => void): () => void;
 }

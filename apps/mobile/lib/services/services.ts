@@ -11,6 +11,9 @@ export interface SessionStore {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
   clear(): Promise<void>;
+  /** The tokens of sessions that have ended here, until the server has been told. */
+  readEnded(): Promise<string[]>;
+  writeEnded(tokens: readonly string[]): Promise<void>;
 }
 
 export interface SharedFile {

@@ -2,11 +2,12 @@ import { UnreachableError, type Api } from "@brierly/api-client/api";
 import { keptOffline } from "@brierly/api-client/hooks";
 import { answerKey } from "@brierly/api-client/keys";
 import { createQueryClient } from "@brierly/api-client/query-client";
+import { purchaseRoutes } from "@brierly/dev/purchases/routes";
 import { ApiError } from "@brierly/shared/errors";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
-import { authRoutes } from "@brierly/shared/routes/auth";
 import { eventRoutes } from "@brierly/shared/routes/events";
 import { meRoutes } from "@brierly/shared/routes/me";
+import { subscriptionRoutes } from "@brierly/shared/routes/subscriptions";
 import { onlineManager } from "@tanstack/react-query";
 import { waitFor } from "@testing-library/react-native";
 
@@ -16,6 +17,7 @@ import { createOfflineCache } from "../offline/offline-cache";
 import { cacheBounds } from "../offline/saved-answers";
 import type { Services } from "../services/services";
 import { createSession } from "./session";
+import { deliverSignOuts } from "./sign-outs";
 
 /** Starts the app's session afresh on the same device. */
 async function launch({ api, sessionStore }: Services) {
@@ -186,6 +188,18 @@ describe("a session", () => {
     },
   );
 
+  it("follows a change of tier that any answer shows", async () => {
+    const services = await createTestServices({ tier: "free" });
+    const { session } = await launch(services);
+    const { token, user } = session.getState();
+    const order = { productId: "brierly.pro.month", accountToken: user.accountToken };
+    const body = await services.api.call(purchaseRoutes.buy, { body: order });
+    await services.api.call(subscriptionRoutes.verify, { body }, { token });
+
+    await session.call(eventRoutes.list, { query: {} });
+    await waitFor(() => expect(session.getState().user.tier).toBe("pro"));
+  });
+
   it("drops an answer that arrives after the account has changed", async () => {
     const services = await createTestServices({ tier: "pro" });
     const { session } = await launch(services);
@@ -203,17 +217,24 @@ describe("a session", () => {
     expect(session.getState().user.tier).toBe("free");
   });
 
-  it("ends at once when offline, and on the server once it can be reached", async () => {
-    const services = await createTestServices({ tier: "pro" });
-    const { session } = await launch(services);
-    const { token } = session.getState();
+  it.each([new UnreachableError(), new ApiError("rate_limited", "Wait.")])(
+    "ends here despite %s, and keeps its token until the server has ended it too",
+    async (error) => {
+      const services = await createTestServices({ tier: "pro" });
+      const { session } = await launch(services);
+      const { token } = session.getState();
 
-    const calls = failCalls(services.api);
-    await session.signOut();
-    expect(await services.sessionStore.read()).toBeNull();
+      const calls = failCalls(services.api, error);
+      await session.signOut();
+      await expect(deliverSignOuts(services)).rejects.toBe(error);
+      expect(await services.sessionStore.read()).toBeNull();
 
-    calls.mockClear().mockResolvedValue(undefined);
-    onlineManager.setOnline(true);
-    expect(calls.mock.calls).toEqual([[authRoutes.signOut, {}, { token }]]);
-  });
+      calls.mockRestore();
+      await deliverSignOuts(services);
+      await expect(services.api.call(meRoutes.read, {}, { token })).rejects.toMatchObject({
+        code: "unauthenticated",
+      });
+      expect(await services.sessionStore.readEnded()).toEqual([]);
+    },
+  );
 });

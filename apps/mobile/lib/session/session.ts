@@ -1,4 +1,4 @@
-import { UnreachableError, type Api } from "@brierly/api-client/api";
+import type { Api } from "@brierly/api-client/api";
 import { forgetEverything, stripToTier } from "@brierly/api-client/cache-rules";
 import { keptOffline } from "@brierly/api-client/hooks";
 import { answerKey } from "@brierly/api-client/keys";
@@ -12,7 +12,7 @@ import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/
 import { tierReaches } from "@brierly/shared/tiers";
 import type { QueryClient } from "@tanstack/react-query";
 
-import { noteReachability, whenBackOnline } from "../offline/connectivity";
+import { noteReachability } from "../offline/connectivity";
 import type { OfflineCache } from "../offline/offline-cache";
 import { recallServerClock } from "../offline/saved-clock";
 import type { SessionStore } from "../services/services";
@@ -90,26 +90,22 @@ export function createSession(parts: SessionParts): Session {
     await Promise.all([switchAccount(null, null), sessionStore.clear()]);
   }
 
-  async function revoke(token: string): Promise<void> {
-    try {
-      await noteReachability(api.call(authRoutes.signOut, {}, { token }));
-    } catch (error) {
-      if (error instanceof UnreachableError) whenBackOnline(() => void revoke(token));
-    }
-  }
-
   function actOnRefusal(error: unknown, route: Route, input: UrlParts): void {
     if (hasErrorCode(error, "unauthenticated")) void forget();
     if (hasErrorCode(error, "tier_required", "quota_exhausted")) {
-      void refreshUser();
       onUpgradeNeeded(error, route, input);
     }
+  }
+
+  function noteTier(tier: string): void {
+    if (state.user && state.user.tier !== tier) void refreshUser();
   }
 
   const call: Call = async (route, input, signal) => {
     const { token } = state;
     try {
-      const answer = await noteReachability(api.call(route, input, { token, signal }));
+      const options = { token, signal, onTier: noteTier };
+      const answer = await noteReachability(api.call(route, input, options));
       // An answer meant for the last account must never reach the next one's cache.
       if (state.token !== token) throw new ApiError("unauthenticated", "The session has ended.");
       return answer;
@@ -153,8 +149,13 @@ export function createSession(parts: SessionParts): Session {
     },
 
     async signOut() {
-      if (state.token !== null) void revoke(state.token);
-      await forget();
+      const { token } = state;
+      try {
+        if (token !== null)
+          await sessionStore.writeEnded([...(await sessionStore.readEnded()), token]);
+      } finally {
+        await forget();
+      }
     },
   };
 }

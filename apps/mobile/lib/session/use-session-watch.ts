@@ -1,25 +1,27 @@
 import { useQuota } from "@brierly/api-client/analyses";
 import { useApiQuery } from "@brierly/api-client/hooks";
 import { meRoutes } from "@brierly/shared/routes/me";
-import { weeklyAllowance } from "@brierly/shared/tiers";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 
 import { useNow } from "../clock";
+import { useServices } from "../services/services";
 import { useSession } from "./session-provider";
 
-function useWelcomeAfterSignOut(): void {
+function useResetAfterSignOut(): void {
   const { signedIn } = useSession();
+  const { push } = useServices();
   const wasSignedIn = useRef(signedIn);
 
   useEffect(() => {
     if (wasSignedIn.current && !signedIn) {
+      void push.release();
       if (router.canDismiss()) router.dismissAll();
       router.replace("/welcome");
     }
     wasSignedIn.current = signedIn;
-  }, [signedIn]);
+  }, [signedIn, push]);
 }
 
 function useRefreshWhen(outOfDate: boolean): void {
@@ -39,8 +41,5 @@ export function useSessionWatch(): void {
 
   useRefreshWhen(hasPassed(quota?.resetsAt));
   useRefreshWhen(hasPassed(user?.tierExpiresAt));
-  useRefreshWhen(
-    user !== undefined && quota !== undefined && quota.limit !== weeklyAllowance[user.tier],
-  );
-  useWelcomeAfterSignOut();
+  useResetAfterSignOut();
 }
