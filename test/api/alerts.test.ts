@@ -157,6 +157,7 @@ it("tells of each change in an injury once, however many of the team's events ar
   const keen = await addFollower(server, first, { kinds: ["injury"] });
   await keen.follow(second);
   const casual = await addFollower(server, second, { kinds: ["injury"] });
+  const spanish = await addFollower(server, second, { kinds: ["injury"] }, { locale: "es" });
 
   for (const status of ["out", "out", "doubtful", "cleared"] as const) {
     const injury = { playerName: "Teo Marchand", teamName: homeName, reason: "Hamstring", status };
@@ -174,6 +175,7 @@ it("tells of each change in an injury once, however many of the team's events ar
     body: `Reason: Hamstring. Ahead of ${homeName} v ${second.away}.`,
     path: `/event/${second.id}`,
   });
+  expect((await spanish.inbox())[0].body).toContain("Isquiotibiales");
 });
 
 describe("with files alone", () => {

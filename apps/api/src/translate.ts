@@ -1,14 +1,16 @@
 import enMessages from "@brierly/locales/en/messages.json" with { type: "json" };
 import enPages from "@brierly/locales/en/pages.json" with { type: "json" };
+import enTerms from "@brierly/locales/en/terms.json" with { type: "json" };
 import esMessages from "@brierly/locales/es/messages.json" with { type: "json" };
 import esPages from "@brierly/locales/es/pages.json" with { type: "json" };
+import esTerms from "@brierly/locales/es/terms.json" with { type: "json" };
 import type { Language } from "@brierly/shared/languages";
 import { createInstance } from "i18next";
 
 /** The namespaces that the server writes in. */
 export const resources = {
-  en: { messages: enMessages, pages: enPages },
-  es: { messages: esMessages, pages: esPages },
+  en: { messages: enMessages, pages: enPages, terms: enTerms },
+  es: { messages: esMessages, pages: esPages, terms: esTerms },
 };
 
 /** Takes a key as `namespace:path`, and returns plain text: escaping is for whoever embeds it. */

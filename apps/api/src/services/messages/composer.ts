@@ -9,7 +9,7 @@ import type { Message } from "@brierly/shared/schemas/message";
 import type { Storage } from "../../dependencies";
 import { findAlerts, type Alert } from "../../repositories/alerts";
 import type { StoredMessage } from "../../repositories/inbox";
-import { translatorFor, type Translate } from "../../translate";
+import { resources, translatorFor, type Translate } from "../../translate";
 import { isUnlockInForce, weekOf, type WeekKeeper } from "../quota";
 import type { MessageContent } from "./content";
 import { wordMessage } from "./wording";
@@ -86,7 +86,12 @@ export async function composerFor(
         kind: content.kind,
         path,
         followOutcome,
-        ...wordMessage(content, { t: messageTranslator(language), forecast, followOutcome }),
+        ...wordMessage(content, {
+          t: messageTranslator(language),
+          injuryTerms: resources[language].terms.injury,
+          forecast,
+          followOutcome,
+        }),
       }),
     );
   }

@@ -1,6 +1,7 @@
 import type { Outcome } from "@brierly/shared/outcomes";
 import { likeliestOutcome, wholePercentages } from "@brierly/shared/rules/percentages";
 import { mostMovedOutcome } from "@brierly/shared/rules/shifts";
+import { translateTerm, type Glossary } from "@brierly/shared/rules/source-terms";
 import type { FollowOutcome } from "@brierly/shared/schemas/follow";
 import { sports } from "@brierly/shared/sports";
 
@@ -23,6 +24,7 @@ export interface Wording {
 export interface Telling {
   /** Takes keys of the `messages` namespace. */
   t: Translate;
+  injuryTerms: Glossary;
   /** Null for someone who may not see it. */
   forecast: AlertForecast | null;
   followOutcome: FollowOutcome | null;
@@ -131,7 +133,8 @@ function wordAlert(content: AlertContent, telling: Telling): Wording {
     case "injury":
       return worded(
         t(`injury.${content.status}`, { name: content.player }),
-        content.reason && t("injury.reason", { reason: content.reason }),
+        content.reason &&
+          t("injury.reason", { reason: translateTerm(telling.injuryTerms, content.reason) }),
         t("injury.ahead", about),
       );
     case "shift":
