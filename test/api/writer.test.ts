@@ -1,5 +1,7 @@
 import { loadPoolMatches } from "@brierly/api/repositories/pool-history";
+import { lockSports } from "@brierly/api/repositories/write-locks";
 import { shiftDay } from "@brierly/shared/rules/days";
+import { sql } from "kysely";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
@@ -48,6 +50,20 @@ describe("an import", () => {
     const failing = { onPools: () => Promise.reject(new Error("The queue is full.")) };
     await expect(write(season(teams), { reactions: [failing] })).rejects.toThrow("queue");
     expect([await events(), await participants()]).toEqual([[], []]);
+  });
+
+  test("foretells an import in a dry run, while another writer holds every lock", async () => {
+    await write(season(teams).slice(0, 6));
+    const repeated = Array(1000).fill(match("2027-02-01 Alderwick 1-0 Quarry Lane"));
+    const records = [...season(teams), ...repeated, match("2027-02-01 Alderwick 3-3 Quarry Lane")];
+
+    const foretold = await server.db.transaction().execute(async (other) => {
+      await lockSports(other, ["football"], "alone");
+      await sql`lock events, competitions, participants in exclusive mode`.execute(other);
+      return write(records, { dryRun: true });
+    });
+    expect(foretold).toMatchObject({ added: 7, unchanged: 6, conflicts: 1 });
+    expect(await write(records)).toEqual(foretold);
   });
 
   test("asks about another source's names once, and remembers the answers", async () => {

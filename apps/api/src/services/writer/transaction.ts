@@ -28,11 +28,3 @@ export async function inWriteTransaction<Result>(
     }
   }
 }
-
-/** Does the work for its answer alone, and undoes what it wrote. */
-export async function rehearse<Result>(transaction: Database, work: Work<Result>): Promise<Result> {
-  await sql`savepoint rehearsal`.execute(transaction);
-  const result = await work(transaction);
-  await sql`rollback to savepoint rehearsal`.execute(transaction);
-  return result;
-}

@@ -1,9 +1,7 @@
 import { emptyReading } from "@brierly/importers/reading";
 import type { Channel } from "@brierly/importers/resolution/channel";
-import { FirstMeetings } from "@brierly/importers/resolution/events/first-meetings";
 import { toInjuryReport, toPlayerRating } from "@brierly/importers/resolution/injuries";
 import { Ledger } from "@brierly/importers/resolution/ledger";
-import type { Survey } from "@brierly/importers/resolution/names/survey";
 import { placeMatches, type Placement } from "@brierly/importers/resolution/place-matches";
 import { refuse } from "@brierly/importers/resolution/refusal";
 import type { NameOptions } from "@brierly/importers/resolution/resolve-names";
@@ -12,21 +10,16 @@ import type { PlayerRating } from "@brierly/shared/records/match";
 import type { SourceBatch, SourceMatch } from "@brierly/shared/records/source";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
-import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
-import { analyseEvents, findCandidateEvents } from "../../repositories/event-records";
 import type { Reaction } from "../changes/change";
 import { reactions } from "../changes/reactions";
 import { Aftermath } from "./aftermath";
-import { inWriteTransaction, rehearse } from "./transaction";
-import { writeEvents } from "./write-events";
-import { writeInjuries, type GivenReport } from "./write-injuries";
-import { writeNames } from "./write-names";
-import { writeRatings } from "./write-ratings";
+import { openForDryRun, openForWriting, type Destination } from "./destinations";
+import { inWriteTransaction } from "./transaction";
+import type { GivenReport } from "./write-injuries";
 
 /** About how much of an import's time the first pass takes. */
 const CHECKING_SHARE = 0.1;
-const ROWS_WORTH_ANALYSING = 10_000;
 
 export interface WriteProgress {
   phase: "checking" | "writing";
@@ -37,7 +30,7 @@ export interface WriteProgress {
 export interface WriteOptions extends NameOptions {
   channel: Channel;
   skipBadRows?: boolean;
-  /** Reports what would happen, and keeps none of it. */
+  /** Reports what would happen, and neither writes nor locks anything. */
   dryRun?: boolean;
   onProgress?(progress: WriteProgress): void;
   /** The product's own unless given. */
@@ -77,29 +70,23 @@ async function* matchesOf(
 }
 
 async function write(
-  aftermath: Aftermath,
-  survey: Survey,
+  destination: Destination,
   readings: Readings,
   options: WriteOptions,
 ): Promise<ImportReport> {
-  const { db, channel } = aftermath.context;
-  const { resolution, absorbedPools } = await writeNames(aftermath.context, survey, options);
+  const { resolution, events } = destination;
   const { identities } = resolution;
-  const ledger = new Ledger(survey.matchRecords);
+  const { channel, skipBadRows } = options;
+  const ledger = new Ledger(identities.survey.matchRecords);
   ledger.enterNames(resolution);
 
   const aside: SideRecords = { injuries: [], ratings: [] };
-  const firstMeetings = new FirstMeetings(identities);
-  const placement = { identities, channel, ledger, skipBadRows: options.skipBadRows };
-  await placeMatches(placement, matchesOf(readings, placement, aside, options), {
-    find: (lookups) => findCandidateEvents(db, lookups, firstMeetings),
-    save: (writes) => writeEvents(aftermath, identities.directory, writes),
-  });
+  const placement = { identities, channel, ledger, skipBadRows };
+  await placeMatches(placement, matchesOf(readings, placement, aside, options), events);
 
-  const injuries = await writeInjuries(aftermath, aside.injuries);
-  const playerRatings = await writeRatings(aftermath, identities.directory, aside.ratings);
-  if (ledger.report.added >= ROWS_WORTH_ANALYSING && !options.dryRun) await analyseEvents(db);
-  await aftermath.finish(absorbedPools);
+  const injuries = await destination.takeInjuries(aside.injuries);
+  const playerRatings = await destination.takeRatings(aside.ratings);
+  await destination.finish?.(ledger.report);
   return { ...ledger.report, injuries, playerRatings };
 }
 
@@ -119,12 +106,12 @@ export async function writeRecords(
     onProgress: (checked) => onProgress?.({ phase: "checking", share: checked * CHECKING_SHARE }),
   });
 
-  function work(transaction: Database): Promise<ImportReport> {
+  return inWriteTransaction(db, async (transaction) => {
+    if (dryRun) return write(await openForDryRun(transaction, survey, options), read(), options);
     const context = { db: transaction, now: clock.now(), channel };
-    const aftermath = new Aftermath(context, dryRun ? [] : (options.reactions ?? reactions));
-    return write(aftermath, survey, read(), options);
-  }
-  return inWriteTransaction(db, dryRun ? (transaction) => rehearse(transaction, work) : work);
+    const aftermath = new Aftermath(context, options.reactions ?? reactions);
+    return write(await openForWriting(aftermath, survey, options), read(), options);
+  });
 }
 
 export function writeBatch(

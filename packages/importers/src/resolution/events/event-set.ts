@@ -38,6 +38,10 @@ export class EventSet {
     for (const ref of refs) this.putRef(ref);
   }
 
+  get size(): number {
+    return this.byId.size;
+  }
+
   all(): EventRecord[] {
     return [...this.byId.values()];
   }
@@ -82,6 +86,16 @@ export class EventSet {
     const formerIds = formerDate ? rivalry.idsByDay.get(dayNumber(formerDate)) : undefined;
     formerIds?.splice(formerIds.indexOf(id), 1);
     getOrCreate(rivalry.idsByDay, dayNumber(date), () => []).push(id);
+  }
+
+  /** Takes in the other set's events and source ids, except where it has its own. */
+  fillFrom(other: EventSet): void {
+    for (const event of other.all()) {
+      if (!this.byId.has(event.id)) this.put(event);
+    }
+    for (const [ref, id] of other.idsByRef) {
+      if (!this.idsByRef.has(ref)) this.idsByRef.set(ref, id);
+    }
   }
 
   private putRef({ sportId, source, ref, eventId }: EventRef): void {
