@@ -1,3 +1,4 @@
+import { findEventRecords } from "@brierly/api/repositories/event-records";
 import { ingestFeed } from "@brierly/api/services/ingest";
 import { queueJob } from "@brierly/api/worker/queue";
 import { signInStaff, testStaff } from "@brierly/dev/test-staff";
@@ -9,6 +10,7 @@ import { sql } from "kysely";
 import { beforeEach, expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
+import { smallLeague } from "../support/small-league";
 import { sportsDataOf } from "../support/sports-data";
 
 const server = await serverForFile({ settings: { PUSH_GATEWAY_URL: undefined } });
@@ -99,6 +101,30 @@ it("takes a live score, a red card, a shootout and a correction", async () => {
   const corrected = await edit(event, { scoreHome: 3 });
   expect(corrected.event).toMatchObject({ scoreHome: 3, scoreAway: 2, ending: null });
   expect(await lastDeed()).toBe("Oakhollow v Río Brackwater: finished 3–2 (was finished 2–2)");
+});
+
+it("withdraws a red card that the feed sent, and keeps the other incidents", async () => {
+  const league = smallLeague(server, "Vale League", ["Oakhollow", "Brackwater"]);
+  const incidents = [
+    { kind: "goal", side: "home", minute: 10, player: "Ada Quill", assist: "Bo Renner" },
+    { kind: "red-card", side: "away", minute: 20, player: "Cy Tamblin" },
+    { kind: "red-card", side: "away", minute: 30, player: "Dov Ulster" },
+  ];
+  const match = league.fixture("sent off", -1, {
+    status: "finished",
+    scoreHome: 1,
+    scoreAway: 0,
+    incidents,
+  });
+  await league.send(match);
+  const id = await league.idOf(match);
+  const stored = async () => (await findEventRecords(server.db, [id]))[0].details.incidents;
+  const [reported, people] = [await stored(), await sportsDataOf(server).participants()];
+
+  expect((await edit({ id }, { away: { redCards: 1 } })).play.away.redCards).toBe(1);
+  await league.send(match);
+  expect(await stored()).toEqual(reported.slice(0, 2));
+  expect(await sportsDataOf(server).participants()).toEqual(people);
 });
 
 it("refuses a result that contradicts itself", async () => {

@@ -13,6 +13,7 @@ import type {
   SourceMatch,
   SourceName,
 } from "@brierly/shared/records/source";
+import { keepRedCardsUpTo } from "@brierly/shared/rules/red-cards";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 import type { SportId } from "@brierly/shared/sports";
 
@@ -130,6 +131,19 @@ function keepingEnding({ details }: EventRecord, edit: EventEdit): EventEdit {
   };
 }
 
+/** A count below the red cards that were reported one by one takes back the latest of those. */
+function incidentsAfter({ details }: EventRecord, edit: EventEdit): SourceMatch["incidents"] {
+  const counts = { home: edit.home?.stats?.redCards, away: edit.away?.stats?.redCards };
+  const reported = details.incidents ?? [];
+  const standing = keepRedCardsUpTo(reported, counts);
+  if (standing.length === reported.length) return undefined;
+  return standing.map(({ player, assist, ...incident }) => ({
+    ...incident,
+    player: player === undefined ? undefined : toName({ id: player }),
+    assist: assist === undefined ? undefined : toName({ id: assist }),
+  }));
+}
+
 function editedMatch(
   event: EventRecord,
   { scoreHome, scoreAway, ...edit }: EventEdit,
@@ -153,6 +167,7 @@ function editedMatch(
     ...staff,
     status,
     ref: event.id,
+    incidents: incidentsAfter(event, edit),
     sportId: event.sportId,
     competition: toName({ id: event.competitionId }),
     home: { ...toName({ id: event.homeId }), ...edit.home, score: score.scoreHome },
