@@ -33,7 +33,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     begin
       raise exception 'the audit log cannot be altered';
     end $$;
-    create trigger audit_entries_frozen before update or delete on audit_entries
+    create trigger audit_entries_frozen before update or delete or truncate on audit_entries
       execute function refuse_audit_change();
 
     create table tickets (
