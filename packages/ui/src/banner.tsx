@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Card } from "./card";
 import { Icon, type IconShape } from "./icon";
+import { useLayout } from "./layout";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
 import { tones, type Tone } from "./theme";
@@ -22,6 +23,7 @@ interface BannerProps {
 
 export function Banner(props: BannerProps): ReactElement {
   const { tone = "neutral", icon, title, besideTitle, message, action, children } = props;
+  const { hasLargeText } = useLayout();
   return (
     <Card
       tone={tone}
@@ -48,8 +50,9 @@ export function Banner(props: BannerProps): ReactElement {
           </Text>
         )}
         {children && <Stack alignItems="flex-start">{children}</Stack>}
-      </Stack>
-      {action && <Stack maxWidth="45%">{action}</Stack>}
+        {action && hasLargeText && <Stack alignItems="flex-start">{action}</Stack>}
+      </Stack>{" "}
+      {action && !hasLargeText && <Stack maxWidth="45%">{action}</Stack>}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ export function BarHeader({
       <Row minWidth="touch">{leading}</Row>
       <Stack flex={1}>
         {title !== undefined && (
-          <Heading level={1} textAlign="center">
+          <Heading level={1} textAlign="center" maxFontSizeMultiplier={1.4}>
             {title}
           </Heading>
         )}

@@ -60,18 +60,17 @@ function ShareFigure({ outcome, percent }: OutcomeShare): ReactElement {
   );
 }
 
-/** The large figures with their bar, read out as one sentence. */
-export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
-  const nameSize = useLayout().isNarrow ? { fontSize: 11, letterSpacing: -0.5 } : {};
-  const reading = shares.map(({ label, percent }) => `${label} ${percent}%`).join(", ");
+function FigureColumns({ shares }: SharesProps): ReactElement {
+  const { isNarrow } = useLayout();
+  const nameSize = isNarrow ? { fontSize: 11, letterSpacing: -0.5 } : {};
   return (
-    <Figure label={reading}>
+    <Stack marginBottom="md">
       <Row>
         {shares.map((share) => (
           <ShareFigure key={share.outcome} {...share} />
         ))}
       </Row>
-      <Row alignItems="flex-start" gap="xs" marginBottom="md">
+      <Row alignItems="flex-start" gap={isNarrow ? "xs" : "md"}>
         {shares.map(({ outcome, label }) => (
           <Text
             key={outcome}
@@ -84,6 +83,36 @@ export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
           </Text>
         ))}
       </Row>
+    </Stack>
+  );
+}
+
+function FigureLines({ shares }: SharesProps): ReactElement {
+  return (
+    <Stack gap="sm" marginBottom="md">
+      {shares.map(({ outcome, label, percent }) => (
+        <Row key={outcome} gap="sm" justifyContent="space-between">
+          <Text variant="caption" color="textSoft">
+            {label}
+          </Text>
+          <Text
+            variant="heading"
+            color={figureLooks[outcome].color}
+            flexShrink={0}
+          >{`${percent}%`}</Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+/** The large figures with their bar, read out as one sentence. */
+export function ProbabilityFigures({ shares }: SharesProps): ReactElement {
+  const Figures = useLayout().hasLargeText ? FigureLines : FigureColumns;
+  const reading = shares.map(({ label, percent }) => `${label} ${percent}%`).join(", ");
+  return (
+    <Figure label={reading}>
+      <Figures shares={shares} />
       <ProbabilityBar shares={shares} />
     </Figure>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { CircularProgressBase } from "react-native-circular-progress-indicator";
+import { useReducedMotion } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
 import { Deferred } from "./deferred";
@@ -46,6 +47,7 @@ export function ReliabilityDial({
   small,
 }: ReliabilityDialProps): ReactElement {
   const size = small ? 48 : 64;
+  const isStill = useReducedMotion();
   const stroke = small ? 5 : 7;
   return (
     <Figure label={label}>
@@ -56,6 +58,7 @@ export function ReliabilityDial({
         <Stack position="absolute">
           <Deferred>
             <CircularProgressBase
+              initialValue={isStill ? value * SWEEP : 0}
               value={value * SWEEP}
               radius={size / 2}
               rotation={-135}

@@ -1,4 +1,5 @@
 import { Crest } from "@brierly/ui/crest";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -26,9 +27,16 @@ export function NamedLink({
   crest,
   crestIsOptional,
 }: NamedLinkProps): ReactElement {
+  const { hasLargeText } = useLayout();
   const hidesCrest = useIsCramped() && crestIsOptional;
   return (
-    <PageLink page={page} id={id} flex={1} paddingVertical="sm">
+    <PageLink
+      page={page}
+      id={id}
+      flex={1}
+      minWidth={hasLargeText ? "100%" : "touch"}
+      paddingVertical="sm"
+    >
       <Row gap="md">
         {!hidesCrest && <Crest name={crest} size={28} />}
         <Stack flex={1}>

@@ -1,3 +1,4 @@
+import { useLayout } from "@brierly/ui/layout";
 import { Row } from "@brierly/ui/stack";
 import { Tappable } from "@brierly/ui/tappable";
 import { Text } from "@brierly/ui/text";
@@ -17,6 +18,7 @@ interface DayCellProps {
 function DayCell({ day, selected, onPress }: DayCellProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { hasLargeText } = useLayout();
   const isToday = day === format.today;
   const fullDay = format.date(day, "fullDay");
   return (
@@ -27,7 +29,7 @@ function DayCell({ day, selected, onPress }: DayCellProps): ReactElement {
       minHeight={52}
       alignItems="center"
       justifyContent="center"
-      paddingHorizontal={2}
+      paddingHorizontal={hasLargeText ? "sm" : 2}
       flexGrow={1}
       borderRadius="control"
       borderWidth={1}

@@ -45,7 +45,9 @@ export function ListAndDetail({ events, children }: ListAndDetailProps): ReactEl
   const { isTablet } = useLayout();
   const [selectedId, select] = useState<string>();
 
-  const firstEvent = events?.pages[0]?.events[0];
+  const listed = events?.pages[0]?.events ?? [];
+  const firstEvent =
+    listed.find(({ status }) => status === "live" || status === "scheduled") ?? listed[0];
   if (isTablet && selectedId === undefined && firstEvent) select(firstEvent.id);
 
   return (

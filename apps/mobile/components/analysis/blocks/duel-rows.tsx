@@ -1,6 +1,7 @@
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { DuelRow, NumberFormat } from "@brierly/shared/schemas/blocks";
 import { Figure } from "@brierly/ui/figure";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -92,7 +93,8 @@ export function DuelLine({ row, look, matchup }: DuelLineProps): ReactElement {
   const written = { home: figure(row.home, row.format), away: figure(row.away, row.format) };
   const leader = look === "bars" && written.home !== written.away ? leaderOf(row) : null;
   const hasDetails = row.homeDetail !== undefined || row.awayDetail !== undefined;
-  const isNameAbove = useIsCramped() && hasDetails;
+  const { hasLargeText } = useLayout();
+  const isNameAbove = useIsCramped() && (hasDetails || hasLargeText);
 
   function readingOf(side: Side): string {
     const detail = row[`${side}Detail`];

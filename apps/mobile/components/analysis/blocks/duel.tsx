@@ -19,7 +19,7 @@ function SideNames({ matchup }: { matchup: Matchup }): ReactElement {
     <Row gap="md" marginTop={-2} marginBottom={-10}>
       {sides.map((side) => (
         <PageLink key={side} page={sidePage(matchup.sportId)} id={matchup.ids[side]} flex={1}>
-          <Row gap="sm" flexDirection={side === "home" ? "row" : "row-reverse"}>
+          <Row gap="sm" paddingVertical={6} flexDirection={side === "home" ? "row" : "row-reverse"}>
             <Crest name={matchup.names[side]} />
             <Text variant="captionStrong" textAlign={side === "home" ? "left" : "right"}>
               {matchup.names[side]}

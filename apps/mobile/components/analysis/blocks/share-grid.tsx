@@ -3,6 +3,7 @@ import type { GridBlock } from "@brierly/shared/schemas/blocks";
 import { sports } from "@brierly/shared/sports";
 import { ChartLegend, type LegendItem } from "@brierly/ui/chart-marks";
 import { Figure } from "@brierly/ui/figure";
+import { useLayout } from "@brierly/ui/layout";
 import type { OutcomeShare } from "@brierly/ui/probability";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
@@ -19,13 +20,15 @@ interface ModelRowProps {
 }
 
 function ModelRow({ name, shares, isShown }: ModelRowProps): ReactElement {
+  const { hasLargeText } = useLayout();
+
   return (
     <Figure label={`${name}: ${describeShares(shares)}`}>
-      <Row gap={2}>
+      <Row flexWrap="wrap" gap={2}>
         <Text
           variant={isShown ? "captionStrong" : "caption"}
           color={isShown ? "text" : "textSoft"}
-          width="37%"
+          width={hasLargeText ? "100%" : "37%"}
         >
           {name}
         </Text>

@@ -1,5 +1,6 @@
 import { reliabilityBand } from "@brierly/shared/rules/reliability-bands";
 import type { TrackRecord } from "@brierly/shared/schemas/analysis";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { TFunction } from "i18next";
@@ -37,11 +38,12 @@ export function ReliabilityPanel({ index, record, live }: ReliabilityPanelProps)
   const { t } = useTranslation("analysis");
   const { t: common } = useTranslation();
   const format = useFormat();
+  const { hasLargeText } = useLayout();
   const band = common(`reliability.${reliabilityBand(index)}`);
   return (
-    <Row gap="md" padding="md" borderRadius="control" backgroundColor="raised">
+    <Row flexWrap="wrap" gap="md" padding="md" borderRadius="control" backgroundColor="raised">
       <Reliability index={index} />
-      <Stack flex={1} gap={2}>
+      <Stack flex={1} minWidth={hasLargeText ? "100%" : 0} gap={2}>
         <Row gap="sm" justifyContent="space-between">
           <Text variant="label">{live ? t("reliability.preMatch", { band }) : band}</Text>
           <HelpButton

@@ -24,7 +24,7 @@ export function CompetitionBar({ event }: { event: SportEvent }): ReactElement {
     <Row gap="xs" minHeight={56} padding="xs" justifyContent="space-between">
       <BackButton />
       <PageLink page="competition" id={event.competitionId}>
-        <Heading level={1} textAlign="center">
+        <Heading level={1} textAlign="center" maxFontSizeMultiplier={1.4}>
           {event.competition}
         </Heading>
         {stage !== "" && (

@@ -2,6 +2,7 @@ import type { Side } from "@brierly/shared/outcomes";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { Card } from "@brierly/ui/card";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 
@@ -20,6 +21,7 @@ interface MatchHeaderProps {
 
 export function MatchHeader(props: MatchHeaderProps): ReactElement {
   const { event, analysis, wide, withCompetition } = props;
+  const { hasLargeText } = useLayout();
   const cramped = useIsCramped();
   const competition = withCompetition && <CompetitionLine event={event} />;
   const scoreboard = <Scoreboard event={event} periodScores={analysis?.periodScores} />;
@@ -45,7 +47,11 @@ export function MatchHeader(props: MatchHeaderProps): ReactElement {
     <Stack gap="lg" paddingTop="xs" paddingBottom="sm">
       {competition}
       {cramped && scoreboard}
-      <Row alignItems="stretch" gap={cramped ? "sm" : 0}>
+      <Row
+        flexDirection={hasLargeText ? "column" : "row"}
+        alignItems="stretch"
+        gap={cramped ? "sm" : 0}
+      >
         {summaryOf("home")}
         {!cramped && (
           <Stack maxWidth="42%" paddingTop="sm">

@@ -3,6 +3,7 @@ import type { SideForm } from "@brierly/shared/schemas/analysis";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { sports } from "@brierly/shared/sports";
 import { Crest } from "@brierly/ui/crest";
+import { useLayout } from "@brierly/ui/layout";
 import { Stack } from "@brierly/ui/stack";
 import { Text, type TextProps } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -52,15 +53,17 @@ export function SideSummary(props: SideSummaryProps): ReactElement {
   const { event, side, form, wide } = props;
   const standing = useStanding(props);
   const name = event[`${side}Name`];
-  const { direction, items, text } = arrangements[wide ? side : "stacked"];
+  const hasOwnLine = useLayout().hasLargeText && !wide;
+  const narrow = hasOwnLine ? "home" : "stacked";
+  const { direction, items, text } = arrangements[wide ? side : narrow];
   return (
     <PageLink
       page={sidePage(event.sportId)}
       id={event[`${side}Id`]}
-      flex={1}
+      flex={hasOwnLine ? undefined : 1}
       flexDirection={direction}
       alignItems="center"
-      gap={wide ? "md" : 6}
+      gap={wide || hasOwnLine ? "md" : 6}
     >
       <Crest name={name} size={56} ring={side} />
       <Stack flexGrow={1} flexShrink={1} maxWidth="100%" alignItems={items}>

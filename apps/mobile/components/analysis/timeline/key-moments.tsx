@@ -2,6 +2,7 @@ import { wholePercentages } from "@brierly/shared/rules/percentages";
 import { timelineCauses, type TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sports, type SportId } from "@brierly/shared/sports";
 import { Icon } from "@brierly/ui/icon";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Heading, Text } from "@brierly/ui/text";
 import type { TFunction } from "i18next";
@@ -75,6 +76,7 @@ function MomentRow({ moment, matchup }: { moment: Moment; matchup: Matchup }): R
   const name = nameOf(moment, sportId, t);
   const who = joinDetails(cause.playerName, cause.side && names[cause.side]);
   const helped = to > from ? "home" : "away";
+  const room = { flex: 1, minWidth: useLayout().hasLargeText ? "60%" : 0 } as const;
   const words = (
     <>
       <Text variant="label">{cause.kind === "red-card" ? name : `${name}, ${scoreAt(point)}`}</Text>
@@ -91,13 +93,13 @@ function MomentRow({ moment, matchup }: { moment: Moment; matchup: Matchup }): R
       )}
       <CauseIcon cause={cause} sportId={sportId} />
       {cause.playerId ? (
-        <PageLink page="player" id={cause.playerId} flex={1} marginVertical={-4}>
+        <PageLink page="player" id={cause.playerId} {...room} marginVertical={-4}>
           {words}
         </PageLink>
       ) : (
-        <Stack flex={1}>{words}</Stack>
+        <Stack {...room}>{words}</Stack>
       )}
-      <Stack alignItems="flex-end">
+      <Stack alignItems="flex-end" marginLeft="auto">
         <Text fontFamily="bold" color={to === from ? "textSoft" : helped}>
           {format.signed(to - from)}
         </Text>
