@@ -3,6 +3,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 
 import { Card } from "./card";
 import { Icon, type IconShape } from "./icon";
+import { useLayout } from "./layout";
 import { Divider, Row, Stack } from "./stack";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -36,11 +37,20 @@ export interface RowContentProps {
 
 export function RowContent(props: RowContentProps): ReactElement {
   const { title, subtitle, icon, leading, value, trailing, color } = props;
+  const { hasLargeText } = useLayout();
+
   return (
-    <Row gap="md" minHeight={52} paddingHorizontal="lg" paddingVertical={10}>
+    <Row
+      flexWrap={hasLargeText ? "wrap" : "nowrap"}
+      justifyContent="flex-end"
+      columnGap="md"
+      minHeight={52}
+      paddingHorizontal="lg"
+      paddingVertical={10}
+    >
       {icon && <Icon icon={icon} color={color} />}
       {leading}
-      <Stack flex={1}>
+      <Stack flex={1} minWidth={hasLargeText ? "65%" : 0}>
         <Text variant="label" color={color ?? "text"}>
           {title}
         </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useLayout } from "./layout";
 import { Row } from "./stack";
 import { Tappable } from "./tappable";
 import { Text } from "./text";
@@ -23,9 +24,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { hasLargeText } = useLayout();
   return (
     <Row
       role="radiogroup"
+      flexWrap="wrap"
       aria-label={label}
       alignItems="stretch"
       borderRadius="control"
@@ -40,7 +43,9 @@ export function SegmentedControl<Value extends string>({
             key={segment.value}
             role="radio"
             aria-checked={selected}
-            flex={1}
+            flexGrow={1}
+            flexShrink={1}
+            flexBasis={hasLargeText ? "auto" : 0}
             padding="xs"
             onPress={() => onChange(segment.value)}
           >

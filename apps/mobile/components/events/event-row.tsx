@@ -118,9 +118,9 @@ const styles = StyleSheet.create({
   timeColumn: { width: 68, alignItems: "center" },
   timeLine: { width: "100%", flexDirection: "row", alignItems: "center", gap: space.sm },
   sides: { flex: 1, gap: space.xs, marginLeft: 2, marginRight: space.md },
-  tightSides: { gap: space.md },
+  tightSides: { gap: 6 },
   side: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  name: { ...lettering, flex: 1, minWidth: 0, fontSize: 14, lineHeight: 17 },
+  name: { ...lettering, flex: 1, minWidth: 0, paddingVertical: 3, fontSize: 14, lineHeight: 17 },
   score: { ...lettering, flexShrink: 0, fontSize: 16, lineHeight: 20 },
   behind: { color: colors.textMuted },
 });

@@ -3,6 +3,7 @@ import { Badge } from "@brierly/ui/badge";
 import { Card } from "@brierly/ui/card";
 import { Crest, CrestPair } from "@brierly/ui/crest";
 import { Icon } from "@brierly/ui/icon";
+import { useLayout } from "@brierly/ui/layout";
 import { Divider, Row, Stack } from "@brierly/ui/stack";
 import { Tappable } from "@brierly/ui/tappable";
 import { Text } from "@brierly/ui/text";
@@ -45,12 +46,13 @@ export function SelectionCard({ selection, onOpen }: SelectionCardProps): ReactE
   const { name, combined } = useSelectionWords(selection);
   const { legs, withdrawnAt } = selection;
 
+  const { hasLargeText } = useLayout();
   const heading = (
     <Row gap="sm" minHeight={52} paddingHorizontal="lg" paddingVertical="sm">
       <Text variant="cardTitle" flex={1}>
         {name}
       </Text>
-      <Badge icon={Layers} label={t("legs", { size: legs.length })} />
+      {!hasLargeText && <Badge icon={Layers} label={t("legs", { size: legs.length })} />}
       {onOpen && <Icon icon={ChevronRight} size={16} color="textMuted" />}
     </Row>
   );

@@ -73,8 +73,9 @@ function RateRow({ name, nameWidth, hits, judged, color }: RateRowProps): ReactE
   const share = t("record.share", { hits, judged });
   return (
     <Figure label={`${name}: ${rate}, ${share}`}>
-      <Row gap="sm">
-        <Text variant="caption" color="textSoft" width={hasLargeText ? undefined : nameWidth}>
+      <Row flexWrap="wrap" columnGap="sm">
+        {" "}
+        <Text variant="caption" color="textSoft" width={hasLargeText ? "100%" : nameWidth}>
           {name}
         </Text>
         <Stack flex={1}>{!hasLargeText && <Meter share={hits / judged} color={color} />}</Stack>
