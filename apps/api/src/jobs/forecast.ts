@@ -1,5 +1,5 @@
 import type { Storage } from "../dependencies";
-import { findHistoryChanges } from "../repositories/checkpoints";
+import { deleteHistoryChanges } from "../repositories/checkpoints";
 import { findPool } from "../repositories/past-results";
 import { isRecent } from "../services/changes/describe-change";
 import { listeners } from "../services/forecasts/listeners";
@@ -14,9 +14,10 @@ export async function forecast(
 ): Promise<void> {
   const pool = await findPool(storage.db, poolId);
   if (!pool) return;
-  const [earliest] = await findHistoryChanges(storage.db, poolId);
-  const fromHistory = earliest !== undefined && !isRecent(earliest.fromDay, storage.clock.now());
-  const state = await replayPool(storage.db, pool);
+  const { state, rewrittenFrom, changeIds } = await replayPool(storage.db, pool);
+  const fromHistory = rewrittenFrom !== undefined && !isRecent(rewrittenFrom, storage.clock.now());
   await publishAnalyses(storage, pool, state, fromHistory);
+  // Only now, so that a job that is run again still knows that history moved the forecasts.
+  await deleteHistoryChanges(storage.db, changeIds);
   for (const listener of listeners) await listener.onForecast?.(storage, poolId, state);
 }

@@ -11,7 +11,6 @@ import type { Database } from "../../database/schema";
 import { loadInjuryReportsSince } from "../../repositories/analysis-facts";
 import { refreshStatistics, type Backtest } from "../../repositories/backtests";
 import {
-  deleteHistoryChanges,
   findHistoryChanges,
   findLatestCheckpoint,
   insertCheckpoint,
@@ -33,6 +32,14 @@ interface Run {
   changedFrom: string | undefined;
   checkpointDays: readonly string[];
   resultsStored: number;
+}
+
+export interface ReplayedPool {
+  state: ReplayState;
+  /** The earliest day whose results a writer changed, if any. */
+  rewrittenFrom: string | undefined;
+  /** The changes that the state includes, to be deleted once their analyses are published. */
+  changeIds: number[];
 }
 
 const LARGE_REPLAY_RESULTS = 10_000;
@@ -85,14 +92,17 @@ async function replayStretch(db: Database, run: Run, from: string, pause?: strin
   });
 }
 
-/** Brings a pool's back-tests, ratings and scored forecasts up to date, and answers with its models' state. */
-export async function replayPool(db: Database, pool: Pool): Promise<ReplayState> {
+/** Brings a pool's back-tests, ratings and scored forecasts up to date. */
+export async function replayPool(db: Database, pool: Pool): Promise<ReplayedPool> {
   const storedDays = await listCheckpointDays(db, pool);
+  let changes = await findHistoryChanges(db, pool.id);
+  const rewrittenFrom = changes[0]?.fromDay;
   // Without a checkpoint, nothing shows that the stored rows came from these models.
-  if (storedDays.length === 0)
+  if (storedDays.length === 0) {
     await insertHistoryChanges(db, [{ poolId: pool.id, fromDay: FIRST_DAY }]);
+    changes = await findHistoryChanges(db, pool.id);
+  }
 
-  const changes = await findHistoryChanges(db, pool.id);
   const changedFrom = changes[0]?.fromDay;
   const soundDays = storedDays.filter((day) => changedFrom === undefined || day <= changedFrom);
   await keepOnlyCheckpoints(db, pool.id, soundDays);
@@ -114,12 +124,8 @@ export async function replayPool(db: Database, pool: Pool): Promise<ReplayState>
   await replayStretch(db, run, from);
 
   await keepOnlyCheckpoints(db, pool.id, run.checkpointDays);
-  await deleteHistoryChanges(
-    db,
-    changes.map(({ id }) => id),
-  );
   if (run.resultsStored >= LARGE_REPLAY_RESULTS) await refreshStatistics(db);
-  return state;
+  return { state, rewrittenFrom, changeIds: changes.map(({ id }) => id) };
 }
 
 /** The models' present state, with nothing written. Undefined while the pool has no checkpoint. */
