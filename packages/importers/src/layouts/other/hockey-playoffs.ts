@@ -1,7 +1,14 @@
-import { compareText, groupBy, unique } from "@brierly/shared/collections";
+import { compareText, getOrCreate, groupBy, unique } from "@brierly/shared/collections";
 import type { SourceMatch } from "@brierly/shared/records/source";
 
-const SHORTEST_SEASON_GAMES = 48;
+const UNUSUAL_LENGTHS: Record<string, number> = {
+  "1992-93": 84,
+  "1993-94": 84,
+  "1994-95": 48,
+  "2012-13": 48,
+  "2020-21": 56,
+};
+const FIRST_SEASON_OF_84 = "2026-27";
 const PLAYOFF_MONTHS = ["04", "05", "06", "07"];
 const SHORTEST_SERIES_GAMES = 3;
 
@@ -9,25 +16,23 @@ function teamsOf({ home, away }: SourceMatch): string[] {
   return [home.name, away.name];
 }
 
-/** A regular season ends with every club level on games, and they never are once most drop out. */
-function afterRegularSeason(season: readonly SourceMatch[]): SourceMatch[] {
-  const games = season.toSorted((first, second) =>
+function seasonLength(season: string): number {
+  return UNUSUAL_LENGTHS[season] ?? (season >= FIRST_SEASON_OF_84 ? 84 : 82);
+}
+
+/** The games that both teams played once they had a whole season's behind them. */
+function afterRegularSeason(games: readonly SourceMatch[], length: number): SourceMatch[] {
+  const daysPlayed = new Map<string, Set<string>>();
+  const later: SourceMatch[] = [];
+  for (const game of games.toSorted((first, second) =>
     compareText(first.date ?? "", second.date ?? ""),
-  );
-  const teamCount = unique(games.flatMap(teamsOf)).length;
-  const played = new Map<string, number>();
-  let most = 0;
-  let regularGames = games.length;
-  for (const [index, game] of games.entries()) {
-    for (const team of teamsOf(game)) {
-      const count = (played.get(team) ?? 0) + 1;
-      played.set(team, count);
-      most = Math.max(most, count);
-    }
-    const areLevel = most * teamCount === 2 * (index + 1);
-    if (areLevel && most >= SHORTEST_SEASON_GAMES) regularGames = index + 1;
+  )) {
+    const counts = teamsOf(game).map(
+      (team) => getOrCreate(daysPlayed, team, () => new Set()).add(game.date ?? "").size,
+    );
+    if (Math.min(...counts) > length) later.push(game);
   }
-  return games.slice(regularGames);
+  return later;
 }
 
 /** The publisher also offers the play-offs alone: series of games, all in the spring. */
@@ -39,8 +44,7 @@ function arePlayoffsAlone(games: readonly SourceMatch[]): boolean {
 
 /** The play-offs among one file's games, which no column marks. */
 export function playoffsAmong(games: readonly SourceMatch[]): SourceMatch[] {
-  const seasons = [...groupBy(games, ({ season }) => season).values()];
-  return seasons.flatMap((season) =>
-    arePlayoffsAlone(season) ? season : afterRegularSeason(season),
+  return [...groupBy(games, ({ season = "" }) => season)].flatMap(([season, ofSeason]) =>
+    arePlayoffsAlone(ofSeason) ? ofSeason : afterRegularSeason(ofSeason, seasonLength(season)),
   );
 }

@@ -51,8 +51,8 @@ it("finds Hockey-Reference's unmarked play-offs, after their season or alone", a
     "Owls,1,Elks",
   ];
   const regular = Array.from(
-    { length: 102 },
-    (_, game) => `${shiftDay("2030-12-26", game)},${pairings[game % 6]},2`,
+    { length: 168 },
+    (_, game) => `${shiftDay("2030-10-25", game)},${pairings[game % 6]},2`,
   );
   const series = [20, 22, 24, 26].map((day) => `2031-04-${day},Pike,1,Owls,2`);
   async function playoffDays(rows: string[]) {
