@@ -20,7 +20,8 @@ export function narrowToSport(history: History, wanted: SportId | undefined): Sp
     throw new OperatorError(`The files hold no ${wanted ? `${wanted} ` : ""}matches.`);
   }
   if (found.length > 1) {
-    throw new OperatorError(`The files hold ${found.join(" and ")}. Choose one with --sport.`);
+    const named = new Intl.ListFormat("en-GB").format(found);
+    throw new OperatorError(`The files hold ${named}. Choose one with --sport.`);
   }
   return { ...history, sportId, matches: withAbsences(matches, history.injuries) };
 }

@@ -42,7 +42,9 @@ function toJson(rows: readonly Record<string, unknown>[], columns: string[]): st
   }));
   const storedRows = rows.map((row) => {
     const storedRow: Record<string, unknown> = {};
-    for (const { column, stored } of names) storedRow[stored] = row[column] ?? undefined;
+    for (const { column, stored } of names) {
+      if (row[column] !== null) storedRow[stored] = row[column];
+    }
     return storedRow;
   });
   return JSON.stringify(storedRows);

@@ -1,8 +1,8 @@
 const MAX_ENTRIES = 50_000;
 
 /** Files repeat their names and dates, so each is worked out once and its result is shared. */
-export function remember<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
+export function remember<Value, Key = string>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
   return (key) => {
     const found = known.get(key);
     if (found !== undefined) return found;

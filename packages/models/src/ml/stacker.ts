@@ -36,7 +36,8 @@ export interface StackerState {
 }
 
 const LARGEST_SCORE = 200;
-const LOSS_TOLERANCE = 0.005;
+/** A refit ends once a step would gain less log loss than this for each match. */
+const LOSS_TOLERANCE = 1e-5;
 /** About how much one match says of a score: the variance of an even outcome. */
 const TYPICAL_INFORMATION = 0.2;
 
@@ -111,7 +112,8 @@ function refit(settings: StackerSettings, state: StackerState): void {
     }
   }
   const loss = stackerLoss(settings, state.examples);
-  state.weights = minimise(loss, state.weights, curvatures, LOSS_TOLERANCE, state.memories);
+  const tolerance = LOSS_TOLERANCE * Math.max(1, rows.length / state.examples.width);
+  state.weights = minimise(loss, state.weights, curvatures, tolerance, state.memories);
 }
 
 export function startStacker(settings: StackerSettings): StackerState {
