@@ -31,17 +31,23 @@ export function TeamHeading(): ReactElement {
   );
 }
 
+export function useShowsCrests(table: readonly TableEntry[]): boolean {
+  const { width, fontScale, isTablet } = useLayout();
+  const longestWord = longestWordIn(...table.map(({ name }) => name));
+  return width / fontScale >= CRESTS_FROM && (isTablet || longestWord <= LONGEST_WORD_BESIDE_CREST);
+}
+
 export function PlacedTeam({
   entry: { position, name, deducted },
+  withCrest,
 }: {
   entry: TableEntry;
+  withCrest: boolean;
 }): ReactElement {
-  const { width, fontScale, isTablet } = useLayout();
-  const fits = isTablet || longestWordIn(name) <= LONGEST_WORD_BESIDE_CREST;
   return (
     <Row flex={1} gap={6} paddingVertical="xs" paddingRight="xs">
       <Cell span={POSITION_WIDTH}>{position}</Cell>
-      {fits && width / fontScale >= CRESTS_FROM && <Crest name={name} size={22} />}
+      {withCrest && <Crest name={name} size={22} />}
       <Text variant="captionStrong" flex={1}>
         {deducted === 0 ? name : `${name}*`}
       </Text>

@@ -9,7 +9,7 @@ import { useFormat } from "../../../lib/i18n/locale-provider";
 import { ExplainedCard } from "../../analysis/explained-card";
 import { useCardWidth } from "../../pages/use-card-width";
 import { Deductions } from "../deductions";
-import { Cell, TeamHeading } from "../team-cells";
+import { useShowsCrests, Cell, TeamHeading } from "../team-cells";
 import {
   CHANCE_WIDTH,
   OutlookRow,
@@ -83,6 +83,7 @@ export function OutlookCard({
   const format = useFormat();
   const { width, onLayout } = useCardWidth();
   const [sheet, setSheet] = useState<{ team: NamedChances; open: boolean }>();
+  const withCrests = useShowsCrests(season.table);
   const layout = layoutFor(width);
 
   const rows = season.table.map((entry) => {
@@ -92,6 +93,7 @@ export function OutlookCard({
       <OutlookRow
         key={entry.teamId}
         entry={entry}
+        withCrest={withCrests}
         tally={format.number(entry[tallies[season.rankedBy]])}
         places={chances.places}
         layout={layout}

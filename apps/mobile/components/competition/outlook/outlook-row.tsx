@@ -62,6 +62,7 @@ function Spread({ places }: { places: readonly number[] }): ReactElement {
 
 interface OutlookRowProps {
   entry: TableEntry;
+  withCrest: boolean;
   /** The points or wins so far. */
   tally: string;
   places: readonly number[];
@@ -71,6 +72,7 @@ interface OutlookRowProps {
 
 export function OutlookRow({
   entry,
+  withCrest,
   tally,
   places,
   layout,
@@ -95,7 +97,7 @@ export function OutlookRow({
     >
       <PageLink page="team" id={entry.teamId} flex={1} minWidth={layout === "stacked" ? "100%" : 0}>
         <Row>
-          <PlacedTeam entry={entry} />
+          <PlacedTeam entry={entry} withCrest={withCrest} />
           <Cell span={TALLY_WIDTH} variant="captionStrong">
             {tally}
           </Cell>

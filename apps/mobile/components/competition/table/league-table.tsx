@@ -8,7 +8,7 @@ import { useFormat } from "../../../lib/i18n/locale-provider";
 import { RuledRow } from "../../analysis/ruled-row";
 import { PageLink } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
-import { Cell, PlacedTeam, TeamHeading } from "../team-cells";
+import { useShowsCrests, Cell, PlacedTeam, TeamHeading } from "../team-cells";
 import { columnsFor, WIDE_TABLE } from "./columns";
 
 const FORM_WIDTH = 128;
@@ -29,6 +29,7 @@ export function LeagueTable({
   const { t } = useTranslation("competitions");
   const format = useFormat();
   const columns = columnsFor(season, width);
+  const withCrests = useShowsCrests(season.table);
   const isWide = width >= WIDE_TABLE;
   const line = {
     gap: isWide ? WIDE_GAP : 0,
@@ -65,7 +66,7 @@ export function LeagueTable({
         <PageLink key={entry.teamId} page="team" id={entry.teamId} aria-label={readingOf(entry)}>
           <RuledRow {...line}>
             <Row {...team}>
-              <PlacedTeam entry={entry} />
+              <PlacedTeam entry={entry} withCrest={withCrests} />
             </Row>
             {columns.map((column) => (
               <Cell
