@@ -131,6 +131,12 @@ it.each([
   expect(screen.getByText(notice)).toBeOnTheScreen();
 });
 
+it("calls neither side home at a neutral venue", async () => {
+  await unlockWith("free", ({ event }) => ({ event: { ...event, neutral: true } }));
+  expect(screen.getByText(/Neutral venue/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Home ·/)).toBeNull();
+});
+
 it("offers no unlock until the analysis is generated", async () => {
   await renderApp(await pathOf(createFakeApi(), "Wexcombe City"), { tier: "free" });
 

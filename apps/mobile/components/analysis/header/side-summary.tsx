@@ -43,7 +43,7 @@ function useStanding({ event, side, form }: SideSummaryProps): string {
   const format = useFormat();
   const { record, tablePosition, worldRank } = form ?? {};
   return joinDetails(
-    sports[event.sportId].playedBy === "teams" && t(`common:outcomes.${side}`),
+    sports[event.sportId].playedBy === "teams" && !event.neutral && t(`common:outcomes.${side}`),
     record ?? (tablePosition !== undefined && format.ordinal(tablePosition)),
     worldRank !== undefined && t("ranked", { rank: worldRank }),
   );
