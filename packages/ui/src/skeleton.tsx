@@ -2,6 +2,7 @@ import { styled, View } from "@tamagui/core";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -21,12 +22,13 @@ export const Bone = styled(View, {
 /** Pulses the bones inside it, unless the device asks for reduced motion. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const labels = useUiLabels();
+  const isStill = useReducedMotion();
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
-  }, [opacity]);
+    if (!isStill) opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [opacity, isStill]);
 
   return (
     <Animated.View
