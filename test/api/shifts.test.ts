@@ -77,6 +77,18 @@ describe("a shift", () => {
     expect(shiftsOnly.pushTitles()).toEqual([`Goal for ${match.away}, 0–1`]);
   });
 
+  it("that had to wait goes only to those who did not hear of its goal", async () => {
+    const match = await addMatch(server);
+    const both = await addFollower(server, match, { kinds: ["score", "shift"] });
+    const shiftsOnly = await addFollower(server, match, { kinds: ["shift"] });
+
+    await match.play(2, 1, 0);
+    await match.play(25, 2, 0);
+    await match.play(33, 2, 0);
+    expect(await both.inboxKinds()).toEqual(["score", "score"]);
+    expect(await shiftsOnly.inboxKinds()).toEqual(["score", "shift"]);
+  });
+
   it("names the red card behind it", async () => {
     const match = await addMatch(server);
     const fan = await addFollower(server, match, { kinds: ["shift"] });

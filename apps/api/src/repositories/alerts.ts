@@ -38,21 +38,29 @@ export async function findAlerts(db: Database, ids: readonly number[]): Promise<
     .execute();
 }
 
-interface BaselineRow extends ProbabilityColumns {
+export interface ToldSoFar extends ShiftBaseline {
+  /** The event's latest alert that gave probabilities, whether or not as a shift. */
+  latest: { newsId: string; present: Probabilities } | null;
+}
+
+interface BaselineRow extends ProbabilityColumns, Pick<ToldSoFar, "announcedAt" | "latest"> {
   eventId: string;
   announced: AlertForecast | null;
-  announcedAt: Date | null;
 }
 
 export async function findShiftBaselines(
   db: Database,
   eventIds: readonly string[],
-): Promise<Map<string, ShiftBaseline>> {
+): Promise<Map<string, ToldSoFar>> {
   if (eventIds.length === 0) return new Map();
   const { rows } = await sql<BaselineRow>`
     select wanted.event_id, opening.*, shift.forecast as announced, (
       select max(created_at) from alerts where event_id = wanted.event_id and 'shift' = any(kinds)
-    ) as announced_at
+    ) as announced_at, (
+      select json_build_object('newsId', news_id, 'present', forecast -> 'present') from alerts
+      where event_id = wanted.event_id and forecast is not null
+      order by created_at desc limit 1
+    ) as latest
     from unnest(${eventIds}::uuid[]) as wanted (event_id)
     cross join lateral (
       select p_home, p_draw, p_away from analysis_revisions
@@ -65,9 +73,9 @@ export async function findShiftBaselines(
     ) shift on true
   `.execute(db);
   return new Map(
-    rows.map(({ eventId, announced, announcedAt, ...opening }) => [
+    rows.map(({ eventId, announced, announcedAt, latest, ...opening }) => [
       eventId,
-      { probabilities: announced?.present ?? toProbabilities(opening), announcedAt },
+      { probabilities: announced?.present ?? toProbabilities(opening), announcedAt, latest },
     ]),
   );
 }

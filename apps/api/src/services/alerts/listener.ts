@@ -44,7 +44,7 @@ async function draftPlay(
   return changes.flatMap((change): AlertDraft[] => {
     const { id } = change.after;
     const [score, shift, present] = [scores.get(id), shifts.get(id), forecasts.get(id)];
-    if (score && shift) return [{ ...score, kinds: ["score", "shift"], forecast: shift }];
+    if (score && shift) return [{ ...score, kinds: ["score", "shift"], forecast: shift.forecast }];
     if (score) return [{ ...score, forecast: present && { present } }];
     return shift ? [shiftDraft(id, shift, sideSentOff(change))] : [];
   });
