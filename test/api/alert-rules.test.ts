@@ -35,6 +35,14 @@ describe("saving rules", () => {
     expect(await fan.call(alertRoutes.read, { query: {} })).toEqual({ ...saved, events: [] });
   });
 
+  it("takes quiet hours with seconds too", async () => {
+    const fan = await addFan(server);
+    const hours = { quietStart: "22:30:00", quietEnd: "06:00:00" };
+    expect((await fan.setRules({ kinds: [], ...hours })).rules).toMatchObject([
+      { quietStart: "22:30", quietEnd: "06:00" },
+    ]);
+  });
+
   it("lists the watched events to come, and says which the global rule covers", async () => {
     const [played, followed, ruled, asked] = [
       await addMatch(server),

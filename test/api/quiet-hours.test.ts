@@ -82,6 +82,15 @@ it("goes on holding for a member who has moved to where it is still night", asyn
   expect(fan.pushTitles()).toEqual(["During your quiet hours"]);
 });
 
+it("stops holding for a member who has moved to where it is already day", async () => {
+  const { match, fan } = await sleeperAndMatch("2027-11-12T23:30:00Z");
+  await match.play(0, 0, 0);
+  await fan.call(meRoutes.update, { body: { timezone: "Asia/Tokyo" } });
+
+  await server.settle();
+  expect(fan.pushTitles()).toEqual(["During your quiet hours"]);
+});
+
 it("sends no summary after a downgrade", async () => {
   const { match, fan } = await sleeperAndMatch("2027-11-13T02:00:00Z");
   await match.play(0, 0, 0);

@@ -2,6 +2,7 @@ import type { Preferences, User } from "@brierly/shared/schemas/user";
 
 import type { Dependencies } from "../dependencies";
 import { updatePreferences } from "../repositories/members";
+import { reviewHeldMessages } from "../repositories/outgoing-messages";
 import type { HeldSubscription } from "../repositories/sessions";
 import type { Member } from "./sessions";
 
@@ -35,6 +36,8 @@ export async function changePreferences(
   member: Member,
   preferences: Preferences,
 ): Promise<User> {
-  await updatePreferences(dependencies.db, member.id, preferences);
+  const { db, clock } = dependencies;
+  await updatePreferences(db, member.id, preferences);
+  if (preferences.timezone) await reviewHeldMessages(db, member.id, clock.now());
   return describeMember(dependencies, { ...member, ...preferences });
 }

@@ -9,7 +9,8 @@ export const pushPlatforms = ["ios", "android"] as const;
 export type PushPlatform = (typeof pushPlatforms)[number];
 
 const localTimeField = z.iso
-  .time({ precision: -1, error: "must be a time such as 23:00" })
+  .time({ error: "must be a time such as 23:00" })
+  .overwrite((time) => time.slice(0, "HH:mm".length))
   .nullable()
   .default(null);
 
