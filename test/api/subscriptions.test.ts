@@ -140,6 +140,12 @@ describe.each(stores)("a purchase from %s", (store) => {
     expect(await tierOf(member)).toBe("starter");
   });
 
+  it("stays its member's when upgraded outside the app, with no token", async () => {
+    const { member, id } = await subscriber(server, store);
+    const upgrade = buy({ productId: "brierly.elite.month", replaces: id });
+    expect((await verify(member, { ...upgrade, automatic: true })).tier).toBe("elite");
+  });
+
   it("is released by deletion, and taken over only when the next member restores", async () => {
     const { member, receipt, id } = await subscriber(server, store);
     await member.call(accountRoutes.delete);

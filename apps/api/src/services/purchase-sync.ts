@@ -59,15 +59,24 @@ export function ownedByAnother(): ApiError {
   return new ApiError("purchase_owned", "This purchase belongs to another account.");
 }
 
-/** The member whose token the purchase carries or, after their deletion, whoever restored it. */
+/**
+ * The member whose token the purchase carries. Failing that, whoever restored it, or holds the
+ * purchase that it replaces.
+ */
 export async function findOwner(
   { db, keyring }: Dependencies,
-  reference: PurchaseReference,
-  accountToken: string | undefined,
+  { store, transactionId }: PurchaseReference,
+  { accountToken, replaces }: Pick<StorePurchase, "accountToken" | "replaces">,
 ): Promise<string | undefined> {
+  async function storedOwner(id: string): Promise<string | undefined> {
+    const hash = purchaseHash(keyring, { store, transactionId: id });
+    return (await findSubscription(db, hash))?.memberId;
+  }
+
   const token = idField.safeParse(accountToken);
   const holderId = token.success ? await findTokenHolder(db, token.data) : undefined;
-  return holderId ?? (await findSubscription(db, purchaseHash(keyring, reference)))?.memberId;
+  const ownerId = holderId ?? (await storedOwner(transactionId));
+  return ownerId ?? (replaces ? storedOwner(replaces) : undefined);
 }
 
 /**
@@ -135,7 +144,7 @@ function storeForOwner(
     const within = { ...dependencies, db: transaction };
     await lockPurchase(transaction, purchaseHash(dependencies.keyring, reference));
 
-    const holderId = await findOwner(within, reference, purchase.accountToken);
+    const holderId = await findOwner(within, reference, purchase);
     const ownerId = holderId ?? (claim && provenClaimant(reading, claim));
     if (!ownerId || !(await lockMember(transaction, ownerId))) return undefined;
     await storeReading(within, ownerId, reading);

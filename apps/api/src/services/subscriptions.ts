@@ -66,7 +66,9 @@ export async function receiveAppleNotification(
   if (!transaction || (await isNotificationHandled(db, id))) return;
 
   const reference = { store: "apple", transactionId: transaction.originalTransactionId } as const;
-  const memberId = await findOwner(dependencies, reference, transaction.appAccountToken);
+  const memberId = await findOwner(dependencies, reference, {
+    accountToken: transaction.appAccountToken,
+  });
   if (memberId) await syncOrKeep(dependencies, reference, memberId);
   await markNotificationHandled(db, id, clock.now());
 }
