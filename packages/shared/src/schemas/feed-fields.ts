@@ -34,6 +34,14 @@ export function boundedList<Item extends z.ZodType>(
   }, z.array(item).max(maxItems));
 }
 
+/** Providers write null for what they do not know yet, which is the same as leaving it out. */
+export function withoutNullFields(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(withoutNullFields);
+  if (typeof value !== "object" || value === null) return value;
+  const known = Object.entries(value).filter(([, field]) => field !== null);
+  return Object.fromEntries(known.map(([name, field]) => [name, withoutNullFields(field)]));
+}
+
 function statsSchema<Key extends TeamStatKey | PlayerStatKey>(
   keys: readonly Key[],
 ): z.ZodObject<Record<Key, z.ZodOptional<z.ZodNumber>>, z.core.$strict> {

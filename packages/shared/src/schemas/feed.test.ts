@@ -35,6 +35,13 @@ it.each([
   expect(faultsOf({ events: [event, { ...event, ...changes }] })).toEqual([`events.1.${field}`]);
 });
 
+it("takes a null field as one that is left out", () => {
+  const unknown = { round: null, clock: { minute: null }, homeStats: { xg: null, shots: 3 } };
+  expect(feedSchema.parse({ events: [{ ...event, ...unknown }] })).toStrictEqual({
+    events: [{ ...event, clock: {}, homeStats: { shots: 3 } }],
+  });
+});
+
 it("lets two players of one name meet when their ids differ", () => {
   expect(
     faultsOf({ events: [{ ...event, awayName: event.homeName, homeRef: "1", awayRef: "2" }] }),

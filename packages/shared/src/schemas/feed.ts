@@ -28,6 +28,7 @@ import {
   scoreField,
   startField,
   teamStatsSchema,
+  withoutNullFields,
 } from "./feed-fields";
 import { dayField, instantField, sideField, sportField, textField, timezoneField } from "./fields";
 
@@ -122,13 +123,18 @@ export function* contradictions(
   }
 }
 
-export const feedEventSchema = eventFields
+const consistentEvent = eventFields
   .superRefine((event, context) => {
     for (const [field, message] of contradictions(event)) {
       context.addIssue({ code: "custom", path: [field], message });
     }
   })
   .meta({ id: "FeedEvent" });
+
+export const feedEventSchema = z.preprocess(
+  (event: FeedEvent) => withoutNullFields(event),
+  consistentEvent,
+);
 
 export const feedInjurySchema = z
   .strictObject({
