@@ -121,6 +121,29 @@ it("sets the member beside the model's favourite at the start, on the same event
   ]);
 });
 
+it("keeps follows and alert rules through a merge, with one follow for each member", async () => {
+  const match = await addMatch(server);
+  const { competition, awayName, startsAt } = match.fixture;
+  const twin = await addMatch(server, { competition, awayName, startsAt, homeName: "Oxlode" });
+  const [ofRemoved, ofBoth] = [await addFan(server), await addFan(server)];
+  await ofRemoved.follow(match, "home");
+  await ofRemoved.setRules({ eventId: match.id, kinds: ["score"] });
+  await ofBoth.follow(match, "home");
+  await ofBoth.follow(twin, "draw");
+
+  await mergeTeams(server, { keptId: twin.homeId, removedId: match.homeId });
+  await ofRemoved.follow(match, "away");
+  await match.finish(0, 1);
+
+  expect((await ofRemoved.tracking()).follows).toMatchObject([
+    { analysisId: twin.id, outcome: "correct" },
+  ]);
+  expect(ofRemoved.pushTitles()).toEqual(["Your follow was correct"]);
+  expect((await ofBoth.tracking()).follows).toMatchObject([
+    { predictedLabel: "draw", outcome: "wrong" },
+  ]);
+});
+
 it("settles a follow that a merge moves to an event with a result", async () => {
   const { match, fan } = await followedMatch();
   const { competition, awayName, startsAt } = match.fixture;
