@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { fanOutAlerts } from "@brierly/api/jobs/fan-out-alerts";
+import { fanOutAlerts, MEMBERS_PER_JOB } from "@brierly/api/jobs/fan-out-alerts";
 import { sendPushes } from "@brierly/api/jobs/send-pushes";
 import { sendMessages } from "@brierly/api/services/messages/send";
 import { outage } from "@brierly/dev/stand-ins/interference";
 import { authRoutes } from "@brierly/shared/routes/auth";
 import { HOUR_MS, MINUTE_MS } from "@brierly/shared/rules/days";
+import { sql } from "kysely";
 import { afterEach, describe, expect, it } from "vitest";
 
 import { addFan, addFollower, addMatch, untilBlocked } from "../support/match-day";
@@ -158,6 +159,30 @@ describe("delivery", () => {
     await twiceAtOnce(() => sendPushes(server.dependencies, { batchId: batch.id }));
     await server.settle();
     expect([await fan.inboxKinds(), fan.pushes().length]).toEqual([["score"], 1]);
+  });
+
+  it("leaves nobody out of an audience that takes two jobs, whatever their id", async () => {
+    const match = await addMatch(server);
+    const atTheEdges = ["00", "7f", "80", "ff"].map(([first, rest]) => first.padEnd(32, rest));
+    const ids = [...atTheEdges, ...Array.from({ length: MEMBERS_PER_JOB }, () => randomUUID())];
+    await sql`
+      with crowd as (
+        insert into members (id, auth_provider, subject_hash, subject_sealed, timezone, locale, created_at)
+        select id, 'apple', uuid_send(id), '', 'UTC', 'en', now() from unnest(${ids}::uuid[]) id
+        returning id
+      ), paid as (
+        insert into subscriptions (
+          member_id, store, transaction_hash, transaction_sealed, product_id, tier, period,
+          status, will_renew, expires_at, checked_at
+        )
+        select id, 'apple', uuid_send(id), '', '', 'pro', 'month', 'grace', true, now(), now() from crowd
+      )
+      insert into alert_rules (member_id, event_id, kinds) select id, ${match.id}, '{score}' from crowd
+    `.execute(server.db);
+
+    await match.play(10, 1, 0);
+    const told = sql`select from inbox_messages where member_id = any(${ids})`;
+    expect((await told.execute(server.db)).rows.length).toBe(ids.length);
   });
 
   it("is not held up by a recipient who deletes their account at that moment", async () => {

@@ -5,6 +5,15 @@ import type { Alert } from "./alerts";
 import { holdsFeature } from "./entitlements";
 import { batchingOf } from "./push-batches";
 
+const ID_DIGITS = 32;
+const ID_COUNT = 16n ** BigInt(ID_DIGITS);
+
+/** One of so many equal parts of an alert's audience, counted from 0. */
+export interface AudiencePart {
+  part: number;
+  parts: number;
+}
+
 /**
  * The members with a favourite in the row of `events` that is in scope: a side, a player of a
  * side, or the competition.
@@ -22,21 +31,46 @@ function endsFollows({ content }: Alert): boolean {
   return content.kind === "result" || content.kind === "called-off";
 }
 
-/** Everyone whom the event concerns, with the outcome they had followed if the alert settles it. */
-function concernedMembers(alert: Alert): RawBuilder<unknown> {
+/**
+ * A row for each reason that the event concerns a member, with the outcome that they had followed
+ * if the alert settles it.
+ */
+function interestsIn(alert: Alert): RawBuilder<unknown> {
   const { eventId, createdAt } = alert;
   return sql`
+    select member_id,
+      case when ${endsFollows(alert)} and outcome <> 'pending' then predicted_label end as predicted_label
+    from follows where event_id = ${eventId} and (in_force or settled_at >= ${createdAt})
+    union all
+    select member_id, null from alert_rules where event_id = ${eventId}
+    union all
+    select member_id, null from events, lateral (${fansOfEvent}) fans where events.id = ${eventId}
+  `;
+}
+
+export async function countInterests(db: Database, alert: Alert): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from (${interestsIn(alert)}) interests
+  `.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+/** Members' ids are random, so equal stretches of ids hold about equally many members. */
+function idRangeOf({ part, parts }: AudiencePart): [first: string, last: string] {
+  const boundary = (place: number): bigint => (ID_COUNT * BigInt(place)) / BigInt(parts);
+  const asId = (value: bigint): string => value.toString(16).padStart(ID_DIGITS, "0");
+  return [asId(boundary(part)), asId(boundary(part + 1) - 1n)];
+}
+
+function concernedMembers(alert: Alert, part: AudiencePart): RawBuilder<unknown> {
+  const [firstId, lastId] = idRangeOf(part);
+  return sql`
     select member_id, max(predicted_label) as predicted_label
-    from (
-      select member_id,
-        case when ${endsFollows(alert)} and outcome <> 'pending' then predicted_label end as predicted_label
-      from follows where event_id = ${eventId} and (in_force or settled_at >= ${createdAt})
-      union all
-      select member_id, null from alert_rules where event_id = ${eventId}
-      union all
-      select member_id, null from events, lateral (${fansOfEvent}) fans where events.id = ${eventId}
-    ) everyone
+    from (${interestsIn(alert)}) interests
+    where member_id between ${firstId} and ${lastId}
     group by member_id
+    -- In this order, each look-up that follows lands next to the last.
+    order by member_id
   `;
 }
 
@@ -55,7 +89,12 @@ function messagesFor(isRecipient: RawBuilder<unknown>, alert: Alert): RawBuilder
  * the batches of pushes that this makes. A follower without such a rule is still told their
  * outcome, in the inbox alone. Run again, it adds nothing.
  */
-export async function fanOut(db: Database, alert: Alert, now: Date): Promise<number[]> {
+export async function fanOut(
+  db: Database,
+  alert: Alert,
+  part: AudiencePart,
+  now: Date,
+): Promise<number[]> {
   const isOwedOutcome = sql`not is_alerted and predicted_label is not null
     and ${holdsFeature("audience.memberId", "tracking", now)}`;
   const { rows } = await sql<{ id: number }>`
@@ -63,7 +102,7 @@ export async function fanOut(db: Database, alert: Alert, now: Date): Promise<num
       select concerned.*,
         coalesce(rule.kinds && ${alert.kinds}::text[], false)
           and ${holdsFeature("members.id", "alerts", now)} as is_alerted
-      from (${concernedMembers(alert)}) concerned
+      from (${concernedMembers(alert, part)}) concerned
       join members on members.id = concerned.member_id
       left join lateral (
         select kinds from alert_rules

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/schema";
+import type { AudiencePart } from "../repositories/audience";
 import type { PurchaseChecks } from "../repositories/purchase-checks";
 
 /** Each job's payload. None holds a personal value. */
@@ -14,7 +15,7 @@ export interface JobPayloads {
   revokeAppleGrant: Record<string, never>;
   processUpload: { uploadId: string };
   prune: Record<string, never>;
-  fanOutAlerts: { alertIds: number[] };
+  fanOutAlerts: { alertIds: number[]; audience?: AudiencePart };
   reviewShifts: { eventIds: string[] };
   sendPushes: { batchId: number };
   sendSummaries: Record<string, never>;
