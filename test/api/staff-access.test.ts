@@ -21,6 +21,7 @@ import { meRoutes } from "@brierly/shared/routes/me";
 import { staffRoutes } from "@brierly/shared/routes/staff";
 import { HOUR_MS } from "@brierly/shared/rules/days";
 import { CONSOLE_HEADER } from "@brierly/shared/schemas/staff";
+import { sql } from "kysely";
 import { expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
@@ -137,6 +138,40 @@ it("ends a session at sign-out, after 12 hours, and at any change to its account
   expect(await (await signIn(account)).json()).toEqual({
     staff: { id: expect.any(String), username: "leaver", name: account.name, role: "agent" },
   });
+});
+
+it("lets staff change their own password, which ends their other sessions", async () => {
+  const account = { ...testStaff.agent, username: "changer" };
+  const [here, elsewhere] = [
+    await signInStaff(server, account),
+    await signInStaff(server, account),
+  ];
+  const newPassword = "a brand new password";
+  const change = (body) =>
+    here.call(staffRoutes.changePassword, { body: { newPassword, ...body } });
+
+  await expect(change({ currentPassword: "a guess" })).rejects.toThrow("current password is wrong");
+  await expect(change({ currentPassword: account.password, newPassword: "short" })).rejects.toThrow(
+    "at least 12",
+  );
+  await change({ currentPassword: account.password });
+
+  expect(await statusesOf([staffRoutes.session], here.headers)).toEqual([200]);
+  expect(await statusesOf([staffRoutes.session], elsewhere.headers)).toEqual([401]);
+  expect((await signIn({ ...account, password: newPassword })).status).toBe(200);
+
+  const guesses = Array.from({ length: 6 }, () =>
+    change({ currentPassword: account.password }).catch(({ code }) => code),
+  );
+  expect(new Set(await Promise.all(guesses))).toEqual(new Set(["invalid_request", "rate_limited"]));
+});
+
+it.each([
+  "update audit_entries set detail = ''",
+  "delete from audit_entries",
+  "truncate audit_entries",
+])("has the database refuse: %s", async (statement) => {
+  await expect(sql.raw(statement).execute(server.db)).rejects.toThrow("cannot be altered");
 });
 
 it.each([

@@ -65,7 +65,7 @@ const table = [
   {
     outcomes: only({ agent: OK, operator: OK }),
     routes: `
-      GET /staff/session, DELETE /staff/session
+      GET /staff/session, DELETE /staff/session, PUT /staff/session/password
       GET /staff/tickets, GET /staff/ticket-counts, POST /staff/ticket-search
       GET /staff/tickets/{id}, POST /staff/tickets/{id}/replies
       POST /staff/tickets/{id}/close, POST /staff/tickets/{id}/reopen`,

@@ -1,5 +1,5 @@
 import { signNotification } from "@brierly/dev/stand-ins/stores/app-store";
-import { testStaff } from "@brierly/dev/test-staff";
+import { TEST_STAFF_PASSWORD, testStaff } from "@brierly/dev/test-staff";
 import { csvTemplate } from "@brierly/importers/templates";
 import { staffTicketRoutes } from "@brierly/shared/routes/staff-tickets";
 import { ticketRoutes } from "@brierly/shared/routes/tickets";
@@ -72,6 +72,14 @@ function staffExamples({ server, owner, operator, teamId, competitionId, ...worl
     (await owner.call(ticketRoutes.create, { body: QUESTION })).ticket.id;
   const closedTicket = async () =>
     (await operator.call(staffTicketRoutes.close, withId(await openTicket(), unread))).ticket.id;
+  async function samePassword() {
+    const original = server.db
+      .selectFrom("staff")
+      .select("passwordHash")
+      .where("username", "=", "operator");
+    await server.db.updateTable("staff").set({ passwordHash: original }).execute();
+    return { body: { currentPassword: TEST_STAFF_PASSWORD, newPassword: TEST_STAFF_PASSWORD } };
+  }
   async function failedJob() {
     const failing = sql`
       select id from graphile_worker.permanently_fail_jobs(array[(graphile_worker.add_job('prune')).id], 'Example')
@@ -87,6 +95,7 @@ function staffExamples({ server, owner, operator, teamId, competitionId, ...worl
 
   return {
     "POST /staff/session": { body: testStaff.agent },
+    "PUT /staff/session/password": samePassword,
     "POST /staff/ticket-search": { body: { text: OWNER.email } },
     "GET /staff/tickets/{id}": withId(world.ticketId),
     "POST /staff/tickets/{id}/replies": async () =>

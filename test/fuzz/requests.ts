@@ -46,6 +46,13 @@ function asUrlParts(values = {}) {
 export function createSender(world: BusyWorld) {
   const kept = {};
   function headersOf(caller: Caller, { name }: Operation) {
+    if (name === "PUT /staff/session/password" && caller in testStaff) {
+      // It ends the account's other sessions, so it gets accounts of its own.
+      const twin = { ...testStaff[caller], username: `${caller}-twin` };
+      return (kept[twin.username] ??= signInStaff(world.server, twin).then(
+        ({ headers }) => headers,
+      ));
+    }
     if (!ENDING_A_SESSION.includes(name)) return (kept[caller] ??= signIn(world, caller));
     return signIn(world, caller === "owner" ? "elite" : caller);
   }

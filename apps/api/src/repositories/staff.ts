@@ -78,6 +78,12 @@ export async function deleteStaffSession(db: Database, tokenHash: Buffer): Promi
   await db.deleteFrom("staffSessions").where("tokenHash", "=", tokenHash).execute();
 }
 
-export async function deleteSessionsOfStaff(db: Database, staffId: string): Promise<void> {
-  await db.deleteFrom("staffSessions").where("staffId", "=", staffId).execute();
+export async function deleteSessionsOfStaff(
+  db: Database,
+  staffId: string,
+  keptTokenHash?: Buffer,
+): Promise<void> {
+  let query = db.deleteFrom("staffSessions").where("staffId", "=", staffId);
+  if (keptTokenHash) query = query.where("tokenHash", "!=", keptTokenHash);
+  await query.execute();
 }

@@ -13,7 +13,7 @@ const actionNames: Record<AuditAction, string> = {
   "staff.disable": "Disabled an account",
   "staff.enable": "Enabled an account",
   "staff.role": "Changed a role",
-  "staff.password": "Reset a password",
+  "staff.password": "Changed a password",
   "session.open": "Signed in",
   "session.close": "Signed out",
   "ticket.read": "Read a ticket",

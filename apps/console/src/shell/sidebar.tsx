@@ -1,17 +1,18 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { staffRoutes } from "@brierly/shared/routes/staff";
 import type { Staff, StaffRole } from "@brierly/shared/schemas/staff";
-import { Database, Inbox, LogOut, ScrollText, type LucideIcon } from "lucide-react";
-import type { ReactElement } from "react";
+import { Database, Inbox, KeyRound, LogOut, ScrollText, type LucideIcon } from "lucide-react";
+import { useState, type ReactElement } from "react";
 import { Link, useLocation } from "wouter";
 
 import { formatNumber } from "../lib/wording";
-import { IconButton } from "../parts/button";
+import { Button, IconButton } from "../parts/button";
 import { Titled } from "../parts/card";
 import { Crest } from "../parts/crest";
 import { Failure } from "../parts/notice";
 import { useTicketCounts } from "../tickets/queries";
 import { Brand } from "./brand";
+import { PasswordDialog } from "./password-dialog";
 
 const roleNames: Record<StaffRole, string> = { agent: "Support agent", operator: "Operator" };
 
@@ -30,6 +31,18 @@ function PageLink({ path, label, icon: Icon, count = 0 }: PageLinkProps): ReactE
       <span className="grow">{label}</span>
       {count > 0 && <small>{formatNumber(count)}</small>}
     </Link>
+  );
+}
+
+function PasswordButton(): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button variant="plain" icon={KeyRound} onClick={() => setOpen(true)}>
+        Password
+      </Button>
+      {isOpen && <PasswordDialog onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
@@ -58,6 +71,7 @@ export function Sidebar({ staff }: { staff: Staff }): ReactElement {
         )}
       </nav>
       <Failure error={signOut.error} />
+      <PasswordButton />
       <footer className="row">
         <Crest name={staff.name} />
         <Titled title={staff.name} detail={roleNames[staff.role]} />

@@ -2,7 +2,12 @@ import { z } from "zod";
 
 import { defineRoute } from "../route";
 import { nextCursorField, pageQuery } from "../schemas/fields";
-import { auditEntrySchema, credentialsSchema, staffSchema } from "../schemas/staff";
+import {
+  auditEntrySchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  staffSchema,
+} from "../schemas/staff";
 
 const sessionAnswer = z.object({ staff: staffSchema });
 
@@ -29,6 +34,13 @@ export const staffRoutes = {
     path: "/staff/session",
     summary: "Sign out of the console",
     access: "agent",
+  }),
+  changePassword: defineRoute({
+    method: "put",
+    path: "/staff/session/password",
+    summary: "Change your own password, which ends your other sessions",
+    access: "agent",
+    body: passwordChangeSchema,
   }),
   audit: defineRoute({
     method: "get",

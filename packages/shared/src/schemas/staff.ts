@@ -15,6 +15,14 @@ export const credentialsSchema = z.object({
   password: z.string().min(1, "must not be empty").max(passwordLength.max, "is too long"),
 });
 
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: z
+    .string()
+    .min(passwordLength.min, `must have at least ${passwordLength.min} characters`)
+    .max(passwordLength.max, "is too long"),
+});
+
 export const staffSchema = z.object({
   id: idField,
   username: z.string(),
@@ -58,6 +66,7 @@ export const auditEntrySchema = z.object({
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export type Staff = z.infer<typeof staffSchema>;
 export type AuditAction = (typeof auditActions)[number];
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -1,7 +1,7 @@
 import { staffRoutes } from "@brierly/shared/routes/staff";
 
 import type { Dependencies } from "../../dependencies";
-import { callerAddress } from "../../http/context";
+import { callerAddress, type HttpContext } from "../../http/context";
 import { endpoint, type Endpoint } from "../../http/endpoint";
 import { createPasswordThrottle } from "../../http/password-throttle";
 import {
@@ -10,21 +10,31 @@ import {
   setStaffCookie,
   staffToken,
 } from "../../http/staff-access";
-import { closeStaffSession, openStaffSession } from "../../services/staff/sessions";
+import {
+  changeOwnPassword,
+  closeStaffSession,
+  openStaffSession,
+} from "../../services/staff/sessions";
 
 export function staffSessionEndpoints(dependencies: Dependencies): Endpoint[] {
   const throttle = createPasswordThrottle(dependencies);
+  const addressOf = (context: HttpContext): string =>
+    callerAddress(context, dependencies.settings.BEHIND_TLS_PROXY);
+
   return [
     endpoint(staffRoutes.signIn, async ({ body, context }) => {
       requireOwnPage(context);
-      const address = callerAddress(context, dependencies.settings.BEHIND_TLS_PROXY);
-      const { staff, token } = await throttle({ username: body.username, address }, () =>
-        openStaffSession(dependencies, body),
-      );
+      const who = { username: body.username, address: addressOf(context) };
+      const { staff, token } = await throttle(who, () => openStaffSession(dependencies, body));
       setStaffCookie(context, token);
       return { staff };
     }),
     endpoint(staffRoutes.session, async ({ staff }) => ({ staff })),
+    endpoint(staffRoutes.changePassword, ({ staff, body, context }) =>
+      throttle({ username: staff.username, address: addressOf(context) }, () =>
+        changeOwnPassword(dependencies, staff, staffToken(context), body),
+      ),
+    ),
     endpoint(staffRoutes.signOut, async ({ staff, context }) => {
       await closeStaffSession(dependencies, staff, staffToken(context));
       clearStaffCookie(context);

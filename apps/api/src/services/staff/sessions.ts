@@ -1,15 +1,22 @@
 import { ApiError } from "@brierly/shared/errors";
 import { HOUR_MS } from "@brierly/shared/rules/days";
-import { staffSchema, type Credentials, type Staff } from "@brierly/shared/schemas/staff";
+import {
+  staffSchema,
+  type Credentials,
+  type PasswordChange,
+  type Staff,
+} from "@brierly/shared/schemas/staff";
 
 import type { Storage } from "../../dependencies";
 import {
+  deleteSessionsOfStaff,
   deleteStaffSession,
   findActiveAccount,
   findSignedInStaff,
   insertStaffSession,
+  updateStaff,
 } from "../../repositories/staff";
-import { passwordMatches } from "../../security/passwords";
+import { hashPassword, passwordMatches } from "../../security/passwords";
 import { hashToken, newToken } from "../../security/tokens";
 import { audited } from "./audit";
 
@@ -44,6 +51,27 @@ export async function staffOfSession({ db, clock }: Storage, token: string): Pro
   const staff = token && (await findSignedInStaff(db, hashToken(token), clock.now()));
   if (!staff) throw new ApiError("unauthenticated", "Sign in to the console to continue.");
   return staff;
+}
+
+export async function changeOwnPassword(
+  storage: Storage,
+  staff: Staff,
+  token: string,
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  const account = await findActiveAccount(storage.db, staff.username);
+  if (!(await passwordMatches(currentPassword, account?.passwordHash))) {
+    throw new ApiError("invalid_request", "The current password is wrong.");
+  }
+
+  const passwordHash = await hashPassword(newPassword);
+  await audited(storage, staff, async (transaction) => {
+    await updateStaff(transaction.db, staff.username, { passwordHash });
+    // A reset that came meanwhile has ended this session, and must stand.
+    await staffOfSession(transaction, token);
+    await deleteSessionsOfStaff(transaction.db, staff.id, hashToken(token));
+    return { action: "staff.password", subjectId: staff.id, detail: staff.username };
+  });
 }
 
 export async function closeStaffSession(
