@@ -162,6 +162,19 @@ it("keeps names as text in the CSV", async () => {
   expect(names).toContain('Peña "Norte", Sur');
 });
 
+it("compresses the CSV for a caller who accepts that, and only then", async () => {
+  const download = (encoding: string) =>
+    fetch(`${server.url}/accuracy/forecasts.csv?month=2027-02`, {
+      headers: { Authorization: `Bearer ${member.token}`, "Accept-Encoding": encoding },
+    });
+  const [packed, plain] = [await download("br, gzip"), await download("gzip;q=0")];
+  expect([packed, plain].map(({ headers }) => headers.get("Content-Encoding"))).toEqual([
+    "gzip",
+    null,
+  ]);
+  expect(await packed.text()).toBe(await plain.text());
+});
+
 it("exports an empty month as its header, and refuses a month that is none", async () => {
   const csv = await member.call(accuracyRoutes.csv, { query: { month: "1990-12" } });
   expect(csv).toMatch(/^date,sport,.*,result\n$/);

@@ -1,11 +1,32 @@
-import { Readable } from "node:stream";
+import { PassThrough, pipeline, Readable } from "node:stream";
+import { constants, createGzip } from "node:zlib";
 
 import { accuracyRoutes } from "@brierly/shared/routes/accuracy";
+import { accepts } from "hono/accepts";
 
 import type { Dependencies } from "../dependencies";
+import type { HttpContext } from "../http/context";
 import { endpoint, type Endpoint } from "../http/endpoint";
 import { exportForecasts } from "../services/accuracy/export";
 import { readAccuracy, readPastForecasts } from "../services/accuracy/read";
+
+/** Reads the parts no faster than the caller takes them. A failure breaks the connection off. */
+function streamCsv(
+  { logger }: Dependencies,
+  context: HttpContext,
+  parts: AsyncIterable<string>,
+): Response {
+  const encoding = accepts(context, { header: "Accept-Encoding", supports: ["gzip"], default: "" });
+  const encoder = encoding ? createGzip({ level: constants.Z_BEST_SPEED }) : new PassThrough();
+  pipeline(parts, encoder, (error) => {
+    const callerLeft = error?.name === "AbortError";
+    if (error && !callerLeft) logger.error({ err: error }, "export failed");
+  });
+  return context.body(Readable.toWeb(encoder) as ReadableStream, 200, {
+    "Content-Type": "text/csv; charset=utf-8",
+    ...(encoding && { "Content-Encoding": encoding }),
+  });
+}
 
 export function accuracyEndpoints(dependencies: Dependencies): Endpoint[] {
   return [
@@ -15,14 +36,8 @@ export function accuracyEndpoints(dependencies: Dependencies): Endpoint[] {
     endpoint(accuracyRoutes.forecasts, ({ member, query }) =>
       readPastForecasts(dependencies, member, query),
     ),
-    endpoint(accuracyRoutes.csv, async ({ member, query, context }) => {
-      const file = Readable.from(exportForecasts(dependencies, member, query), {
-        objectMode: false,
-      });
-      file.on("error", (error) => dependencies.logger.error({ err: error }, "export failed"));
-      return context.body(Readable.toWeb(file) as ReadableStream, 200, {
-        "Content-Type": "text/csv; charset=utf-8",
-      });
-    }),
+    endpoint(accuracyRoutes.csv, async ({ member, query, context }) =>
+      streamCsv(dependencies, context, exportForecasts(dependencies, member, query)),
+    ),
   ];
 }
