@@ -97,6 +97,22 @@ test("a phone shows all eight days, and a toast leaves the header free", async (
     .toBeGreaterThan(search.y + search.height);
 });
 
+test("the list follows a change of time zone that is made while it is covered", async ({
+  page,
+  openAs,
+}) => {
+  await openAs({ tier: "free" });
+  await expect(page.getByRole("button", { name: /, 20:00, Locked$/ }).first()).toBeVisible();
+
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("button", { name: "Time zone" }).click();
+  await page.getByRole("radio", { name: "Africa/Algiers" }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await page.getByRole("tab", { name: "Events" }).click();
+  await expect(page.getByRole("button", { name: /, 21:00, Locked$/ }).first()).toBeVisible();
+});
+
 test("a live row follows the score, and is polled only while it is on show", async ({
   page,
   server,

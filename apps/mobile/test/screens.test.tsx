@@ -87,6 +87,10 @@ describe("Events", () => {
     fireEvent.press(second);
 
     expect(await screen.findByText("How likely")).toBeOnTheScreen();
+    // At this size of text each outcome has a line of its own, with its name before its figure.
+    expect(screen.getByRole("img", { name: /^Alderwick \d+%, Draw/ })).toHaveTextContent(
+      /^Alderwick\d+%Draw\d+%/,
+    );
     expect(screen.getByText("2 of 3 left")).toBeOnTheScreen();
     const token = await sessionStore.read();
     expect(await api.call(meRoutes.quota, {}, { token })).toMatchObject({ used: 1 });

@@ -1,6 +1,34 @@
 import { useIsFocused } from "expo-router";
-import { Activity, type ReactElement, type ReactNode } from "react";
+import {
+  Activity,
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Platform } from "react-native";
+
+const Held = memo(
+  function Held({ children }: { children: ReactNode; isHeld: boolean }): ReactNode {
+    return children;
+  },
+  (_before, { isHeld }) => isHeld,
+);
+
+/** A paused list throws if its rows become fewer, so it keeps the old ones until it runs again. */
+function HeldUntilRunning({ children }: { children: ReactNode }): ReactElement {
+  const [isHeld, setIsHeld] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setIsHeld(false));
+    return () => {
+      cancelAnimationFrame(frame);
+      setIsHeld(true);
+    };
+  }, []);
+  return <Held isHeld={isHeld}>{children}</Held>;
+}
 
 /**
  * A browser measures everything on a covered screen as 0 points tall. A list left running there
@@ -8,5 +36,21 @@ import { Platform } from "react-native";
  */
 export function PausedWhileHidden({ children }: { children: ReactNode }): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === "web";
-  return <Activity mode={isHidden ? "hidden" : "visible"}>{children}</Activity>;
+  const [isPaused, setIsPaused] = useState(isHidden);
+
+  // Pausing is work too, so it lets the covering screen be painted first.
+  useLayoutEffect(() => {
+    if (!isHidden) return undefined;
+    const frame = requestAnimationFrame(() => setIsPaused(true));
+    return () => {
+      cancelAnimationFrame(frame);
+      setIsPaused(false);
+    };
+  }, [isHidden]);
+
+  return (
+    <Activity mode={isPaused ? "hidden" : "visible"}>
+      <HeldUntilRunning>{children}</HeldUntilRunning>
+    </Activity>
+  );
 }
