@@ -1,3 +1,4 @@
+import type { Probabilities } from "@brierly/shared/outcomes";
 import type { EventStatus } from "@brierly/shared/records/match";
 import type { ShiftBaseline } from "@brierly/shared/rules/shifts";
 import { sql, type Insertable, type Selectable } from "kysely";
