@@ -33,6 +33,8 @@ function send(...lines: string[]) {
 const upload = (...lines: string[]) => send(...lines).then(settled);
 const choose = ({ id }, body) => call(uploadRoutes.check, { params: { id }, body }).then(settled);
 const start = ({ id }) => call(uploadRoutes.start, { params: { id } });
+const stop = ({ id }) =>
+  call(uploadRoutes.discard, { params: { id }, query: { seenAs: "importing" } });
 
 it("previews problems first, writes nothing until asked, and then leaves the bad rows out", async () => {
   const file = await upload(
@@ -44,7 +46,13 @@ it("previews problems first, writes nothing until asked, and then leaves the bad
     goodRows: 1,
     badRows: 1,
     rows: [
-      { row: 3, check: "error", note: expect.stringContaining("2026-09-31") },
+      {
+        row: 3,
+        check: "error",
+        note: expect.stringContaining("2026-09-31"),
+        match: { date: "2026-09-31", home: "Brackwater", away: "Oakhollow", score: "x–0" },
+        faulty: ["date", "score"],
+      },
       { row: 2, check: "ready", match: { date: "2026-09-05", home: "Oakhollow", score: "2–1" } },
     ],
     report: { added: 1 },
@@ -101,6 +109,20 @@ it.each([
   expect((await data.participants()).map(({ name }) => name)).toEqual(teams);
 });
 
+it("asks about a name that came to look like a known one after the preview", async () => {
+  const first = await upload(HEADER, "football,Vale League,2026-09-05,Oakhollow,Brackwater,2,1");
+  const second = await upload(
+    HEADER,
+    "football,Vale League,2026-10-05,Brackwater,Oakhollow FC,0,0",
+  );
+  await start(first).then(settled);
+  await start(second);
+
+  const { status, preview } = await settled();
+  expect([status, preview.refusal]).toEqual(["previewed", undefined]);
+  expect(preview.names).toMatchObject([{ name: "Oakhollow FC", sameAs: "Oakhollow" }]);
+});
+
 it("joins a file that is stored in several parts", async () => {
   const padding = `${" ".repeat(999)}\n`.repeat(2200);
   const file = await upload(
@@ -115,9 +137,16 @@ it("joins a file that is stored in several parts", async () => {
 it("imports nothing of a discarded file", async () => {
   const file = await upload(await call(uploadRoutes.template, { params: { kind: "events" } }));
   await start(file);
-  await call(uploadRoutes.discard, { params: { id: file.id } });
+  await stop(file);
   expect(await settled()).toBeUndefined();
   expect(await data.events()).toEqual([]);
+});
+
+it("says so when an import is stopped too late", async () => {
+  const file = await upload(HEADER, "football,Vale League,2026-09-05,Oakhollow,Brackwater,2,1");
+  await start(file).then(settled);
+  await expect(stop(file)).rejects.toThrow("too late");
+  expect(await settled()).toMatchObject({ status: "imported" });
 });
 
 it("says why a file is of no use", async () => {

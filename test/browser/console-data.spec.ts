@@ -27,13 +27,19 @@ test("an operator uploads a season and merges two spellings, and the head-to-hea
   openConsole,
 }) => {
   const desk = await openConsole("operator", "/data");
+  const empty = { mimeType: "text/csv", buffer: Buffer.alloc(0) };
+  await desk
+    .getByLabel("Files to import")
+    .setInputFiles(["a.csv", "b.csv"].map((name) => ({ ...empty, name })));
+  await expect(desk.getByRole("alert")).toContainText(/a\.csv.*empty.*b\.csv.*empty/s);
+
   const season = await upload(desk, "season.csv", [
     "2026-09-05,Gorsemoor,Pinfold Albion,5,4",
     `2026-09-12,${MARKUP_TEAM},Gorsemoor,1,1`,
     "2026-09-31,Gorsemoor,Pinfold Albion,0,0",
     "2026-11-07,Gorsemoor,The Pinners,7,3",
   ]);
-  await expect(season.getByRole("row").nth(1)).toContainText("2026-09-31");
+  await expect(season.getByRole("row").nth(1)).toContainText(/2026-09-31.*Gorsemoor.*0–0/);
   await expect(season.getByRole("cell", { name: MARKUP_TEAM })).toBeVisible();
   await press(season, "Import 3 rows");
   await expect(season).toContainText("Imported: 3 events added");

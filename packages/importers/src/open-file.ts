@@ -1,6 +1,7 @@
 import { Buffer } from "node:buffer";
 
 import { limits } from "@brierly/shared/limits";
+import type { Problem } from "@brierly/shared/records/source";
 import type { SportId } from "@brierly/shared/sports";
 
 import type { Finding, OpenFile } from "./chunks";
@@ -13,7 +14,7 @@ import type { ParquetDecoder } from "./tables/parquet-decoder";
 import { openParquet } from "./tables/parquet-table";
 import { Row } from "./tables/row";
 import { SourceFile, type FilePlace } from "./tables/source-file";
-import type { Table } from "./tables/table";
+import type { RawRow, Table } from "./tables/table";
 import { textParts } from "./text-parts";
 
 const PARQUET_SIGNATURE = "50415231";
@@ -75,17 +76,26 @@ function checkSport(found: SportId | undefined, wanted: SportId | undefined, fil
   throw new FileRefusedError("other-sport", { file, cause: `it holds ${found}, not ${wanted}` });
 }
 
+function withCells(problems: Problem[], raw: RawRow, { table, options }: SourceFile): Problem[] {
+  if (!options.quoteBadRows) return problems;
+  const cells = table.layout.matchColumns?.map((column) => ({
+    column,
+    text: raw.cell(column) ?? "",
+  }));
+  return problems.map((problem) => ({ ...problem, cells }));
+}
+
 function* findingsOf(source: SourceFile): Generator<Finding> {
   const reader = source.table.layout.open(source);
   for (const raw of source.table.rows()) {
     const row = new Row(raw, source);
     if (raw.fault) {
-      yield { problems: [{ ...row.origin, cause: raw.fault }] };
+      yield { problems: withCells([{ ...row.origin, cause: raw.fault }], raw, source) };
       continue;
     }
     const record = reader.read(row);
     if (row.skipped) yield { skipped: row.skipped };
-    else if (row.problems) yield { problems: row.problems };
+    else if (row.problems) yield { problems: withCells(row.problems, raw, source) };
     else if (record) yield record;
   }
   yield* reader.finish?.() ?? [];

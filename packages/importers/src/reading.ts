@@ -9,6 +9,8 @@ export interface ReadOptions {
   /** Used where the file has no column for it, in place of the folder's name. */
   competition?: string;
   dateOrder?: DateOrder;
+  /** Gives each problem its row's main cells, for a preview. */
+  quoteBadRows?: boolean;
 }
 
 export interface Progress {

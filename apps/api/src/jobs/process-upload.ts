@@ -1,3 +1,5 @@
+import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
+
 import { isDatabaseOutage } from "../database/failures";
 import type { Dependencies, Storage } from "../dependencies";
 import {
@@ -84,6 +86,21 @@ async function store(
   });
 }
 
+/** What was imported since the preview can raise questions that the preview did not ask. */
+async function storeOrAskAgain(
+  storage: Storage,
+  upload: StoredUpload,
+  file: Upload,
+  options: ImportOptions,
+): Promise<void> {
+  try {
+    await store(storage, upload, file, options);
+  } catch (error) {
+    if (!(error instanceof ImportRefusedError)) throw error;
+    await check(storage, upload, file, options);
+  }
+}
+
 /** Checks or imports a file from the console, whichever its status asks for. */
 export async function processUpload(
   dependencies: Dependencies,
@@ -93,7 +110,7 @@ export async function processUpload(
   const upload = await findUpload(db, uploadId);
   if (upload?.status !== "checking" && upload?.status !== "importing") return;
 
-  const work = upload.status === "checking" ? check : store;
+  const work = upload.status === "checking" ? check : storeOrAskAgain;
   const tracker = trackProgress(dependencies, upload);
   try {
     const file = { name: upload.name, bytes: await readUploadBytes(db, upload) };

@@ -64,6 +64,16 @@
     background: var(--warning-tint);
     color: var(--warning);
     font-weight: 600;
+    box-decoration-break: clone;
+    &[data-faulty] {
+      background: var(--danger-tint);
+      color: var(--danger);
+    }
+  }
+  .cause td {
+    padding-top: 0;
+    border-top: 0;
+    font-size: 12px;
   }
 }
 

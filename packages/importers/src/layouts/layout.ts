@@ -20,6 +20,8 @@ export interface Layout {
   sportId?: SportId;
   /** How the publisher writes a date such as 02/01/2027. */
   dateOrder?: DateOrder;
+  /** The columns by which a person would know a bad row. */
+  matchColumns?: readonly [date: string, home: string, away: string, ...scores: string[]];
   open(file: SourceFile): RowReader;
 }
 

@@ -98,4 +98,6 @@ export interface Problem {
   row?: number;
   column?: string;
   cause: string;
+  /** With `quoteBadRows`: the row's date, sides and scores as written, in that order. */
+  cells?: { column: string; text: string }[];
 }

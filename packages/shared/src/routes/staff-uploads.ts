@@ -45,6 +45,11 @@ export const uploadRoutes = {
     method: "delete",
     path: "/staff/uploads/{id}",
     summary: "Forget a file. An import that is under way keeps nothing",
+    query: z.object({
+      seenAs: uploadSchema.shape.status
+        .optional()
+        .describe("With `importing`, an import that has finished meanwhile answers 409."),
+    }),
   }),
   template: defineRoute({
     method: "get",

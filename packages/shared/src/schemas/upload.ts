@@ -31,12 +31,18 @@ export const importChoicesSchema = fileChoicesSchema.extend({
   decisions: boundedList(nameDecisionSchema, MOST_ANSWERS).optional(),
 });
 
+const previewMatchSchema = z.object({
+  date: z.string(),
+  home: z.string(),
+  away: z.string(),
+  score: z.string(),
+});
+
 const previewRowSchema = z.object({
   row: z.int().optional(),
   check: z.enum(["error", "unmatched", "ready"]),
-  match: z
-    .object({ date: z.string(), home: z.string(), away: z.string(), score: z.string() })
-    .optional(),
+  match: previewMatchSchema.optional().describe("In a row with an error, the cells as written."),
+  faulty: z.array(previewMatchSchema.keyof()).optional(),
   note: z.string().optional().describe("What is wrong, or what a row that is no match says."),
 });
 
@@ -70,6 +76,7 @@ export type NameDecision = z.infer<typeof nameDecisionSchema>;
 export type NameQuestion = z.infer<typeof nameQuestionSchema>;
 export type FileChoices = z.infer<typeof fileChoicesSchema>;
 export type ImportChoices = z.infer<typeof importChoicesSchema>;
+export type PreviewMatch = z.infer<typeof previewMatchSchema>;
 export type PreviewRow = z.infer<typeof previewRowSchema>;
 export type Preview = z.infer<typeof previewSchema>;
 export type UploadedFile = z.infer<typeof uploadSchema>;

@@ -23,8 +23,8 @@ export function uploadEndpoints(dependencies: Dependencies): Endpoint[] {
     endpoint(uploadRoutes.start, ({ staff, params }) =>
       startImport(dependencies, staff, params.id),
     ),
-    endpoint(uploadRoutes.discard, ({ staff, params }) =>
-      discardUpload(dependencies, staff, params.id),
+    endpoint(uploadRoutes.discard, ({ staff, params, query }) =>
+      discardUpload(dependencies, staff, params.id, query.seenAs),
     ),
     endpoint(uploadRoutes.template, async ({ params, context }) => {
       const { fileName, text } = csvTemplate(params.kind);

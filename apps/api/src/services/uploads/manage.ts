@@ -63,9 +63,17 @@ export async function startImport(storage: Storage, staff: Actor, id: string): P
   });
 }
 
-export async function discardUpload(storage: Storage, staff: Actor, id: string): Promise<void> {
+export async function discardUpload(
+  storage: Storage,
+  staff: Actor,
+  id: string,
+  seenAs?: StoredUpload["status"],
+): Promise<void> {
   await audited(storage, staff, async ({ db }) => {
     const upload = await requireOwnUpload(db, staff, id);
+    if (seenAs === "importing" && upload.status === "imported") {
+      throw new ApiError("conflict", "It is too late to stop: this file has been imported.");
+    }
     await deleteUpload(db, id);
     return uploadDeed(upload, "file.discard");
   });

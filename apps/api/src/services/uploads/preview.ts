@@ -54,7 +54,8 @@ export async function previewFile(
   try {
     const rehearsal = await rehearseImport(storage, file, options);
     const unmatched = new Set(rehearsal.names.map(({ name }) => name));
-    const sample = await sampleRows(readBytesInChunks(file.bytes, file.name, options), unmatched);
+    const readings = readBytesInChunks(file.bytes, file.name, { ...options, quoteBadRows: true });
+    const sample = await sampleRows(readings, unmatched);
     return { ...rehearsal, ...sample };
   } catch (error) {
     if (!(error instanceof FileRefusedError)) throw error;

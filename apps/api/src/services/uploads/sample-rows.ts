@@ -1,24 +1,42 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 
 import type { Reading } from "@brierly/importers/reading";
-import { groupBy } from "@brierly/shared/collections";
+import { groupBy, unique } from "@brierly/shared/collections";
+import { bounds } from "@brierly/shared/records/bounds";
 import type { Problem, SourceBatch, SourceMatch } from "@brierly/shared/records/source";
-import type { Preview, PreviewRow } from "@brierly/shared/schemas/upload";
+import type { Preview, PreviewMatch, PreviewRow } from "@brierly/shared/schemas/upload";
 
 const ROWS_SHOWN: Record<PreviewRow["check"], number> = { error: 100, unmatched: 20, ready: 6 };
 
 export type RowSample = Pick<Preview, "goodRows" | "badRows" | "rows">;
 
+const PARTS_IN_ORDER = ["date", "home", "away"] as const;
+
+function quoteRow(problems: Problem[]): Pick<PreviewRow, "match" | "faulty"> {
+  const cells = problems[0]?.cells;
+  if (!cells) return {};
+  const texts = cells.map(({ text }) => text.trim().slice(0, bounds.nameCharacters));
+  const [date = "", home = "", away = "", ...scores] = texts;
+  const score = scores.some(Boolean) ? scores.map((text) => text || "?").join("–") : "";
+
+  const badColumns = problems.map(({ column }) => column);
+  const faulty = cells.flatMap(({ column }, place): (keyof PreviewMatch)[] =>
+    badColumns.includes(column) ? [PARTS_IN_ORDER[place] ?? "score"] : [],
+  );
+  return { match: { date, home, away, score }, faulty: unique(faulty) };
+}
+
 /** A reader lists each bad cell, and a row may have several. */
 function badRowsOf(problems: Problem[]): PreviewRow[] {
-  return [...groupBy(problems, (problem) => problem.row)].map(([row, cells]) => ({
+  return [...groupBy(problems, (problem) => problem.row)].map(([row, ofRow]) => ({
     row,
     check: "error",
-    note: cells.map(({ column, cause }) => (column ? `${column}: ${cause}` : cause)).join("; "),
+    note: ofRow.map(({ column, cause }) => (column ? `${column}: ${cause}` : cause)).join("; "),
+    ...quoteRow(ofRow),
   }));
 }
 
-function describeMatch({ date, startsAt, home, away }: SourceMatch): PreviewRow["match"] {
+function describeMatch({ date, startsAt, home, away }: SourceMatch): PreviewMatch {
   return {
     date: date ?? startsAt?.slice(0, 10) ?? "",
     home: home.name,

@@ -41,7 +41,9 @@ export function FileCard({ upload }: { upload: UploadedFile }): ReactElement {
         <Titled title={upload.name} detail={describeFile(upload)} />
         <Button
           busy={discard.isPending}
-          onClick={() => discard.mutate({ params: { id: upload.id } })}
+          onClick={() =>
+            discard.mutate({ params: { id: upload.id }, query: { seenAs: upload.status } })
+          }
         >
           {leavingLabels[upload.status] ?? "Discard"}
         </Button>

@@ -51,10 +51,16 @@ export function ImportSection(): ReactElement {
 
   const send = useMutation({
     async mutationFn(chosen: File[]) {
+      const failures: string[] = [];
       for (const file of chosen) {
-        await sendFile(file, (share) => setSending({ label: `Sending ${file.name}`, share }));
+        const showProgress = (share: number): void =>
+          setSending({ label: `Sending ${file.name}`, share });
+        await sendFile(file, showProgress).catch(({ message }: Error) =>
+          failures.push(`Could not send ${file.name}. ${message}`),
+        );
         await files.refetch();
       }
+      if (failures.length > 0) throw new Error(failures.join("\n"));
     },
   });
 

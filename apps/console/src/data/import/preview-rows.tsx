@@ -1,4 +1,4 @@
-import type { Preview, PreviewRow } from "@brierly/shared/schemas/upload";
+import type { Preview, PreviewMatch, PreviewRow } from "@brierly/shared/schemas/upload";
 import { Check, TriangleAlert, X } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 
@@ -13,26 +13,50 @@ const checks: Record<PreviewRow["check"], BadgeProps> = {
   ready: { label: "Ready", tone: "accent", icon: Check },
 };
 
-function Cells({
-  row: { match, note, check },
-  unmatched,
-}: {
+interface RowProps {
   row: PreviewRow;
   unmatched: Set<string>;
-}): ReactElement {
-  if (!match)
-    return (
-      <td colSpan={4} className={check === "error" ? "danger" : undefined}>
-        {note}
-      </td>
-    );
-  const marked = (name: string): ReactNode => (unmatched.has(name) ? <mark>{name}</mark> : name);
+}
+
+function MatchCells({ match, row, unmatched }: RowProps & { match: PreviewMatch }): ReactElement {
+  function shown(part: keyof PreviewMatch): ReactNode {
+    const text = match[part];
+    if (row.faulty?.includes(part)) return <mark data-faulty>{text || "?"}</mark>;
+    return unmatched.has(text) ? <mark>{text}</mark> : text;
+  }
+
+  const isRead = row.check !== "error" && match.date !== "";
   return (
     <>
-      <td className="unbroken">{match.date && formatDay(match.date)}</td>
-      <td>{marked(match.home)}</td>
-      <td>{marked(match.away)}</td>
-      <td className="unbroken">{match.score}</td>
+      <td className="unbroken">{isRead ? formatDay(match.date) : shown("date")}</td>
+      <td>{shown("home")}</td>
+      <td>{shown("away")}</td>
+      <td className="unbroken">{shown("score")}</td>
+    </>
+  );
+}
+
+/** A note stands in for the cells where there are none, and else gets a line below them. */
+function RowLines({ row, unmatched }: RowProps): ReactElement {
+  const { match, note, check } = row;
+  const hasTwoLines = match !== undefined && note !== undefined;
+  const noteCell = (
+    <td colSpan={match ? 5 : 4} className={check === "error" ? "danger" : undefined}>
+      {note}
+    </td>
+  );
+  return (
+    <>
+      <tr>
+        <td className="muted unbroken" rowSpan={hasTwoLines ? 2 : 1}>
+          {row.row}
+        </td>
+        {match ? <MatchCells match={match} row={row} unmatched={unmatched} /> : noteCell}
+        <td>
+          <Badge {...checks[check]} />
+        </td>
+      </tr>
+      {hasTwoLines && <tr className="cause">{noteCell}</tr>}
     </>
   );
 }
@@ -60,13 +84,7 @@ export function PreviewRows({
       </div>
       <Table label="Preview" columns={["Row", "Date", "Home", "Away", "Score", "Check"]}>
         {rows.map((row, place) => (
-          <tr key={place}>
-            <td className="muted unbroken">{row.row}</td>
-            <Cells row={row} unmatched={unmatched} />
-            <td>
-              <Badge {...checks[row.check]} />
-            </td>
-          </tr>
+          <RowLines key={place} row={row} unmatched={unmatched} />
         ))}
       </Table>
     </div>

@@ -33,6 +33,7 @@ function readMatch(row: Row, competitionNamed: (name: string) => FootballCompeti
 export const footballDataExtra: TableLayout = {
   name: "football-data.co.uk extra leagues",
   sportId: "football",
+  matchColumns: ["Date", "Home", "Away", "HG", "AG"],
   dateOrder: "day-first",
   columns: ["Country", "League", "Date", "Home", "Away"],
   accepts: (header) =>

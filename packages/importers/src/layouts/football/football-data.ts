@@ -13,7 +13,8 @@ import { halvesOf } from "./play";
 export const FOOTBALL_DATA = "football-data";
 export const UK_TIME = "Europe/London";
 
-const MATCH_COLUMNS = ["Date", "HomeTeam", "AwayTeam"];
+const MATCH_COLUMNS = ["Date", "HomeTeam", "AwayTeam"] as const;
+const RESULT_COLUMNS = [...MATCH_COLUMNS, "FTHG", "FTAG"] as const;
 const FIXTURE_HEADING = /^(date|time|hometeam|awayteam|competition|league|round|referee|venue|)$/;
 
 const STAT_COLUMNS: StatColumns<TeamStatKey> = [
@@ -77,6 +78,7 @@ function open(file: SourceFile): RowReader {
 export const footballData: TableLayout = {
   name: "football-data.co.uk",
   sportId: "football",
+  matchColumns: RESULT_COLUMNS,
   dateOrder: "day-first",
   columns: ["Div", ...MATCH_COLUMNS],
   accepts: (header) => header.hasScoresOnlyAs("FTHG"),
@@ -86,13 +88,15 @@ export const footballData: TableLayout = {
 export const dataHubResults: TableLayout = {
   name: "DataHub football results",
   sportId: "football",
-  columns: [...MATCH_COLUMNS, "FTHG", "FTAG"],
+  matchColumns: RESULT_COLUMNS,
+  columns: RESULT_COLUMNS,
   open,
 };
 
 export const dataHubFixtures: TableLayout = {
   name: "Football fixtures",
   sportId: "football",
+  matchColumns: MATCH_COLUMNS,
   columns: MATCH_COLUMNS,
   // With any other column it is more likely a file in our own layout.
   accepts: (header) => header.keywords.every((keyword) => FIXTURE_HEADING.test(keyword)),

@@ -58,6 +58,7 @@ function markExtraTime(match: MatchWithGoals): SourceMatch {
 export const internationalResults: TableLayout = {
   name: "International results",
   sportId: "football",
+  matchColumns: ["date", ...TEAM_COLUMNS, ...SCORE_COLUMNS],
   columns: ["date", ...TEAM_COLUMNS, ...SCORE_COLUMNS, "tournament"],
   open() {
     const competitionNamed = remember((name): SourceCompetition => ({ name, kind: "cup" }));

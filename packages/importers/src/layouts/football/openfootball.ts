@@ -94,6 +94,11 @@ export const openfootball: JsonLayout = (document) => {
   const title = valueAt(document, "name");
   return {
     items,
-    layout: { name: "openfootball", sportId: "football", open: (file) => open(file, title) },
+    layout: {
+      name: "openfootball",
+      sportId: "football",
+      matchColumns: ["date", "team1", "team2", "score.ft.0", "score.ft.1"],
+      open: (file) => open(file, title),
+    },
   };
 };

@@ -50,6 +50,7 @@ function open(file: SourceFile): RowReader {
 export const spi: TableLayout = {
   name: "FiveThirtyEight SPI matches",
   sportId: "football",
+  matchColumns: ["date", "team1", "team2", "score1", "score2"],
   columns: ["date", "league", "team1", "team2", "score1", "score2"],
   open,
 };

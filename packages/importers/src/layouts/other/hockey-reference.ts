@@ -91,6 +91,7 @@ function open(): RowReader {
 export const hockeyReference: TableLayout = {
   name: "Hockey-Reference games",
   sportId: "ice-hockey",
+  matchColumns: ["Date", "Home", "Visitor", "Home G", "Visitor G"],
   columns: ["Date", "Visitor", "Visitor G", "Home", "Home G"],
   headings,
   open,

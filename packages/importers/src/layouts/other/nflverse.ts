@@ -54,6 +54,7 @@ function read(row: Row): SourceMatch {
 export const nflverse: TableLayout = {
   name: "nflverse games",
   sportId: "american-football",
+  matchColumns: ["gameday", "home_team", "away_team", "home_score", "away_score"],
   columns: ["game_id", "gameday", "home_team", "away_team", "home_score", "away_score"],
   open: () => ({ read }),
 };

@@ -115,6 +115,7 @@ function open(file: SourceFile): RowReader {
 
 export const ownEvents: TableLayout = {
   name: "Brierly events",
+  matchColumns: ["startsAt", "homeName", "awayName", "scoreHome", "scoreAway"],
   columns: ["startsAt", "homeName", "awayName"],
   headings: ownHeadings,
   accepts: (header) => header.hasScoresOnlyAs("scoreHome"),

@@ -46,6 +46,7 @@ function open(file: SourceFile): RowReader {
 
 export const ownPlayerStats: TableLayout = {
   name: "Brierly player stats",
+  matchColumns: ["startsAt", "homeName", "awayName"],
   columns: ["startsAt", "homeName", "awayName", "playerName"],
   headings: ownHeadings,
   open,

@@ -131,6 +131,7 @@ function open(file: SourceFile): RowReader {
 export const tennisAbstract: TableLayout = {
   name: "Tennis Abstract matches",
   sportId: "tennis",
+  matchColumns: ["tourney_date", "winner_name", "loser_name", "score"],
   columns: [
     "tourney_id",
     "tourney_name",
