@@ -44,7 +44,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (member_id, event_id)
     );
     create unique index alert_rules_global on alert_rules (member_id) where event_id is null;
-    create index alert_rules_event on alert_rules (event_id) where event_id is not null;
+    create index alert_rules_event on alert_rules (event_id, member_id) where event_id is not null;
 
     create table devices (
       id uuid primary key default gen_random_uuid(),
