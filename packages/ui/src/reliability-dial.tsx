@@ -3,7 +3,6 @@ import { CircularProgressBase } from "react-native-circular-progress-indicator";
 import { useReducedMotion } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
-import { Deferred } from "./deferred";
 import { Figure } from "./figure";
 import { Stack } from "./stack";
 import { Text } from "./text";
@@ -56,18 +55,16 @@ export function ReliabilityDial({
           <Track size={size} stroke={stroke} />
         </Stack>
         <Stack position="absolute">
-          <Deferred>
-            <CircularProgressBase
-              initialValue={isStill ? value * SWEEP : 0}
-              value={value * SWEEP}
-              radius={size / 2}
-              rotation={-135}
-              activeStrokeColor={colors[color]}
-              activeStrokeWidth={stroke}
-              inActiveStrokeWidth={stroke}
-              inActiveStrokeOpacity={0}
-            />
-          </Deferred>
+          <CircularProgressBase
+            initialValue={isStill ? value * SWEEP : 0}
+            value={value * SWEEP}
+            radius={size / 2}
+            rotation={-135}
+            activeStrokeColor={colors[color]}
+            activeStrokeWidth={stroke}
+            inActiveStrokeWidth={stroke}
+            inActiveStrokeOpacity={0}
+          />
         </Stack>
         <Text variant={small ? "cardTitle" : "heading"} allowFontScaling={false}>
           {value}

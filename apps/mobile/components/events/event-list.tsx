@@ -2,9 +2,10 @@ import { eventsOf } from "@brierly/api-client/events";
 import type { ApiPages } from "@brierly/api-client/hooks";
 import type { eventRoutes } from "@brierly/shared/routes/events";
 import type { SportEvent } from "@brierly/shared/schemas/event";
-import { Stack } from "@brierly/ui/stack";
+import { colors, radius, space } from "@brierly/ui/theme";
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { memo, useCallback, useMemo, type ComponentProps, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { PagedList } from "../shell/paged-list";
 import { EventRow } from "./event-row";
@@ -34,20 +35,10 @@ const GroupedRow = memo(function GroupedRow({
   endsGroup,
   ...row
 }: ComponentProps<typeof EventRow> & { endsGroup: boolean }): ReactElement {
-  const corner = endsGroup ? "panel" : 0;
   return (
-    <Stack
-      overflow="hidden"
-      marginBottom={endsGroup ? "md" : 0}
-      borderWidth={1}
-      borderTopWidth={0}
-      borderBottomLeftRadius={corner}
-      borderBottomRightRadius={corner}
-      borderColor="border"
-      backgroundColor="card"
-    >
+    <View style={[styles.slice, endsGroup && styles.lastSlice]}>
       <EventRow {...row} />
-    </Stack>
+    </View>
   );
 });
 
@@ -116,3 +107,18 @@ export function EventList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  slice: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  lastSlice: {
+    overflow: "hidden",
+    marginBottom: space.md,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
+});

@@ -2,6 +2,7 @@ import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import { Badge } from "@brierly/ui/badge";
 import { Card } from "@brierly/ui/card";
+import { Deferred } from "@brierly/ui/deferred";
 import { ProbabilityFigures } from "@brierly/ui/probability";
 import { Text } from "@brierly/ui/text";
 import Cpu from "lucide-react-native/icons/cpu";
@@ -59,7 +60,9 @@ export const ForecastCard = memo(function ForecastCard({
       {status === "finished" && wasMadeLate(analysis) && (
         <Text variant="caption">{t("forecast.madeLate")}</Text>
       )}
-      <ReliabilityPanel index={analysis.reliability} record={analysis.trackRecord} live={live} />
+      <Deferred>
+        <ReliabilityPanel index={analysis.reliability} record={analysis.trackRecord} live={live} />
+      </Deferred>
     </Card>
   );
 });
