@@ -8,7 +8,11 @@ import { duelBlock, duelRow, rounded } from "./duel";
 
 function recentChange(history: readonly EloPoint[]): number | null {
   if (history.length === 0) return null;
-  return sum(history.slice(0, FORM_MATCHES).map(({ eloChange }) => eloChange));
+  // The matches of one step, such as a double-header, each carry that whole step's change.
+  const steps = new Map(
+    history.slice(0, FORM_MATCHES).map((point) => [`${point.date} ${point.elo}`, point.eloChange]),
+  );
+  return sum([...steps.values()]);
 }
 
 export function elo({ forecasts, eloHistory }: Study): DuelBlock | undefined {
