@@ -31,11 +31,9 @@ export async function startCluster(): Promise<Cluster> {
   const nextServerUrl = (): string =>
     processes.get(calls++ % 2 === 0 ? "server 1" : "server 2")?.url ?? "";
 
-  const [database, build, standIns] = await Promise.all([
-    createTestDatabase(),
-    buildServer(),
-    startStandIns({ clock: systemClock, apiUrl: nextServerUrl }),
-  ]);
+  const build = await buildServer();
+  const standIns = await startStandIns({ clock: systemClock, apiUrl: nextServerUrl });
+  const database = await createTestDatabase();
   const relay = await startRelay(database.url);
   const { db, close } = connect(database.url, 1);
   const environment = { ...productionEnvironment(relay.databaseUrl), ...standIns.environment };

@@ -94,7 +94,7 @@ function staffExamples({ server, owner, operator, teamId, competitionId, ...worl
   const tablePoints = { win: 3, draw: 1, loss: 0 };
 
   return {
-    "POST /staff/session": { body: testStaff.agent },
+    "POST /staff/session": { body: testStaff.operator },
     "PUT /staff/session/password": samePassword,
     "POST /staff/ticket-search": { body: { text: OWNER.email } },
     "GET /staff/tickets/{id}": withId(world.ticketId),

@@ -36,6 +36,7 @@ async function listIds() {
 }
 const ids = await listIds();
 
+/** Answers with whether it was accepted. */
 async function expectAcceptedOrCleanlyRefused(operation, input) {
   const before = await readTables();
   const { status, answer } = await send(operation, input);
@@ -43,9 +44,10 @@ async function expectAcceptedOrCleanlyRefused(operation, input) {
 
   expect(loggedErrors(server), request).toEqual([]);
   expect(status, request).toBeLessThan(500);
-  if (status < 400) return;
+  if (status < 400) return true;
   if (status !== HEADERS_TOO_LARGE) errorAnswerSchema.parse(answer);
   expect(await readTables(), request).toEqual(before);
+  return false;
 }
 
 it("would notice a write", async () => {
@@ -67,10 +69,19 @@ it.each(byName(operations.filter(({ input }) => input.properties.query.propertie
   },
 );
 
-it.each(byName(operations))("%s withstands bad requests", async (_, operation) => {
-  await expectAcceptedOrCleanlyRefused(operation, await exampleOf(operation));
+// A merge removes teams that other examples name, so it comes last.
+const turnOf = ({ name }) => Number(name === "POST /staff/merges");
+const inTurn = operations.toSorted((first, second) => turnOf(first) - turnOf(second));
+
+it.each(byName(inTurn))("%s withstands bad requests", async (name, operation) => {
+  // Spoiling a request that is refused anyway would show nothing.
+  const isGood = await expectAcceptedOrCleanlyRefused(operation, await exampleOf(operation));
+  expect(isGood).toBe(name !== "GET /metrics");
+
+  let unused;
   for (const tamper of tamperingsFor(operation, ids)) {
-    await expectAcceptedOrCleanlyRefused(operation, tamper(await exampleOf(operation)));
+    unused ??= await exampleOf(operation);
+    if (await expectAcceptedOrCleanlyRefused(operation, tamper(unused))) unused = undefined;
   }
   await server.settle();
   expect(loggedErrors(server)).toEqual([]);
