@@ -110,3 +110,13 @@ test("every figure on Accuracy follows from its CSV, and a month opens to its fo
   await expect(latest).toContainText(`Draw ${percent(Number(p_draw))}`);
   await expect(latest).toContainText("Frozen");
 });
+
+test("a tap past a chart's last point reads that point", async ({ page, server, openAs }) => {
+  await server.db.deleteFrom("accuracyMonths").where("month", ">", "2027-01").execute();
+  await openAs({ tier: "pro" }, "/accuracy");
+  const hitRates = card(page, "Hit rate by month");
+  const chart = hitRates.getByRole("img").first();
+  const { width } = (await chart.boundingBox())!;
+  await chart.click({ position: { x: width - 30, y: 80 } });
+  await expect(hitRates.getByRole("status")).toContainText("January 2027");
+});

@@ -30,6 +30,9 @@ export interface ChartTick {
 
 export type ChartRow = { x: number } & Record<string, number | null>;
 
+/** The library ignores a tap on a row without a value, so every row has one under this key. */
+export const TAP_TARGET = "tapTarget";
+
 /** Where the line stands at `x`; null in a gap and beyond its ends. */
 function heightAt(points: readonly ChartPoint[], x: number): number | null {
   const index = points.findIndex((point) => point.x >= x);
@@ -43,11 +46,14 @@ function heightAt(points: readonly ChartPoint[], x: number): number | null {
 
 /** The chart library wants one table, and labels only its rows: so every point and tick gets one. */
 export function chartRows(series: readonly ChartSeries[], ticks: readonly ChartTick[]): ChartRow[] {
-  const places = [...series.flatMap(({ points }) => points), ...ticks].map(({ x }) => x);
+  const allPoints = series.flatMap(({ points }) => points);
+  const places = [...allPoints, ...ticks].map(({ x }) => x);
+  const withinRange = allPoints.find(({ y }) => y !== null)?.y ?? null;
   return [...new Set(places)]
     .sort((first, second) => first - second)
     .map((x) => ({
       ...Object.fromEntries(series.map(({ key, points }) => [key, heightAt(points, x)])),
+      [TAP_TARGET]: withinRange,
       x,
     }));
 }

@@ -11,6 +11,7 @@ import { CHART_DASHES, ChartDot, ChartMarker, ChartNote, ChartRing } from "./cha
 import {
   chartRows,
   nearestPlace,
+  TAP_TARGET,
   type ChartRow,
   type ChartSeries,
   type ChartTick,
@@ -49,6 +50,7 @@ const theme: CartesianChartTheme = {
 };
 
 const fittedRange = { includeZero: false, nice: true };
+const unseenSeries = { yKey: TAP_TARGET, strokeOpacity: 0 };
 const crosshair = { visible: true, strokeDasharray: [2, 3], opacity: 1 };
 
 function styleOf({ key, color, line = "solid", area }: ChartSeries): LineChartSeries<ChartRow> {
@@ -143,7 +145,7 @@ export function LineChart(props: LineChartProps): ReactElement {
             accessibilityLabel={label}
             data={rows}
             xKey="x"
-            series={series.map(styleOf)}
+            series={[...series.map(styleOf), unseenSeries]}
             width={width}
             height={height}
             theme={theme}
