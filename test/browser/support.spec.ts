@@ -1,4 +1,4 @@
-import { signInStaff, testStaff } from "@brierly/dev/test-staff";
+import { ensureStaff, signInStaff, testStaff } from "@brierly/dev/test-staff";
 import { staffTicketRoutes } from "@brierly/shared/routes/staff-tickets";
 import { ticketRoutes } from "@brierly/shared/routes/tickets";
 
@@ -52,6 +52,16 @@ test("an Elite member writes, an agent answers, and the member reads it", async 
   await press(desk, "Close ticket");
   await press(desk, "Reopen ticket");
   await expect(desk.getByLabel("Reply")).toBeVisible();
+
+  await press(desk, "Password");
+  await desk.getByLabel("Current password").fill(testStaff.agent.password);
+  await desk.getByLabel("New password").fill("a brand new password");
+  await press(desk, "Save password");
+  await expect(desk.getByRole("alert")).toHaveText("Must match the new password");
+  await desk.getByLabel("Repeat it").fill("a brand new password");
+  await press(desk, "Save password");
+  await expect(desk.getByText("Your password is changed")).toBeVisible();
+  await press(desk, "Close");
   await press(desk, "Sign out");
   await expect(desk.getByLabel("Username")).toBeVisible();
 });
@@ -66,9 +76,15 @@ test("an agent's draft outlasts an ended session and a colleague's reply", async
   });
   const desk = await openConsole("agent", `/tickets/${ticket.id}`);
   await desk.getByLabel("Reply").fill("My careful answer");
-  await server.db.deleteFrom("staffSessions").execute();
-  await desk.evaluate(() => dispatchEvent(new Event("visibilitychange")));
-  await signInToConsole(desk, "agent");
+  async function endSessionAndSignIn(role) {
+    await ensureStaff(server.dependencies, testStaff[role]);
+    await server.db.deleteFrom("staffSessions").execute();
+    await desk.evaluate(() => dispatchEvent(new Event("visibilitychange")));
+    await signInToConsole(desk, role);
+  }
+  await endSessionAndSignIn("operator");
+  await expect(desk.getByLabel("Reply")).toHaveValue("");
+  await endSessionAndSignIn("agent");
 
   const colleague = await signInStaff(server, testStaff.operator);
   await colleague.call(staffTicketRoutes.reply, {

@@ -1,3 +1,5 @@
+import { useApiQuery } from "@brierly/api-client/hooks";
+import { staffRoutes } from "@brierly/shared/routes/staff";
 import type { StaffThread } from "@brierly/shared/routes/staff-tickets";
 import { useState } from "react";
 
@@ -19,7 +21,8 @@ function storedDraft(key: string): Draft | null {
 
 /** A reply in the making. It outlasts a look at another ticket, a reload and an expired session. */
 export function useDraft({ id, replies }: StaffThread): DraftHandle {
-  const key = `draft:${id}`;
+  const session = useApiQuery(staffRoutes.session, {}, { staleTime: Infinity });
+  const key = `draft:${session.data?.staff.id}:${id}`;
   const [draft, setDraft] = useState(() => storedDraft(key));
   const { message, seenReplies } = draft ?? { message: "", seenReplies: replies.length };
 
