@@ -51,7 +51,7 @@ export function Banner(props: BannerProps): ReactElement {
         )}
         {children && <Stack alignItems="flex-start">{children}</Stack>}
         {action && hasLargeText && <Stack alignItems="flex-start">{action}</Stack>}
-      </Stack>{" "}
+      </Stack>
       {action && !hasLargeText && <Stack maxWidth="45%">{action}</Stack>}
     </Card>
   );

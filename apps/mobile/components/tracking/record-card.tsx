@@ -74,7 +74,6 @@ function RateRow({ name, nameWidth, hits, judged, color }: RateRowProps): ReactE
   return (
     <Figure label={`${name}: ${rate}, ${share}`}>
       <Row flexWrap="wrap" columnGap="sm">
-        {" "}
         <Text variant="caption" color="textSoft" width={hasLargeText ? "100%" : nameWidth}>
           {name}
         </Text>
