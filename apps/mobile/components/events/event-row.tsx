@@ -56,11 +56,12 @@ export const EventRow = memo(function EventRow({
   const isTight = isNarrow || hasLargeText;
   const access = useEventAccess(event);
 
+  const score = scoreLabel(event);
   const reading = [
     t("versus", { home: event.homeName, away: event.awayName }),
     showDay && format.relativeDay(eventDay(event, format)),
     statusLabel(event, t, format),
-    scoreLabel(event),
+    score,
     access !== "included" && t(`access.${access}`),
   ];
 
@@ -88,13 +89,13 @@ export const EventRow = memo(function EventRow({
         <SideLine
           withCrest={!isTight}
           name={event.homeName}
-          score={event.scoreHome}
+          score={score ? event.scoreHome : null}
           otherScore={event.scoreAway}
         />
         <SideLine
           withCrest={!isTight}
           name={event.awayName}
-          score={event.scoreAway}
+          score={score ? event.scoreAway : null}
           otherScore={event.scoreHome}
         />
       </View>

@@ -55,6 +55,7 @@ export function eventDay(event: SportEvent, format: Format): string {
   return event.timeConfirmed ? format.dayOf(event.startsAt) : event.date;
 }
 
-export function scoreLabel({ scoreHome, scoreAway }: SportEvent): string | null {
+export function scoreLabel({ scoreHome, scoreAway, ending }: SportEvent): string | null {
+  if (ending === "walkover") return null;
   return scoreHome === null || scoreAway === null ? null : `${scoreHome}–${scoreAway}`;
 }

@@ -12,6 +12,7 @@ import { Chip } from "@brierly/ui/chip";
 import { EmptyState } from "@brierly/ui/empty-state";
 import { Row, Stack } from "@brierly/ui/stack";
 import type { InfiniteData } from "@tanstack/react-query";
+import { router } from "expo-router";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,7 +56,10 @@ export function Matches({ subject, chosen, onChoose, top }: MatchesProps): React
 
   function sectionOf(item: Item): Section {
     if ("part" in item) return { label: t(`parts.${item.part.key}.title`) };
-    if (subject.kind !== "competition") return { label: item.competition };
+    if (subject.kind !== "competition") {
+      const onPress = (): void => router.push(`/competition/${item.competitionId}`);
+      return { label: item.competition, onPress };
+    }
     return {
       label: format.term("round", item.round) ?? format.date(eventDay(item, format), "monthYear"),
     };

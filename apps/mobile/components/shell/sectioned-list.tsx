@@ -1,5 +1,8 @@
 import { SectionLabel } from "@brierly/ui/card";
+import { Icon } from "@brierly/ui/icon";
 import { Stack } from "@brierly/ui/stack";
+import { Tappable } from "@brierly/ui/tappable";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 
 import { PagedList } from "./paged-list";
@@ -7,6 +10,8 @@ import { PagedList } from "./paged-list";
 export interface Section {
   label: string;
   aside?: string;
+  /** Makes the label a link. */
+  onPress?: () => void;
 }
 
 interface Entry<Item> {
@@ -29,6 +34,25 @@ function entriesOf<Item>(
   }));
 }
 
+function SectionHeading({ label, aside, onPress }: Section): ReactElement {
+  if (!onPress) return <SectionLabel label={label} aside={aside} />;
+  return (
+    <Tappable
+      role="link"
+      flexDirection="row"
+      alignItems="center"
+      marginTop={-8}
+      marginBottom={-12}
+      onPress={onPress}
+    >
+      <Stack flex={1} paddingBottom="sm">
+        <SectionLabel label={label} aside={aside} />
+      </Stack>
+      <Icon icon={ChevronRight} size={16} color="textMuted" />
+    </Tappable>
+  );
+}
+
 /** The list is flat, so each row draws its own slice of its section's card. */
 function CardSlice({
   entry,
@@ -42,7 +66,7 @@ function CardSlice({
   const bottom = isLast ? "panel" : 0;
   return (
     <Stack gap="md" paddingBottom={isLast ? "md" : 0}>
-      {isFirst && <SectionLabel {...section} />}
+      {isFirst && <SectionHeading {...section} />}
       <Stack
         overflow="hidden"
         borderWidth={1}

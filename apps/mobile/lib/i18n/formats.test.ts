@@ -1,7 +1,7 @@
 import { resources } from "@brierly/locales";
 import { translateTerm } from "@brierly/shared/rules/source-terms";
 
-import { statusLabel } from "../../components/events/event-status";
+import { scoreLabel, statusLabel } from "../../components/events/event-status";
 import { createDateFormats } from "./format-dates";
 import { createNumberFormats } from "./format-numbers";
 import { createI18n } from "./i18n";
@@ -111,4 +111,8 @@ it.each([
   ["es", "injury", "Knee injury", "Rodilla"],
 ] as const)("in %s, the %s %s reads %s", (language, kind, written, expected) => {
   expect(translateTerm(resources[language].terms[kind], written)).toBe(expected);
+});
+
+it("gives a walkover no score", () => {
+  expect(scoreLabel({ scoreHome: 0, scoreAway: 0, ending: "walkover" })).toBeNull();
 });
