@@ -5,7 +5,7 @@ import { sql } from "kysely";
 
 import type { TestServer } from "./test-server";
 
-export { match, refusalOf, resolve, season } from "../../packages/importers/test/source-records";
+export { match, refusalOf, resolve, season } from "@brierly/importers/test/source-records";
 
 /** Ways to write and inspect the sports data of a test's server. */
 export function sportsDataOf({ db, dependencies }: TestServer) {

@@ -2,7 +2,7 @@ import { sum } from "@brierly/models/maths/numbers";
 import { type PlayedMatch } from "@brierly/models/steps";
 import { compareText, unique } from "@brierly/shared/collections";
 import type { Match } from "@brierly/shared/records/match";
-import type { TablePoints } from "@brierly/shared/sports/sport";
+import { WINS_ONLY, type TablePoints } from "@brierly/shared/sports/sport";
 
 import {
   appearancesOf,
@@ -39,8 +39,6 @@ export interface TableRow {
 }
 
 type Standing = Omit<TableRow, "position">;
-
-const WINS_ONLY: TablePoints = { win: 1, draw: 0.5, loss: 0 };
 
 /** Play-offs, qualifiers and exhibitions all have a stage. */
 export function isRegularSeason(match: Match): boolean {

@@ -1,4 +1,5 @@
 import type { Problem } from "@brierly/shared/records/source";
+import { formatCount } from "@brierly/shared/text";
 
 import type { AnyRecord } from "./layouts/layout";
 import {
@@ -22,7 +23,7 @@ export interface OpenFile {
   findings: Iterable<Finding>;
 }
 
-export function* inChunks(
+export function* readingsOf(
   { file, layout, rowCount, findings }: OpenFile,
   progressAt: (shareRead: number) => Progress,
 ): Generator<Reading> {
@@ -51,7 +52,7 @@ function add(finding: Finding, { batch, problems, skipped }: Reading): void {
 }
 
 function tooManyFaults(file: string, [example]: Problem[]): FileRefusedError {
-  const count = MAX_FAULTY_ROWS.toLocaleString("en");
+  const count = formatCount(MAX_FAULTY_ROWS);
   const cause = `over ${count} rows are bad, such as ${example && describeProblem(example)}`;
   return new FileRefusedError("unreadable", { file, cause });
 }

@@ -1,6 +1,6 @@
 import { basename, dirname } from "node:path";
 
-import { inChunks } from "./chunks";
+import { readingsOf } from "./chunks";
 import { openFile } from "./open-file";
 import { joinReadings, type Reading, type ReadOptions } from "./reading";
 import { ParquetDecoder } from "./tables/parquet-decoder";
@@ -25,5 +25,5 @@ export async function* readBytesInChunks(
   const decoder = new ParquetDecoder();
   const opened = await openFile(bytes, place, options, decoder).finally(() => decoder.close());
   const total = bytes.byteLength;
-  yield* inChunks(opened, (share) => ({ done: Math.round(share * total), total }));
+  yield* readingsOf(opened, (share) => ({ done: Math.round(share * total), total }));
 }

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { basename, dirname, resolve } from "node:path";
 
-import { inChunks, type OpenFile } from "./chunks";
+import { readingsOf, type OpenFile } from "./chunks";
 import { listFiles, orRefuse } from "./list-files";
 import { openFile } from "./open-file";
 import {
@@ -35,7 +35,7 @@ export async function* readPathsInChunks(
     for (const { path, size, isInFolder } of files) {
       try {
         const opened = await openPath(path, options, decoder);
-        yield* inChunks(opened, (share) => ({ done: before + Math.round(share * size), total }));
+        yield* readingsOf(opened, (share) => ({ done: before + Math.round(share * size), total }));
       } catch (error) {
         if (!isInFolder || !isNotWanted(error)) throw error;
         yield { ...emptyReading(), passedOver: [error.problem] };

@@ -1,5 +1,4 @@
-export const templateKinds = ["events", "player-stats", "injuries"] as const;
-export type TemplateKind = (typeof templateKinds)[number];
+export type TemplateKind = "events" | "player-stats" | "injuries";
 
 const TEMPLATE_LINES: Record<TemplateKind, string[]> = {
   events: [

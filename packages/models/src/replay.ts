@@ -56,7 +56,7 @@ export function stateOf(state: ReplayState, name: ModelName): unknown {
 }
 
 /** The forecasts of the named models alone. */
-export function forecastWithModels(
+function forecastWithModels(
   state: ReplayState,
   fixture: Match,
   names: readonly ModelName[],

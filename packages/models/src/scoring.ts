@@ -35,11 +35,11 @@ function miss({ probabilities, outcome }: SettledForecast, label: Outcome): numb
 }
 
 /** Counts a draw as nearer to a home win than an away win is. */
-export function rankedProbabilityScore(forecast: SettledForecast): number {
+function rankedProbabilityScore(forecast: SettledForecast): number {
   return (miss(forecast, "home") ** 2 + miss(forecast, "away") ** 2) / 2;
 }
 
-export function logLoss({ probabilities, outcome }: SettledForecast): number {
+function logLoss({ probabilities, outcome }: SettledForecast): number {
   return -Math.log(probabilities[outcome]);
 }
 

@@ -1,3 +1,5 @@
+import { formatCount } from "./text";
+
 const MAX_DEPTH = 32;
 
 export interface JsonLimits {
@@ -7,7 +9,7 @@ export interface JsonLimits {
 }
 
 function tooMany(limit: number, things: string): string {
-  return `holds over ${limit.toLocaleString("en")} ${things}; split it`;
+  return `holds over ${formatCount(limit)} ${things}; split it`;
 }
 
 /** Parsed JSON can take twenty times the size of its text, so its shape is measured first. */

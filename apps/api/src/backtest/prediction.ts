@@ -9,10 +9,11 @@ import type { Match } from "@brierly/shared/records/match";
 import { wholePercentages } from "@brierly/shared/rules/percentages";
 import type { Why } from "@brierly/shared/schemas/analysis";
 import { sports } from "@brierly/shared/sports";
+import { capitalise } from "@brierly/shared/text";
 
 import type { ReportProgress } from "../commands/progress";
 import type { SportHistory } from "./sport-history";
-import { formatChance, formatMatches, modelTitle, plainTable } from "./wording";
+import { formatMatches, modelTitle, plainTable } from "./wording";
 
 export interface Prediction {
   fixture: Match;
@@ -67,14 +68,13 @@ function chances({ fixture, names, forecasts }: Prediction, models: readonly Mod
     const forecast = forecasts[model];
     if (!forecast) return [];
     const shown = wholePercentages(forecast.probabilities);
-    return [[modelTitle(model), ...outcomes.map((outcome) => formatChance(shown[outcome]))]];
+    return [[modelTitle(model), ...outcomes.map((outcome) => `${shown[outcome]}%`)]];
   });
   return plainTable({ headings: ["Model", ...outcomes.map((outcome) => names[outcome])], rows });
 }
 
 function factorTitle(key: FactorKey): string {
-  const words = key.replaceAll(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalise(key.replaceAll(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`));
 }
 
 function reasons({ names, why }: Prediction): string {
@@ -83,7 +83,7 @@ function reasons({ names, why }: Prediction): string {
     points.toLocaleString("en-GB", { signDisplay: "always" }),
   ]);
   return plainTable({
-    headings: [`Why the app shows ${names[why.label]} at ${formatChance(why.total)}`, "Points"],
+    headings: [`Why the app shows ${names[why.label]} at ${why.total}%`, "Points"],
     rows: [["Between equal sides", String(why.baseline)], ...factors],
   });
 }

@@ -1,16 +1,10 @@
 import { atBaseRates, scoreForecasts, type SettledForecast } from "@brierly/models/scoring";
 import { sports } from "@brierly/shared/sports";
+import { formatCount } from "@brierly/shared/text";
 
 import { byCompetition } from "./competitions";
 import { settledBy, type Backtest, type BacktestRow } from "./run-backtest";
-import {
-  formatCount,
-  formatMatches,
-  formatPercent,
-  modelTitle,
-  plainTable,
-  type Table,
-} from "./wording";
+import { formatMatches, formatPercent, modelTitle, plainTable, type Table } from "./wording";
 
 export interface NamedRows {
   name: string;

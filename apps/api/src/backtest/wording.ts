@@ -1,5 +1,6 @@
 import metrics from "@brierly/locales/en/metrics.json" with { type: "json" };
 import type { ModelName } from "@brierly/shared/model-names";
+import { counted } from "@brierly/shared/text";
 
 /** The first column names each row, and the others are figures. */
 export interface Table {
@@ -11,22 +12,12 @@ export function modelTitle(model: ModelName): string {
   return metrics.models[model];
 }
 
-export function formatCount(count: number): string {
-  return count.toLocaleString("en-GB");
-}
-
 export function formatMatches(count: number): string {
-  return count === 1 ? "1 match" : `${formatCount(count)} matches`;
+  return counted(count, "match", "matches");
 }
 
 export function formatPercent(share: number): string {
   return `${(share * 100).toFixed(1)}%`;
-}
-
-/** No outcome is certain, however a whole percentage rounds. */
-export function formatChance(percent: number): string {
-  if (percent < 1) return "<1%";
-  return percent > 99 ? ">99%" : `${percent}%`;
 }
 
 export function plainTable({ headings, rows }: Table): string {

@@ -1,14 +1,13 @@
 import { describeProblem } from "@brierly/importers/reading";
 import type { ImportCounts, ImportNote, ImportReport } from "@brierly/shared/schemas/import-report";
+import { formatCount } from "@brierly/shared/text";
 
 const NAMES_SHOWN = 12;
 /** Every row that was left out is worth a look. Repeats of an earlier row are not. */
 const DUPLICATES_SHOWN = 5;
 
-const count = (value: number): string => value.toLocaleString("en");
-
 function countsLine(subject: string, { added, changed, unchanged }: ImportCounts): string {
-  return `${subject}: ${count(added)} added, ${count(changed)} changed, ${count(unchanged)} unchanged`;
+  return `${subject}: ${formatCount(added)} added, ${formatCount(changed)} changed, ${formatCount(unchanged)} unchanged`;
 }
 
 function optionalCounts(subject: string, counts: ImportCounts): string[] {
@@ -19,15 +18,15 @@ function namesLine(subject: string, names: string[]): string[] {
   if (names.length === 0) return [];
   const shown = names.toSorted().slice(0, NAMES_SHOWN).join(", ");
   return [
-    `${subject} (${count(names.length)}): ${shown}${names.length > NAMES_SHOWN ? ", …" : ""}`,
+    `${subject} (${formatCount(names.length)}): ${shown}${names.length > NAMES_SHOWN ? ", …" : ""}`,
   ];
 }
 
 function noteLines(heading: string, total: number, notes: ImportNote[]): string[] {
   if (total === 0) return [];
-  const more = total > notes.length ? [`  … and ${count(total - notes.length)} more`] : [];
+  const more = total > notes.length ? [`  … and ${formatCount(total - notes.length)} more`] : [];
   return [
-    `${heading}: ${count(total)}`,
+    `${heading}: ${formatCount(total)}`,
     ...notes.map((note) => `  ${describeProblem(note)}`),
     ...more,
   ];
@@ -37,7 +36,7 @@ export function formatImportReport(report: ImportReport): string {
   const notesOf = (kind: ImportNote["kind"]): ImportNote[] =>
     report.notes.filter((note) => note.kind === kind);
   return [
-    `${countsLine("Events", report)}, ${count(report.skipped)} skipped`,
+    `${countsLine("Events", report)}, ${formatCount(report.skipped)} skipped`,
     ...optionalCounts("Injuries", report.injuries),
     ...optionalCounts("Player ratings", report.playerRatings),
     ...namesLine("New competitions", report.newCompetitions),

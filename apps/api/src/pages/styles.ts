@@ -1,21 +1,10 @@
-import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
-
 import { tokenStyles } from "@brierly/shared/design/tokens";
 
-/** Embedded, so that reading a page tells no other site about it. */
-function fontFace(weight: number): string {
-  const file = `@fontsource/montserrat/files/montserrat-latin-${weight}-normal.woff2`;
-  const font = readFileSync(createRequire(import.meta.url).resolve(file), "base64");
-  return `@font-face {
-    font-family: Montserrat; font-weight: ${weight}; src: url(data:font/woff2;base64,${font});
-  }`;
-}
+import { fontStyles } from "./fonts";
 
 export function pageStyles(): string {
   return `
-    ${fontFace(500)}
-    ${fontFace(700)}
+    ${fontStyles()}
     ${tokenStyles()}
     :root { color-scheme: dark; background: var(--background); color: var(--text-soft); }
     body {

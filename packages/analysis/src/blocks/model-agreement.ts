@@ -1,4 +1,5 @@
 import { SHOWN_MODEL } from "@brierly/models/registry";
+import { unique } from "@brierly/shared/collections";
 import { modelNames } from "@brierly/shared/model-names";
 import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
 import { likeliestOutcome, wholePercentages } from "@brierly/shared/rules/percentages";
@@ -9,7 +10,7 @@ import type { Study } from "../evidence";
 import { lookUp } from "../names";
 import { phrase } from "../wording";
 
-const shownFirst = [...new Set([SHOWN_MODEL, ...modelNames] as const)];
+const shownFirst = unique([SHOWN_MODEL, ...modelNames] as const);
 
 function countAgreeing(opinions: readonly Probabilities[], favourite: Outcome): number {
   return opinions.filter((opinion) => likeliestOutcome(opinion) === favourite).length;

@@ -1,5 +1,5 @@
 import { sum } from "@brierly/models/maths/numbers";
-import { compareText } from "@brierly/shared/collections";
+import { compareText, unique } from "@brierly/shared/collections";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { PlayerLine } from "@brierly/shared/records/match";
 import type { PlayerStats } from "@brierly/shared/records/stats";
@@ -86,7 +86,7 @@ function leadersOf(lines: readonly PlayerLine[], table: FormTable): Contribution
     return values.length > 0 ? rounded(sum(values) / values.length, "decimal") : null;
   }
 
-  return [...new Set(lines.map(({ player }) => player))]
+  return unique(lines.map(({ player }) => player))
     .map((id): Contribution => {
       const own = lines.filter(({ player }) => player === id);
       return { id, values: table.columns.map((column) => figureOf(column, own)) };

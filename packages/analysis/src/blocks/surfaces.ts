@@ -1,4 +1,5 @@
 import { surfaceRatingsOf } from "@brierly/models/tennis/surface-ratings";
+import { unique } from "@brierly/shared/collections";
 import { surfaces, type Match, type Surface } from "@brierly/shared/records/match";
 import type { DuelBlock } from "@brierly/shared/schemas/blocks";
 
@@ -9,7 +10,7 @@ import { duelBlock, duelRow } from "./duel";
 import { winRateRow } from "./season-stats";
 
 function ownSurfaceFirst({ surface }: Match): readonly Surface[] {
-  return surface ? [...new Set([surface, ...surfaces])] : surfaces;
+  return surface ? unique([surface, ...surfaces]) : surfaces;
 }
 
 export function surfaceRecords({ fixture, sample }: Study): DuelBlock | undefined {

@@ -37,7 +37,3 @@ export function quote(text: string, maxCharacters = SHOWN_CHARACTERS): string {
   const ellipsis = text.length > maxCharacters ? "…" : "";
   return `"${printable(text.slice(0, maxCharacters))}${ellipsis}"`;
 }
-
-export function capitalise(word: string): string {
-  return word.replace(/^[a-z]/, (first) => first.toUpperCase());
-}

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { match, resolve, season } from "../../test/source-records";
+import { match, resolve, season } from "../test/source-records";
 
 const baseball = { sportId: "baseball" } as const;
 

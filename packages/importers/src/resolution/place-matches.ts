@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 
+import { inChunks } from "@brierly/shared/collections";
 import type { Problem, SourceMatch } from "@brierly/shared/records/source";
 
 import type { Channel } from "./channel";
@@ -102,8 +103,8 @@ function placeChunk(
 }
 
 function* inLookups(records: SourceMatch[], identities: Identities): Generator<Lookup[]> {
-  for (let start = 0; start < records.length; start += RECORDS_AT_ONCE) {
-    yield records.slice(start, start + RECORDS_AT_ONCE).map((record) => {
+  for (const chunk of inChunks(records, RECORDS_AT_ONCE)) {
+    yield chunk.map((record) => {
       const update = toUpdate(record, identities);
       return { record, update, firstId: firstIdOf(update) };
     });

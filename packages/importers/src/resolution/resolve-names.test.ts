@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { match, refusalOf, resolve, season } from "../../test/source-records";
+import { match, refusalOf, resolve, season } from "../test/source-records";
 import type { History } from "./load-history";
 
 const short = ["Alderwick", "Mar United", "Mar City", "Foxes", "The Tanners"];

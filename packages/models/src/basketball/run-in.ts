@@ -15,7 +15,7 @@ interface Season {
 
 export type Seasons = Map<string, Season>;
 
-function isRegularSeason({ competitionKind, stage }: Match): boolean {
+function isLeagueGame({ competitionKind, stage }: Match): boolean {
   return competitionKind === "league" && stage === undefined;
 }
 
@@ -27,7 +27,7 @@ function seasonOn(seasons: Seasons, teamId: string, day: number): Season {
 }
 
 export function recordSeasons(seasons: Seasons, match: PlayedMatch, day: number): void {
-  if (!isRegularSeason(match)) return;
+  if (!isLeagueGame(match)) return;
   for (const side of sides) {
     const season = seasonOn(seasons, match[side].id, day);
     season.games += 1;
@@ -45,7 +45,7 @@ export function pointsLostToEasingOff(
   day: number,
 ): number {
   const { games, winsOverLosses, longestBefore } = seasonOn(seasons, teamId, day);
-  if (!isRegularSeason(fixture) || games === 0 || games >= longestBefore) return 0;
+  if (!isLeagueGame(fixture) || games === 0 || games >= longestBefore) return 0;
   const lateness = (games / longestBefore) ** runInSettings.steepness;
   return runInSettings.cost * lateness * Math.abs(winsOverLosses / games);
 }

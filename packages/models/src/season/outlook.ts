@@ -1,7 +1,7 @@
 import { compareText } from "@brierly/shared/collections";
 import type { Match } from "@brierly/shared/records/match";
 import { dayNumber } from "@brierly/shared/rules/days";
-import type { TablePoints } from "@brierly/shared/sports/sport";
+import { WINS_ONLY, type TablePoints } from "@brierly/shared/sports/sport";
 
 import { sum } from "../maths/numbers";
 import { seededRandom } from "../maths/random";
@@ -35,8 +35,6 @@ export interface TeamOutlook {
 }
 
 export const SEASON_RUNS = 10_000;
-
-const WINS_ONLY: TablePoints = { win: 1, draw: 0.5, loss: 0 };
 
 /** The table with any team that is yet to play, in an order that the caller's does not affect. */
 function everyTeam({ table, fixtures }: Season): Standing[] {

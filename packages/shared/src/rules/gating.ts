@@ -7,12 +7,12 @@ const FREE_MEETINGS = 3;
 
 export type GatedContent = AnalysisContent & Pick<Analysis, "lockedBlocks" | "tierRequired">;
 
-export function canSeeBlock(tier: Tier, key: BlockKey): boolean {
+function canSeeBlock(tier: Tier, key: BlockKey): boolean {
   return tierReaches(tier, blockCatalogue[key].tier);
 }
 
 /** Keeps only catalogued keys, so a block that nobody has given a tier is never sent. */
-export function gateBlocks(blocks: Blocks, tier: Tier): Blocks {
+function gateBlocks(blocks: Blocks, tier: Tier): Blocks {
   const visible: Blocks = {};
   for (const key of blockKeys) {
     if (blocks[key] && canSeeBlock(tier, key)) visible[key] = blocks[key];

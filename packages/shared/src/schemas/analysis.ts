@@ -17,7 +17,7 @@ import {
 /** From this index up, reliability is high and an analysis is an Expert pick. */
 export const HIGH_RELIABILITY = 80;
 
-export const probabilitiesSchema = z.array(z.object({ label: outcomeField, p: probabilityField }));
+const probabilitiesSchema = z.array(z.object({ label: outcomeField, p: probabilityField }));
 
 const whySchema = z
   .object({

@@ -80,7 +80,7 @@ export const startField = z
   )
   .describe("An instant, a local time in the competition's zone, or a day with no time yet.");
 
-export const personSchema = z.strictObject({
+const personSchema = z.strictObject({
   name: nameField,
   ref: refField.optional(),
   position: nameField.optional(),

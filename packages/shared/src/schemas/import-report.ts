@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const noteKinds = ["conflict", "skipped", "duplicate", "notice"] as const;
+const noteKinds = ["conflict", "skipped", "duplicate", "notice"] as const;
 
 const countsSchema = z.object({ added: z.int(), changed: z.int(), unchanged: z.int() });
 

@@ -28,3 +28,6 @@ export interface TablePoints {
   /** For a loss after regulation time, where that earns more than a plain loss. */
   overtimeLoss?: number;
 }
+
+/** How results count in a table that ranks by share of wins. */
+export const WINS_ONLY: TablePoints = { win: 1, draw: 0.5, loss: 0 };

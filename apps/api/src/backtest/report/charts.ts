@@ -1,11 +1,12 @@
 import { calibrationBins, scoreForecasts, type Scores } from "@brierly/models/scoring";
 import { groupBy } from "@brierly/shared/collections";
+import { formatCount } from "@brierly/shared/text";
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import { settledBy, type Backtest, type BacktestRow } from "../run-backtest";
-import { formatCount, formatMatches, formatPercent } from "../wording";
+import { formatMatches, formatPercent } from "../wording";
 import type { Axis, Chart, Point } from "./line-chart";
 
 export interface Month {

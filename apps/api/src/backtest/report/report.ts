@@ -49,7 +49,7 @@ function sections(backtest: Backtest): Markup[] {
 
 /** One HTML page with no script, which opens without a network. */
 export async function reportPage(backtest: Backtest): Promise<string> {
-  const styles = raw(`<style>${await reportStyles()}</style>`);
+  const styles = raw(`<style>${reportStyles()}</style>`);
   const page = await html`<!doctype html>
     <html lang="en-GB">
       <head>

@@ -1,9 +1,6 @@
-import { readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
-
 import { tokenStyles } from "@brierly/shared/design/tokens";
 
-const FONT_WEIGHTS = [500, 700];
+import { fontStyles } from "../../pages/fonts";
 
 const RULES = `
 ${tokenStyles()}
@@ -49,15 +46,6 @@ tbody tr { border-top: 1px solid var(--border); }
 .legend li { display: flex; align-items: center; gap: 8px; }
 `;
 
-async function embeddedFont(weight: number): Promise<string> {
-  const name = `@fontsource/montserrat/files/montserrat-latin-${weight}-normal.woff2`;
-  const font = await readFile(createRequire(import.meta.url).resolve(name), "base64");
-  const source = `url(data:font/woff2;base64,${font})`;
-  return `@font-face { font-family: Montserrat; font-weight: ${weight}; src: ${source}; }`;
-}
-
-/** The typeface is embedded, so that the report is one file that fetches nothing. */
-export async function reportStyles(): Promise<string> {
-  const fonts = await Promise.all(FONT_WEIGHTS.map(embeddedFont));
-  return [RULES, ...fonts].join("\n");
+export function reportStyles(): string {
+  return RULES + fontStyles();
 }

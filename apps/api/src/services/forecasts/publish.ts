@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 
 import { analyse, type PreMatchAnalysis } from "@brierly/analysis/analyse";
 import { lacksRevision, mayRevise } from "@brierly/analysis/publishing";
@@ -35,7 +35,7 @@ const BASIS_POINTS = 10_000;
 function fingerprintOf(content: AnalysisContent): string {
   const probabilities = content.probabilities.map(({ p }) => Math.round(p * BASIS_POINTS));
   const text = JSON.stringify({ ...content, probabilities });
-  return createHash("sha256").update(text).digest("base64url");
+  return hash("sha256", text, "base64url");
 }
 
 function reviseIfDue(

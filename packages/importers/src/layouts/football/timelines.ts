@@ -2,10 +2,10 @@ import { sides } from "@brierly/shared/outcomes";
 import { bounds } from "@brierly/shared/records/bounds";
 import type { Incident, IncidentKind } from "@brierly/shared/records/match";
 import type { SourceMatch, SourceName, SourceSide } from "@brierly/shared/records/source";
+import { capitalise } from "@brierly/shared/text";
 
 import { wholeNumbers } from "../../cells/numbers";
 import { remember } from "../../cells/remember";
-import { capitalise } from "../../cells/text";
 import { valueAt } from "../../tables/json-table";
 import type { Row } from "../../tables/row";
 import { readSourceName, readScore, readSides } from "../columns";

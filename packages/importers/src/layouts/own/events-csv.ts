@@ -11,9 +11,10 @@ import type { SourceMatch } from "@brierly/shared/records/source";
 import { teamStatKeys, type TeamStatKey } from "@brierly/shared/records/stats";
 import { contradictions, type FeedEvent } from "@brierly/shared/schemas/feed";
 import { isTimezone } from "@brierly/shared/schemas/fields";
+import { capitalise } from "@brierly/shared/text";
 
 import { ranges } from "../../cells/numbers";
-import { capitalise, quote } from "../../cells/text";
+import { quote } from "../../cells/text";
 import { toMatch } from "../../feed-batch";
 import type { Row } from "../../tables/row";
 import type { SourceFile } from "../../tables/source-file";

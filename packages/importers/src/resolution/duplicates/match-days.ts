@@ -1,4 +1,4 @@
-import { groupBy } from "@brierly/shared/collections";
+import { groupBy, inChunks } from "@brierly/shared/collections";
 
 import type { Entity, Meeting } from "../names/entity";
 import type { Identities } from "../names/identities";
@@ -23,8 +23,7 @@ export async function* matchDaysOf(
     .filter(([, places]) => places.some(concernsThem))
     .sort(([first], [second]) => first - second);
 
-  for (let start = 0; start < days.length; start += DAYS_AT_ONCE) {
-    const slice = days.slice(start, start + DAYS_AT_ONCE);
+  for (const slice of inChunks(days, DAYS_AT_ONCE)) {
     const stored = await directory.catalogue.meetingsOn(slice.map(([day]) => day));
     const storedByDay = groupBy(stored, (meeting) => meeting.day);
     for (const [day, places] of slice) {

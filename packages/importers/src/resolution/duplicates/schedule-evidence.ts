@@ -1,4 +1,5 @@
 import { getOrCreate, groupBy } from "@brierly/shared/collections";
+import { counted } from "@brierly/shared/text";
 
 import { isIndividual, type Entity, type Meeting } from "../names/entity";
 import type { Inquiry, Lead } from "./inquiry";
@@ -34,7 +35,7 @@ async function leadsFrom(inquiry: Inquiry, tally: Tally, what: string): Promise<
       newcomer: directory.get(id),
       other: directory.get(otherId),
       weight,
-      evidence: `${weight} ${weight === 1 ? "match" : "matches"} ${what}`,
+      evidence: `${counted(weight, "match", "matches")} ${what}`,
     })),
   );
 }

@@ -1,3 +1,4 @@
+import { unique } from "@brierly/shared/collections";
 import type { CompetitionKind } from "@brierly/shared/records/match";
 import { foldName } from "@brierly/shared/records/names";
 import { sports, type SportId } from "@brierly/shared/sports";
@@ -85,7 +86,7 @@ export function everydayKind({ sportId, kind }: Namespace): EntityKind {
 }
 
 export function spellingsOf(entity: Entity): string[] {
-  return [...new Set([entity.name, ...entity.aliases.flatMap((alias) => alias.name ?? [])])];
+  return unique([entity.name, ...entity.aliases.flatMap((alias) => alias.name ?? [])]);
 }
 
 export function hasIdFrom(entity: Entity, source: string): boolean {

@@ -56,7 +56,7 @@ function inResolvingOrder(mentions: readonly Mention[], decisions: Decisions): M
   return ranked.map(({ mention }) => mention);
 }
 
-function remember(directory: Directory, entity: Entity, claim: Claim, names: string[]): void {
+function rememberClaim(directory: Directory, entity: Entity, claim: Claim, names: string[]): void {
   const { source, sourceId, scopes } = claim;
   if (sourceId !== undefined) {
     if (source === STAFF_SOURCE) return;
@@ -94,7 +94,7 @@ function identifyMention(mention: Mention, identities: Identities, decisions: De
     entity.name = mention.name;
     directory.changed.add(entity);
   }
-  remember(directory, entity, claim, [...mention.spellings.values()]);
+  rememberClaim(directory, entity, claim, [...mention.spellings.values()]);
   return entity;
 }
 
@@ -109,7 +109,9 @@ function applyInAdvance(directory: Directory, decisions: Decisions, decision: De
 
   const entity = meaning ? findAliased(directory, claim, meaning) : findEntity(directory, claim);
   const scopes = entity.aliases.filter((alias) => alias.name !== null).map((alias) => alias.scope);
-  remember(directory, entity, scopes.length > 0 ? { ...claim, scopes } : claim, [decision.name]);
+  rememberClaim(directory, entity, scopes.length > 0 ? { ...claim, scopes } : claim, [
+    decision.name,
+  ]);
   if (entity.stored || meaning) return true;
   if (entity.kind === "competition") entity.competition ??= { kind: "league", poolId: entity.id };
   directory.changed.add(entity);

@@ -64,7 +64,7 @@ function strength(ratings: FootballRatings, teamId: string, day: number): Belief
   return belief;
 }
 
-export const footballRater: Rater<FootballRatings, FootballReading, FootballAnchor> = {
+const footballRater: Rater<FootballRatings, FootballReading, FootballAnchor> = {
   stacker,
   factors: [
     "strength",

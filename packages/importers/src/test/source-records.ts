@@ -1,9 +1,9 @@
 import type { SourceBatch, SourceMatch } from "@brierly/shared/records/source";
 import { shiftDay } from "@brierly/shared/rules/days";
 
-import { emptyReading } from "../src/reading";
-import { resolveHistory, type SourceOptions } from "../src/resolution/load-history";
-import type { ImportRefusedError } from "../src/resolution/refusal";
+import { emptyReading } from "../reading";
+import { resolveHistory, type SourceOptions } from "../resolution/load-history";
+import type { ImportRefusedError } from "../resolution/refusal";
 
 type Side = Partial<SourceMatch["home"]>;
 
