@@ -17,8 +17,10 @@ function gridDays({ firstDay, lastDay }: Span, spacing: number, most = Infinity)
 
   const days: string[] = [];
   let day = Math.floor(last / spacing) * spacing;
-  for (; day > tooEarly && days.length < most; day -= spacing)
+  while (day > tooEarly && days.length < most) {
     days.push(shiftDay(lastDay, day - last));
+    day -= spacing;
+  }
   return days;
 }
 

@@ -75,8 +75,9 @@ async function replayStretch(db: Database, run: Run, from: string, pause?: strin
 
   const backtests: Backtest[] = [];
   for (const step of replay(state, matches)) {
-    for (const match of hasChanged(step) ? step.matches : [])
-      backtests.push(toBacktest(match, state));
+    if (hasChanged(step)) {
+      for (const match of step.matches) backtests.push(toBacktest(match, state));
+    }
     // Lets this worker's other jobs, such as alerts, run during a long replay.
     await setImmediate();
   }
