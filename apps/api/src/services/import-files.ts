@@ -1,6 +1,6 @@
 import { readBytesInChunks } from "@brierly/importers/read-bytes";
 import { readPathsInChunks } from "@brierly/importers/read-paths";
-import type { Reading, ReadOptions } from "@brierly/importers/reading";
+import type { ReadOptions } from "@brierly/importers/reading";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
 import type { Storage } from "../dependencies";
@@ -25,14 +25,14 @@ export function importPaths(
   });
 }
 
-/** Imports one or more files that are already in memory, all or nothing. */
+/** Imports a file that is already in memory, all or nothing. */
 export function importUpload(
   storage: Storage,
-  uploads: Upload | Upload[],
+  { name, bytes }: Upload,
   options: ImportOptions = {},
 ): Promise<ImportReport> {
-  async function* read(): AsyncGenerator<Reading> {
-    for (const { name, bytes } of [uploads].flat()) yield* readBytesInChunks(bytes, name, options);
-  }
-  return writeRecords(storage, read, { ...options, channel: "file" });
+  return writeRecords(storage, () => readBytesInChunks(bytes, name, options), {
+    ...options,
+    channel: "file",
+  });
 }
