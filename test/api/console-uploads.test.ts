@@ -134,6 +134,13 @@ it("joins a file that is stored in several parts", async () => {
   expect(file.preview.rows.map(({ match }) => match.score)).toEqual(["2–1", "0–3"]);
 });
 
+it("previews injuries of unknown players as they are then imported", async () => {
+  const file = await upload(await call(uploadRoutes.template, { params: { kind: "injuries" } }));
+  const { report } = await start(file).then(settled);
+  expect(report.injuries.added).toBeGreaterThan(0);
+  expect(file.preview.report).toEqual(report);
+});
+
 it("imports nothing of a discarded file", async () => {
   const file = await upload(await call(uploadRoutes.template, { params: { kind: "events" } }));
   await start(file);
