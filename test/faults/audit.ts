@@ -24,6 +24,12 @@ const quotasExceeded: Facts = sql`
   group by member_id, iso_week having count(*) > 3
 `;
 
+const messagesDoubled: Facts = sql`
+  select concat_ws(' ', 'doubled:', member_id, event_id, alerts.content::text) as fact
+  from inbox_messages join alerts on alerts.id = alert_id
+  group by fact having count(*) > 1
+`;
+
 async function read(db: Database, facts: Facts): Promise<string[]> {
   return (await facts.execute(db)).rows.map(({ fact }) => fact);
 }
@@ -45,7 +51,7 @@ export async function recordSettlements(db: Database): Promise<void> {
 
 /** Each promise that was not kept exactly once, and each quota that was exceeded. */
 export async function findBreaches(db: Database, promised: Promises): Promise<string[]> {
-  const breaches = await read(db, quotasExceeded);
+  const breaches = [...(await read(db, quotasExceeded)), ...(await read(db, messagesDoubled))];
   for (const kind of Object.keys(storedFacts) as (keyof Promises)[]) {
     const stored = groupBy(await read(db, storedFacts[kind]), (fact) => fact);
     for (const fact of promised[kind]) {

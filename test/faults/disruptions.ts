@@ -1,7 +1,8 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { setTimeout as pause } from "node:timers/promises";
 
-import type { MiddlewareHandler } from "hono";
+import type { Interference } from "@brierly/dev/stand-ins/interference";
+import { MINUTE_MS } from "@brierly/shared/rules/days";
 import { sql } from "kysely";
 
 import { processNames, type Cluster } from "./cluster";
@@ -35,14 +36,19 @@ export async function killEachProcess(cluster: Cluster): Promise<void> {
   }
 }
 
-const neverAnswer: MiddlewareHandler = async (context) => {
-  await once(context.req.raw.signal, "abort");
-  return context.body(null, 503);
-};
+/** Lasts from the first call that it catches, and fails if none comes. */
+async function stall({ interfere }: { interfere: Interference["set"] }): Promise<void> {
+  const calls = new EventEmitter();
+  interfere(async (context) => {
+    calls.emit("caught");
+    await once(context.req.raw.signal, "abort");
+    return context.body(null, 503);
+  });
+  await once(calls, "caught", { signal: AbortSignal.timeout(2 * MINUTE_MS) });
+  await pause(STALL_MS);
+  interfere(null);
+}
 
 export async function stallOutsideServices({ standIns }: Cluster): Promise<void> {
-  const services = [standIns.stores, standIns.gateway];
-  for (const service of services) service.interfere(neverAnswer);
-  await pause(STALL_MS);
-  for (const service of services) service.interfere(null);
+  await Promise.all([stall(standIns.stores), stall(standIns.gateway)]);
 }

@@ -8,7 +8,7 @@ import { json } from "node:stream/consumers";
 import { createFeedKey } from "@brierly/api/services/feed-keys";
 import { developmentKeys } from "@brierly/dev/backend/keys";
 import { signInStaff, testStaff } from "@brierly/dev/test-staff";
-import { afterAll, afterEach, describe, expect, it } from "vitest";
+import { afterAll, afterEach, describe, expect, it, onTestFinished } from "vitest";
 
 import { buildServer, productionEnvironment } from "../support/production";
 import { serverForFile } from "../support/server-for-file";
@@ -135,6 +135,20 @@ it("tells a caller who is too fast when to come back", async () => {
 
   expect(answers.map(({ status }) => status)).toEqual([...Array(30).fill(200), 429]);
   expect(Number(answers.at(-1).headers["retry-after"])).toBeGreaterThan(0);
+});
+
+it("limits the rate of every other group of routes", async () => {
+  const scaledDown = { ...settings, RATE_LIMIT_SCALE: "0.0001" };
+  const strict = await build.start("server-main", scaledDown, ["--no-worker"]);
+  onTestFinished(() => strict.stop());
+
+  for (const name of ["GET /me", "PATCH /me", "POST /ingest", "POST /auth/apple"]) {
+    const { method, path, security } = named(name);
+    const call = () => fetch(strict.url + path, { method, headers: credentials[security] });
+    await call();
+    const { status, headers } = await call();
+    expect([status, headers.has("Retry-After")], name).toEqual([429, true]);
+  }
 });
 
 it("refuses to import a file past 256 MiB", async () => {

@@ -32,7 +32,7 @@ async function signIn({ server, owner }: BusyWorld, caller: Caller) {
   return { Authorization: `Bearer ${token}` };
 }
 
-export function rightfulCaller({ security }: Operation): Caller {
+function rightfulCaller({ security }: Operation): Caller {
   return { session: "owner", feedKey: "feed", staffCookie: "operator" }[security] ?? "guest";
 }
 

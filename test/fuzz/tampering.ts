@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import type { Operation } from "./description";
 
-export const ODD_TEXTS = [
+const ODD_TEXTS = [
   ["", " ", "\0", "a\0b", "\ud800", "😀", "\u0301", "\u200b", "İ", "\r\nSet-Cookie: a=b"],
   ["%", "_", "\\", "'", '"', "{}", "-", "...", "=1+1", "{{a}}", "$t(a)", "<b>", "../.."],
   ["__proto__", "constructor", "null", "NaN", "0", "-1", "1e999", "99999999999999999999"],
@@ -13,7 +13,7 @@ export const ODD_TEXTS = [
   ["00000000-0000-0000-0000-000000000000", "-".repeat(36)],
   ["Oxlode", "Alderwick", "Crown League", "Emil Sorrel", "es", "zz-u-0"],
 ].flat();
-export const ODD_VALUES = [
+const ODD_VALUES = [
   [undefined, null, true, [], [[]], [null], {}, { length: 1 }, "x".repeat(9000)],
   [0, -1, 0.5, 2 ** 15, 2 ** 31, 2 ** 53 - 1, 1e21, -1e308, 1e-320],
 ].flat();

@@ -25,7 +25,7 @@ export interface Launched {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-export function bareEnvironment(): Environment {
+function bareEnvironment(): Environment {
   return Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
 }
 
