@@ -1,0 +1,10 @@
+import { defineConfig } from "@playwright/test";
+
+import browserTests from "../../playwright.config";
+
+export default defineConfig({
+  ...browserTests,
+  testDir: ".",
+  globalSetup: "../browser/support/global-setup.ts",
+  use: { ...browserTests.use, contextOptions: { reducedMotion: "reduce" } },
+});
