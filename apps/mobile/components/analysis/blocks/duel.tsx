@@ -5,6 +5,7 @@ import { Divider, Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import { Fragment, type ReactElement } from "react";
 
+import { useIsCramped } from "../../../lib/use-is-cramped";
 import { PageLink, sidePage } from "../../sport/page-link";
 import type { Matchup } from "../matchup";
 import { isKnownMetric } from "../wording";
@@ -15,12 +16,13 @@ import { TrendBars, TrendLines } from "./trend";
 const MOST_PLAIN_ROWS = 2;
 
 function SideNames({ matchup }: { matchup: Matchup }): ReactElement {
+  const isCramped = useIsCramped();
   return (
     <Row gap="md" marginTop={-2} marginBottom={-10}>
       {sides.map((side) => (
         <PageLink key={side} page={sidePage(matchup.sportId)} id={matchup.ids[side]} flex={1}>
           <Row gap="sm" paddingVertical={6} flexDirection={side === "home" ? "row" : "row-reverse"}>
-            <Crest name={matchup.names[side]} />
+            {!isCramped && <Crest name={matchup.names[side]} />}
             <Text variant="captionStrong" textAlign={side === "home" ? "left" : "right"}>
               {matchup.names[side]}
             </Text>
