@@ -150,9 +150,9 @@ export async function untilStill(page: Page) {
   await page.evaluate(async () => {
     let stillFrames = 0;
     const watcher = new MutationObserver(() => (stillFrames = 0));
-    watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
+    watcher.observe(document.body, { subtree: true, childList: true });
     while (stillFrames++ < 3) {
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 300 }));
       await new Promise(requestAnimationFrame);
     }
     watcher.disconnect();

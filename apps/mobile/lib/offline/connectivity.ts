@@ -10,13 +10,15 @@ const PROBE_EVERY_MS = 5000;
 
 /** Online means that our server answers, which a connected device does not prove. */
 export async function noteReachability<Answer>(call: Promise<Answer>): Promise<Answer> {
+  // An answer that was already on its way says nothing about a network that has since dropped.
+  const wasOffline = !onlineManager.isOnline();
   try {
     const answer = await call;
-    onlineManager.setOnline(true);
+    if (wasOffline) onlineManager.setOnline(true);
     return answer;
   } catch (error) {
     if (error instanceof UnreachableError) onlineManager.setOnline(false);
-    if (error instanceof ApiError) onlineManager.setOnline(true);
+    if (wasOffline && error instanceof ApiError) onlineManager.setOnline(true);
     throw error;
   }
 }
@@ -34,6 +36,8 @@ export function useConnectivityWatch(api: Api): void {
   const online = useOnline();
 
   useEffect(() => {
+    // The listener reports only changes, and a fresh cache may leave nothing else to ask.
+    probe(api);
     const network = addNetworkStateListener(({ isConnected }) => {
       if (isConnected === false) onlineManager.setOnline(false);
       else if (!onlineManager.isOnline()) probe(api);
