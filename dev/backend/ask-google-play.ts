@@ -1,6 +1,6 @@
 import type { Dependencies } from "@brierly/api/dependencies";
 import { findRefunds } from "@brierly/api/jobs/find-refunds";
-import { syncPurchase } from "@brierly/api/services/purchase-sync";
+import { syncPurchase } from "@brierly/api/services/purchases/sync";
 import { hasErrorCode } from "@brierly/shared/errors";
 
 /** Does now what the worker would do on its next round, which still comes if the store is down. */

@@ -1,4 +1,4 @@
-import { verifyPurchase } from "@brierly/api/services/subscriptions";
+import { verifyPurchase } from "@brierly/api/services/purchases/subscriptions";
 import type { User } from "@brierly/shared/schemas/user";
 
 import type { Backend } from "./start-backend";

@@ -1,5 +1,5 @@
 import { createHttpApi } from "@brierly/api-client/http-api";
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import type { Outcome } from "@brierly/shared/outcomes";
 import { alertRoutes } from "@brierly/shared/routes/alerts";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";

@@ -1,8 +1,8 @@
 import { findActiveFeedKey } from "@brierly/api/repositories/feed-keys";
 import { hashToken } from "@brierly/api/security/tokens";
-import { createFeedKey } from "@brierly/api/services/feed-keys";
-import { importUpload } from "@brierly/api/services/import-files";
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { createFeedKey } from "@brierly/api/services/sports-data/feed-keys";
+import { importUpload } from "@brierly/api/services/sports-data/import-files";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { DAY_MS } from "@brierly/shared/rules/days";
 
 import { DEV_FEED_KEY } from "../backend/keys";

@@ -1,5 +1,5 @@
-import { ingestFeed } from "@brierly/api/services/ingest";
-import { mergeTeams } from "@brierly/api/services/merge-teams";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { sampleFeed } from "@brierly/dev/samples/sample-feed";
 import { accuracyRoutes, type ForecastsQuery } from "@brierly/shared/routes/accuracy";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";

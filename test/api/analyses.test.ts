@@ -1,4 +1,4 @@
-import { importUpload } from "@brierly/api/services/import-files";
+import { importUpload } from "@brierly/api/services/sports-data/import-files";
 import { sampleFeed } from "@brierly/dev/samples/sample-feed";
 import { blockCatalogue } from "@brierly/shared/block-catalogue";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";

@@ -1,5 +1,5 @@
 import { findEventRecords } from "@brierly/api/repositories/event-records";
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { queueJob } from "@brierly/api/worker/queue";
 import { signInStaff, testStaff } from "@brierly/dev/test-staff";
 import { staffRoutes } from "@brierly/shared/routes/staff";

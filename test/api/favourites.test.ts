@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { mergeTeams } from "@brierly/api/services/merge-teams";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { limits } from "@brierly/shared/limits";
 import { favouriteRoutes } from "@brierly/shared/routes/favourites";
 import { expect, test } from "vitest";

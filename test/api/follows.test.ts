@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { followRoutes } from "@brierly/shared/routes/follows";
 import { describe, expect, it } from "vitest";

@@ -1,8 +1,8 @@
 import { forecast } from "@brierly/api/jobs/forecast";
 import { findPool } from "@brierly/api/repositories/past-results";
 import { replayPool } from "@brierly/api/services/forecasts/replay-pool";
-import { ingestFeed } from "@brierly/api/services/ingest";
-import { mergeTeams } from "@brierly/api/services/merge-teams";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { expect, it } from "vitest";

@@ -1,5 +1,5 @@
-import { createFeedKey, revokeFeedKey } from "@brierly/api/services/feed-keys";
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { createFeedKey, revokeFeedKey } from "@brierly/api/services/sports-data/feed-keys";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { writeBatch } from "@brierly/api/services/writer/write-records";
 import { feedToBatch } from "@brierly/importers/feed-batch";
 import { readAliasFile } from "@brierly/importers/resolution/alias-file";

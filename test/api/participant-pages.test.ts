@@ -1,5 +1,5 @@
-import { ingestFeed } from "@brierly/api/services/ingest";
-import { mergeTeams } from "@brierly/api/services/merge-teams";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { participantRoutes } from "@brierly/shared/routes/subject-pages";
 import { expect, test } from "vitest";
 

@@ -1,6 +1,6 @@
 import { insertRevisions } from "@brierly/api/repositories/revisions";
-import { mergeTeams } from "@brierly/api/services/merge-teams";
-import { editEvent } from "@brierly/api/services/staff-edits";
+import { editEvent } from "@brierly/api/services/sports-data/event-edits";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { eventRoutes } from "@brierly/shared/routes/events";
 import { pickRoutes } from "@brierly/shared/routes/picks";
 import { HOUR_MS } from "@brierly/shared/rules/days";

@@ -1,5 +1,5 @@
 import { forecast } from "@brierly/api/jobs/forecast";
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { sql } from "kysely";
 import { beforeEach, expect, it } from "vitest";
 

@@ -1,4 +1,4 @@
-import { mergeTeams } from "@brierly/api/services/merge-teams";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { searchRoute } from "@brierly/shared/routes/search";
 import fc from "fast-check";
 import { expect, test } from "vitest";

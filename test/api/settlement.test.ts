@@ -1,5 +1,5 @@
-import { mergeTeams } from "@brierly/api/services/merge-teams";
-import { editEvent } from "@brierly/api/services/staff-edits";
+import { editEvent } from "@brierly/api/services/sports-data/event-edits";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
 import { followRoutes } from "@brierly/shared/routes/follows";
 import type { FeedEvent } from "@brierly/shared/schemas/feed";
 import { expect, it } from "vitest";

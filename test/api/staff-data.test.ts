@@ -1,6 +1,7 @@
 import { mergeReferences } from "@brierly/api/repositories/merge-references";
-import { mergeTeams } from "@brierly/api/services/merge-teams";
-import { addFixture, editEvent, reportInjury } from "@brierly/api/services/staff-edits";
+import { editEvent } from "@brierly/api/services/sports-data/event-edits";
+import { mergeTeams } from "@brierly/api/services/sports-data/merge-teams";
+import { addFixture, reportInjury } from "@brierly/api/services/sports-data/staff-edits";
 import { analysisRoutes } from "@brierly/shared/routes/analyses";
 import { sql } from "kysely";
 import { beforeEach, describe, expect, test } from "vitest";

@@ -1,4 +1,4 @@
-import { editEvent } from "@brierly/api/services/staff-edits";
+import { editEvent } from "@brierly/api/services/sports-data/event-edits";
 import { HOUR_MS } from "@brierly/shared/rules/days";
 
 import { addPick, reviewOffers } from "../support/picks";

@@ -1,7 +1,7 @@
 import { systemClock } from "@brierly/api/clock";
 import { connect } from "@brierly/api/database/connection";
 import type { Database } from "@brierly/api/database/schema";
-import { createFeedKey } from "@brierly/api/services/feed-keys";
+import { createFeedKey } from "@brierly/api/services/sports-data/feed-keys";
 import { startStandIns, type RunningStandIns } from "@brierly/dev/stand-ins/start-stand-ins";
 
 import { createTestDatabase } from "../support/databases";

@@ -1,4 +1,4 @@
-import { importUpload } from "@brierly/api/services/import-files";
+import { importUpload } from "@brierly/api/services/sports-data/import-files";
 import { FileRefusedError } from "@brierly/importers/reading";
 import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
 import { damagedParquet, damagedText, hoopr, texts } from "@brierly/importers/test/damage";

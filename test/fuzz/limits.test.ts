@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 
-import { createFeedKey } from "@brierly/api/services/feed-keys";
+import { createFeedKey } from "@brierly/api/services/sports-data/feed-keys";
 import { developmentKeys } from "@brierly/dev/backend/keys";
 import { signInStaff, testStaff } from "@brierly/dev/test-staff";
 import { afterAll, afterEach, describe, expect, it, onTestFinished } from "vitest";

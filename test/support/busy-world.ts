@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { saveSelections } from "@brierly/api/repositories/selections";
-import { createFeedKey } from "@brierly/api/services/feed-keys";
-import { verifyPurchase } from "@brierly/api/services/subscriptions";
+import { verifyPurchase } from "@brierly/api/services/purchases/subscriptions";
+import { createFeedKey } from "@brierly/api/services/sports-data/feed-keys";
 import { receiveUpload } from "@brierly/api/services/uploads/receive";
 import { DEV_FEED_KEY } from "@brierly/dev/backend/keys";
 import { outage } from "@brierly/dev/stand-ins/interference";

@@ -8,8 +8,8 @@ import {
   insertRevisions,
 } from "@brierly/api/repositories/revisions";
 import { alertListener } from "@brierly/api/services/alerts/listener";
-import { createFeedKey } from "@brierly/api/services/feed-keys";
-import { importUpload } from "@brierly/api/services/import-files";
+import { createFeedKey } from "@brierly/api/services/sports-data/feed-keys";
+import { importUpload } from "@brierly/api/services/sports-data/import-files";
 import { DEV_FEED_KEY } from "@brierly/dev/backend/keys";
 import type { Outcome, Probabilities } from "@brierly/shared/outcomes";
 import { alertRoutes } from "@brierly/shared/routes/alerts";

@@ -1,4 +1,4 @@
-import { ingestFeed } from "@brierly/api/services/ingest";
+import { ingestFeed } from "@brierly/api/services/sports-data/ingest";
 import { DAY_MS } from "@brierly/shared/rules/days";
 import type { FeedEvent } from "@brierly/shared/schemas/feed";
 

@@ -1,7 +1,7 @@
 import { Command } from "commander";
 
 import { listFeedKeys, type FeedKey } from "../repositories/feed-keys";
-import { createFeedKey, revokeFeedKey } from "../services/feed-keys";
+import { createFeedKey, revokeFeedKey } from "../services/sports-data/feed-keys";
 import { withStorage } from "./storage";
 
 function describeKey({ id, name, createdAt, lastUsedAt, revokedAt }: FeedKey): string {

@@ -7,7 +7,7 @@ import type { ImportReport } from "@brierly/shared/schemas/import-report";
 import { Command } from "commander";
 
 import { OperatorError } from "../operator-error";
-import { importPaths, type ImportOptions } from "../services/import-files";
+import { importPaths, type ImportOptions } from "../services/sports-data/import-files";
 import { formatImportReport } from "./import-report";
 import { withProgress } from "./progress";
 import {

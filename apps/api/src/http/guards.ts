@@ -2,8 +2,8 @@ import type { Staff } from "@brierly/shared/schemas/staff";
 import { TIER_HEADER } from "@brierly/shared/tiers";
 
 import type { Dependencies } from "../dependencies";
-import { requireFeedKey } from "../services/feed-keys";
-import { memberOfSession, signedOut, type Member } from "../services/sessions";
+import { memberOfSession, signedOut, type Member } from "../services/members/sessions";
+import { requireFeedKey } from "../services/sports-data/feed-keys";
 import { bearerToken, setHeader, type HttpContext } from "./context";
 import { requireAgent, requireOperator } from "./staff-access";
 

@@ -12,8 +12,8 @@ import {
   type PurchaseChecks,
 } from "../repositories/purchase-checks";
 import { endSubscription, findSubscription, postponeCheck } from "../repositories/subscriptions";
-import { retryTime } from "../services/purchase-schedule";
-import { purchaseHash, syncPurchase, type PurchaseReference } from "../services/purchase-sync";
+import { retryTime } from "../services/purchases/schedule";
+import { purchaseHash, syncPurchase, type PurchaseReference } from "../services/purchases/sync";
 import { queueJob } from "../worker/queue";
 
 const CHECKED_TABLES: CheckedTable[] = ["pendingReceipts", "subscriptions"];

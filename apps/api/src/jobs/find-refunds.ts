@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@brierly/shared/rules/days";
 import type { Dependencies } from "../dependencies";
 import { takeChore, type Chore } from "../repositories/chores";
 import { revokeOrders } from "../repositories/subscriptions";
-import { orderHash, purchaseHash } from "../services/purchase-sync";
+import { orderHash, purchaseHash } from "../services/purchases/sync";
 import { queueJob } from "../worker/queue";
 
 const refundSearch: Chore = { name: "find-refunds", everyMs: 15 * MINUTE_MS };

@@ -1,5 +1,5 @@
 import type { Dependencies } from "../dependencies";
-import { exchangeAppleCode } from "../services/apple-grants";
+import { exchangeAppleCode } from "../services/members/apple-grants";
 import type { JobName, JobPayloads } from "../worker/queue";
 import { checkPurchases } from "./check-purchases";
 import { fanOutAlerts } from "./fan-out-alerts";

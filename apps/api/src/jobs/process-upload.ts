@@ -9,7 +9,11 @@ import {
   updateUpload,
   type StoredUpload,
 } from "../repositories/uploads";
-import { importUpload, type ImportOptions, type Upload } from "../services/import-files";
+import {
+  importUpload,
+  type ImportOptions,
+  type Upload,
+} from "../services/sports-data/import-files";
 import { audited } from "../services/staff/audit";
 import { emptyPreview, previewFile } from "../services/uploads/preview";
 import type { WriteProgress } from "../services/writer/write-records";

@@ -4,7 +4,7 @@ import {
   findDueRevocation,
   postponeRevocation,
 } from "../repositories/apple-grants";
-import { retryTime } from "../services/purchase-schedule";
+import { retryTime } from "../services/purchases/schedule";
 import { queueJob } from "../worker/queue";
 
 const LANE = "revoke-apple-grants";

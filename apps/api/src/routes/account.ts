@@ -2,7 +2,7 @@ import { accountRoutes } from "@brierly/shared/routes/account";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { deleteAccount, exportAccount } from "../services/account";
+import { deleteAccount, exportAccount } from "../services/members/account";
 
 export function accountEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

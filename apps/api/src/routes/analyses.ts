@@ -2,7 +2,7 @@ import { analysisRoutes } from "@brierly/shared/routes/analyses";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { createAnalyses } from "../services/analyses";
+import { createAnalyses } from "../services/analyses/analyses";
 
 export function analysisEndpoints(dependencies: Dependencies): Endpoint[] {
   const analyses = createAnalyses(dependencies);

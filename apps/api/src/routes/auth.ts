@@ -2,8 +2,8 @@ import { authRoutes } from "@brierly/shared/routes/auth";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { closeSession } from "../services/sessions";
-import { signIn } from "../services/sign-in";
+import { closeSession } from "../services/members/sessions";
+import { signIn } from "../services/members/sign-in";
 
 const APPLE_RETURN_LINK = "brierly://auth/apple";
 const APPLE_RETURN_FIELDS = ["id_token", "code", "state", "error"];

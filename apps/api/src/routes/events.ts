@@ -3,8 +3,8 @@ import { enabledMetrics, sportIds, sports } from "@brierly/shared/sports";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { createDayLister } from "../services/day-lists";
-import { findNextEvent, readEvent } from "../services/events";
+import { createDayLister } from "../services/events/day-lists";
+import { findNextEvent, readEvent } from "../services/events/events";
 
 export function eventEndpoints(dependencies: Dependencies): Endpoint[] {
   const listDay = createDayLister(dependencies);

@@ -7,7 +7,7 @@ import {
   readFavouriteEvents,
   readFavourites,
   removeFavourite,
-} from "../services/favourites";
+} from "../services/subjects/favourites";
 
 export function favouriteEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -2,7 +2,7 @@ import { followRoutes } from "@brierly/shared/routes/follows";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { readFollowOf, readFollows, removeFollow, saveFollow } from "../services/follows";
+import { readFollowOf, readFollows, removeFollow, saveFollow } from "../services/follows/follows";
 
 export function followEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -2,8 +2,8 @@ import { meRoutes } from "@brierly/shared/routes/me";
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { changePreferences, describeMember } from "../services/profile";
-import { readQuota } from "../services/quota";
+import { readQuota } from "../services/analyses/quota";
+import { changePreferences, describeMember } from "../services/members/profile";
 
 export function meEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -2,12 +2,9 @@ import { competitionRoutes, participantRoutes } from "@brierly/shared/routes/sub
 
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
-import { readCompetitionPage } from "../services/subject-pages/competition-page";
-import {
-  readCompetitionMatches,
-  readParticipantMatches,
-} from "../services/subject-pages/match-lists";
-import { readParticipantPage } from "../services/subject-pages/participant-page";
+import { readCompetitionPage } from "../services/subjects/competition-page";
+import { readCompetitionMatches, readParticipantMatches } from "../services/subjects/match-lists";
+import { readParticipantPage } from "../services/subjects/participant-page";
 
 export function subjectPageEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -3,8 +3,8 @@ import { subscriptionRoutes } from "@brierly/shared/routes/subscriptions";
 import type { Dependencies } from "../dependencies";
 import { endpoint, type Endpoint } from "../http/endpoint";
 import { guards } from "../http/guards";
-import { describeMember } from "../services/profile";
-import { receiveAppleNotification, verifyPurchase } from "../services/subscriptions";
+import { describeMember } from "../services/members/profile";
+import { receiveAppleNotification, verifyPurchase } from "../services/purchases/subscriptions";
 
 export function subscriptionEndpoints(dependencies: Dependencies): Endpoint[] {
   return [

@@ -4,7 +4,7 @@ import { staffDataRoutes } from "@brierly/shared/routes/staff-data";
 import type { Dependencies } from "../../dependencies";
 import { endpoint, type Endpoint } from "../../http/endpoint";
 import { findKnownNames, listCurrentInjuries } from "../../repositories/staff-lookups";
-import { listEvents } from "../../services/events";
+import { listEvents } from "../../services/events/events";
 import {
   deductPoints,
   editCompetition,

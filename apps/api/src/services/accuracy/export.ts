@@ -9,8 +9,8 @@ import {
   type ForecastPosition,
   type PastForecastRow,
 } from "../../repositories/past-forecasts";
-import type { Member } from "../sessions";
-import { withListings } from "../with-events";
+import { withListings } from "../events/with-events";
+import type { Member } from "../members/sessions";
 import { positionOf, spanOf } from "./read";
 
 const ROWS_AT_ONCE = 1000;

@@ -17,9 +17,9 @@ import {
   type PastForecastRow,
 } from "../../repositories/past-forecasts";
 import { toProbabilities } from "../../repositories/probability-columns";
+import { withEvents } from "../events/with-events";
+import type { Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import type { Member } from "../sessions";
-import { withEvents } from "../with-events";
 
 const positionSchema = z.tuple([dayField, idField]);
 

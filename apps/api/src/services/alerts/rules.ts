@@ -13,8 +13,8 @@ import {
 } from "../../repositories/alert-rules";
 import { lockMember } from "../../repositories/members";
 import { reviewHeldMessages } from "../../repositories/outgoing-messages";
-import { describeEvents } from "../events";
-import { signedOut, type Member } from "../sessions";
+import { describeEvents } from "../events/events";
+import { signedOut, type Member } from "../members/sessions";
 
 function eventIdsOf(rules: readonly AlertRule[]): string[] {
   return rules.flatMap(({ eventId }) => eventId ?? []);

@@ -9,8 +9,8 @@ import type { Database } from "../../database/schema";
 import { loadNames } from "../../repositories/analysis-facts";
 import type { EventChange } from "../changes/change";
 import { periodsEnded, scoreOf } from "../changes/describe-change";
+import { resultOf } from "../follows/settle";
 import type { EventNews, Score } from "../messages/content";
-import { resultOf } from "../settle-follows";
 import type { AlertDraft } from "./announce";
 
 function presentScore(event: EventState): Score {

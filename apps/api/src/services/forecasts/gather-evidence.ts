@@ -17,7 +17,7 @@ import { loadRatingHistory } from "../../repositories/backtests";
 import { loadLatestResults, loadMeetings, type Pool } from "../../repositories/past-results";
 import { loadPoolRatings } from "../../repositories/pool-history";
 import { loadRecord, recordKeyOf } from "../../repositories/scored-forecasts";
-import { loadLeague, type LeagueSeason } from "../league-seasons";
+import { loadLeague, type LeagueSeason } from "../seasons/league-seasons";
 
 const NO_LEAGUE: LeagueSeason = { season: [], table: [] };
 

@@ -10,7 +10,7 @@ import type { Storage } from "../../dependencies";
 import { findAlerts, type Alert } from "../../repositories/alerts";
 import type { StoredMessage } from "../../repositories/inbox";
 import { resources, translatorFor, type Translate } from "../../translate";
-import { isUnlockInForce, weekOf, type WeekKeeper } from "../quota";
+import { isUnlockInForce, weekOf, type WeekKeeper } from "../analyses/quota";
 import type { MessageContent } from "./content";
 import { wordMessage } from "./wording";
 

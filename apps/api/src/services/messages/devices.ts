@@ -3,7 +3,7 @@ import type { PushPlatform } from "@brierly/shared/schemas/alert-rule";
 import type { Dependencies } from "../../dependencies";
 import { holdSession, keepLatestDevices, upsertDevice } from "../../repositories/devices";
 import { lockMember } from "../../repositories/members";
-import { signedOut, type Member } from "../sessions";
+import { signedOut, type Member } from "../members/sessions";
 
 const MOST_DEVICES = 10;
 

@@ -12,8 +12,8 @@ import {
   type InboxPosition,
   type ListedMessage,
 } from "../../repositories/inbox";
+import type { Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import type { Member } from "../sessions";
 import { composerFor } from "./composer";
 
 const positionSchema = z.tuple([instantField, z.int()]);

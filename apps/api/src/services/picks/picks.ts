@@ -9,9 +9,9 @@ import { cacheRead } from "../../database/read-cache";
 import type { CachingStorage } from "../../dependencies";
 import { listPicks, type PickRow } from "../../repositories/picks";
 import { calendar } from "../calendar";
+import { withEvents } from "../events/with-events";
+import type { Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import type { Member } from "../sessions";
-import { withEvents } from "../with-events";
 import { favouriteOf } from "./favourite";
 import { readOffers } from "./selections";
 

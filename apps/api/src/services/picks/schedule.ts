@@ -8,8 +8,8 @@ import { findListings } from "../../repositories/event-listings";
 import { eventIdsOf, findSelectionIdsOn, listOnOffer } from "../../repositories/selections";
 import { queueJob } from "../../worker/queue";
 import type { Reaction } from "../changes/change";
+import { settles } from "../follows/settle";
 import type { ForecastListener } from "../forecasts/listener";
-import { settles } from "../settle-follows";
 
 /** Every job that writes selections runs in this lane, one at a time. */
 const LANE = "selections";

@@ -22,9 +22,9 @@ import {
   type StoredLeg,
   type StoredSelection,
 } from "../../repositories/selections";
+import { withEvents } from "../events/with-events";
+import type { Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import type { Member } from "../sessions";
-import { withEvents } from "../with-events";
 
 const positionSchema = z.tuple([instantField, idField]);
 

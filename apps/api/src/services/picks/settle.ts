@@ -10,7 +10,7 @@ import {
   type StoredLeg,
   type StoredSelection,
 } from "../../repositories/selections";
-import { resultOf } from "../settle-follows";
+import { resultOf } from "../follows/settle";
 
 /** A leg settles as a follow does: once called off, it stays void. */
 function judgeLeg(leg: StoredLeg, event: EventState | undefined): StoredLeg {

@@ -9,8 +9,8 @@ import type { TablePoints } from "@brierly/shared/sports/sport";
 import type { Database } from "../../database/schema";
 import { loadLeagueRules } from "../../repositories/analysis-facts";
 import { findLandmark, loadMatchesAround, type Landmark } from "../../repositories/seasons";
-import { tableOf } from "../league-seasons";
 import { FIRST_DAY } from "../writer/aftermath";
+import { tableOf } from "./league-seasons";
 
 /** A league's regular season, from its first match to its last fixture. */
 export interface WholeSeason {

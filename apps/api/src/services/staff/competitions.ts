@@ -28,7 +28,7 @@ import {
 import { loadRecord, recordKeyOf } from "../../repositories/scored-forecasts";
 import { lockCompetitions, lockSports } from "../../repositories/write-locks";
 import { decodeCursor, pageOf } from "../paging";
-import { announceCompetitionChange } from "../staff-edits";
+import { announceCompetitionChange } from "../sports-data/staff-edits";
 import { audited, type Actor } from "./audit";
 
 type ListRoute = typeof staffCompetitionRoutes.list;

@@ -11,8 +11,9 @@ import type { Storage } from "../../dependencies";
 import { listAuditEntries } from "../../repositories/audit-entries";
 import { findListing } from "../../repositories/event-listings";
 import { findEventRecords } from "../../repositories/event-records";
-import { describeEvent } from "../events";
-import { addFixture, editEvent, type EventEdit } from "../staff-edits";
+import { describeEvent } from "../events/events";
+import { editEvent, type EventEdit } from "../sports-data/event-edits";
+import { addFixture } from "../sports-data/staff-edits";
 import { audited, type Actor } from "./audit";
 
 const SPORTS_WITH_RED_CARDS: SportId[] = ["football", "rugby", "handball"];

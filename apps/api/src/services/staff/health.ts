@@ -15,7 +15,7 @@ import {
   rescheduleFailedJob,
   type FeedActivity,
 } from "../../repositories/service-health";
-import { describeEvent } from "../events";
+import { describeEvent } from "../events/events";
 import { audited, type Actor } from "./audit";
 
 const SHORTEST_MATCH_MS =

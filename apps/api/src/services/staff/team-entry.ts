@@ -2,8 +2,8 @@ import type { InjuryEntry } from "@brierly/shared/schemas/data-edits";
 
 import type { Storage } from "../../dependencies";
 import { loadNames } from "../../repositories/analysis-facts";
-import { mergeTeams, type MergeOutcome, type TeamMerge } from "../merge-teams";
-import { reportInjury } from "../staff-edits";
+import { mergeTeams, type MergeOutcome, type TeamMerge } from "../sports-data/merge-teams";
+import { reportInjury } from "../sports-data/staff-edits";
 import { audited, type Actor } from "./audit";
 
 async function nameOf({ db }: Storage, id: string): Promise<string> {

@@ -13,8 +13,8 @@ import {
   listReplies,
   type StoredTicket,
 } from "../../repositories/tickets";
+import { signedOut, type Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import { signedOut, type Member } from "../sessions";
 import {
   describeReply,
   describeTicket,

@@ -4,7 +4,7 @@ import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
 import type { Preview } from "@brierly/shared/schemas/upload";
 
 import type { Storage } from "../../dependencies";
-import { importUpload, type ImportOptions, type Upload } from "../import-files";
+import { importUpload, type ImportOptions, type Upload } from "../sports-data/import-files";
 import { sampleRows } from "./sample-rows";
 
 const questions: Partial<Record<RefusalReason, Preview["asks"]>> = {

@@ -3,7 +3,7 @@ import { DAY_MS } from "@brierly/shared/rules/days";
 import { leadingSubscription } from "@brierly/shared/rules/subscriptions";
 import type { Tier } from "@brierly/shared/tiers";
 
-import type { Storage } from "../dependencies";
+import type { Storage } from "../../dependencies";
 import {
   deleteSession,
   extendSession,
@@ -11,8 +11,8 @@ import {
   insertSession,
   type HeldSubscription,
   type SessionHolder,
-} from "../repositories/sessions";
-import { hashToken, newToken } from "../security/tokens";
+} from "../../repositories/sessions";
+import { hashToken, newToken } from "../../security/tokens";
 
 const SESSION_LIFE_MS = 365 * DAY_MS;
 const EXTEND_AFTER_MS = 30 * DAY_MS;

@@ -4,11 +4,11 @@ import { isCalledOff } from "@brierly/shared/rules/follows";
 import { likeliestOutcome } from "@brierly/shared/rules/percentages";
 import { settledOutcome } from "@brierly/shared/rules/results";
 
-import { findEventRecords } from "../repositories/event-records";
-import { applySettlements, type Settlement } from "../repositories/follows";
-import { toProbabilities } from "../repositories/probability-columns";
-import { findStandingForecasts } from "../repositories/revisions";
-import type { ChangeContext, ChangeKind, EventChange, Reaction } from "./changes/change";
+import { findEventRecords } from "../../repositories/event-records";
+import { applySettlements, type Settlement } from "../../repositories/follows";
+import { toProbabilities } from "../../repositories/probability-columns";
+import { findStandingForecasts } from "../../repositories/revisions";
+import type { ChangeContext, ChangeKind, EventChange, Reaction } from "../changes/change";
 
 const settlingKinds: readonly ChangeKind[] = ["finished", "corrected", "postponed", "cancelled"];
 

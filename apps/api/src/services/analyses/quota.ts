@@ -4,13 +4,13 @@ import { quotaFor } from "@brierly/shared/rules/quota";
 import { currentWeek, type QuotaWeek } from "@brierly/shared/rules/weeks";
 import type { Quota } from "@brierly/shared/schemas/quota";
 
-import type { Database } from "../database/schema";
-import type { Storage } from "../dependencies";
-import type { EventListing } from "../repositories/event-listings";
-import { lockMember, storeQuotaWeek } from "../repositories/members";
-import { findUnlocks, findUsage, insertUnlock } from "../repositories/unlocks";
-import { calendar } from "./calendar";
-import { signedOut, type Member } from "./sessions";
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
+import type { EventListing } from "../../repositories/event-listings";
+import { lockMember, storeQuotaWeek } from "../../repositories/members";
+import { findUnlocks, findUsage, insertUnlock } from "../../repositories/unlocks";
+import { calendar } from "../calendar";
+import { signedOut, type Member } from "../members/sessions";
 
 type UnlockableEvent = Pick<EventListing, "id" | "status">;
 

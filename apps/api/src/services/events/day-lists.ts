@@ -1,9 +1,12 @@
 import { shiftDay } from "@brierly/shared/rules/days";
 import { isAwaitingResult, isDelayed } from "@brierly/shared/rules/freshness";
 
-import { cacheRead } from "../database/read-cache";
-import type { CachingStorage } from "../dependencies";
-import type { EventListing } from "../repositories/event-listings";
+import { cacheRead } from "../../database/read-cache";
+import type { CachingStorage } from "../../dependencies";
+import type { EventListing } from "../../repositories/event-listings";
+import { findUnlockedIds, weekOf } from "../analyses/quota";
+import type { Member } from "../members/sessions";
+import type { Page } from "../paging";
 import {
   dayPageRequest,
   describeEvent,
@@ -12,9 +15,6 @@ import {
   type DayListQuery,
   type DayPageRequest,
 } from "./events";
-import type { Page } from "./paging";
-import { findUnlockedIds, weekOf } from "./quota";
-import type { Member } from "./sessions";
 
 const ROWS_KEPT = 30_000;
 /** Counted for each page besides its rows, so that empty ones cannot pile up. */

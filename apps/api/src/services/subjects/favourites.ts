@@ -5,18 +5,18 @@ import type { favouriteRoutes } from "@brierly/shared/routes/favourites";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import type { Subject } from "@brierly/shared/schemas/subject";
 
-import type { Storage } from "../dependencies";
+import type { Storage } from "../../dependencies";
 import {
   deleteFavourite,
   insertFavourite,
   listFavouriteEvents,
   listFavouriteIds,
-} from "../repositories/favourites";
-import { lockMember } from "../repositories/members";
-import { findSubjects } from "../repositories/subjects";
-import { dayWindow, describeEvents } from "./events";
-import { signedOut, type Member } from "./sessions";
-import { requireSubject } from "./subject-pages/subject";
+} from "../../repositories/favourites";
+import { lockMember } from "../../repositories/members";
+import { findSubjects } from "../../repositories/subjects";
+import { dayWindow, describeEvents } from "../events/events";
+import { signedOut, type Member } from "../members/sessions";
+import { requireSubject } from "./subject";
 
 export async function readFavourites({ db }: Storage, member: Member): Promise<Subject[]> {
   return findSubjects(db, await listFavouriteIds(db, member.id));

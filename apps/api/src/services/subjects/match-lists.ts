@@ -13,9 +13,9 @@ import {
   type MatchPosition,
   type OrderedListing,
 } from "../../repositories/match-lists";
-import { describeEvents } from "../events";
+import { describeEvents } from "../events/events";
+import type { Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
-import type { Member } from "../sessions";
 import { participantKinds, requireSubject, viewerTier } from "./subject";
 
 /** Enough to get past two days' matches that still await their results. */

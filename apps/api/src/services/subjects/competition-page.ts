@@ -5,9 +5,9 @@ import type { CompetitionPage } from "@brierly/shared/schemas/competition-page";
 import type { Database } from "../../database/schema";
 import type { Storage } from "../../dependencies";
 import { listLeagueIds } from "../../repositories/seasons";
+import type { Member } from "../members/sessions";
 import { describeSeason, readOutlook } from "../seasons/describe-season";
 import { findCurrentSeason, findSeason, type WholeSeason } from "../seasons/whole-season";
-import type { Member } from "../sessions";
 import { requireSubject, viewerTier } from "./subject";
 
 async function seasonOn(db: Database, id: string, day?: string): Promise<WholeSeason | undefined> {

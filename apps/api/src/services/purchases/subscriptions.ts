@@ -1,13 +1,13 @@
 import { ApiError, hasErrorCode } from "@brierly/shared/errors";
 import type { Verification } from "@brierly/shared/routes/subscriptions";
 
-import type { Dependencies } from "../dependencies";
+import type { Dependencies } from "../../dependencies";
 import {
   isNotificationHandled,
   markNotificationHandled,
-} from "../repositories/apple-notifications";
-import { insertPendingReceipt } from "../repositories/purchase-checks";
-import { retryTime } from "./purchase-schedule";
+} from "../../repositories/apple-notifications";
+import { insertPendingReceipt } from "../../repositories/purchase-checks";
+import { retryTime } from "./schedule";
 import {
   findOwner,
   ownedByAnother,
@@ -17,7 +17,7 @@ import {
   type Claim,
   type PurchaseReference,
   type SyncOutcome,
-} from "./purchase-sync";
+} from "./sync";
 
 /** When the store does not answer, the receipt is kept, and the worker asks again. */
 async function syncOrKeep(

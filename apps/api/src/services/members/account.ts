@@ -1,12 +1,12 @@
 import type { AccountExport } from "@brierly/shared/routes/account";
 
-import type { Database } from "../database/schema";
-import type { Dependencies } from "../dependencies";
-import { scheduleRevocations } from "../repositories/apple-grants";
-import { findListings } from "../repositories/event-listings";
-import { lockMember } from "../repositories/members";
-import { deleteMember, readPersonalRows, type Row } from "../repositories/personal-records";
-import type { Keyring } from "../security/keyring";
+import type { Database } from "../../database/schema";
+import type { Dependencies } from "../../dependencies";
+import { scheduleRevocations } from "../../repositories/apple-grants";
+import { findListings } from "../../repositories/event-listings";
+import { lockMember } from "../../repositories/members";
+import { deleteMember, readPersonalRows, type Row } from "../../repositories/personal-records";
+import type { Keyring } from "../../security/keyring";
 import { describeMember } from "./profile";
 import type { Member } from "./sessions";
 

@@ -1,15 +1,15 @@
 import { ApiError } from "@brierly/shared/errors";
 
-import type { Storage } from "../dependencies";
-import { OperatorError } from "../operator-error";
+import type { Storage } from "../../dependencies";
+import { OperatorError } from "../../operator-error";
 import {
   findActiveFeedKey,
   findActiveFeedKeysCalled,
   saveFeedKey,
   updateFeedKey,
   type FeedKey,
-} from "../repositories/feed-keys";
-import { hashToken, newToken } from "../security/tokens";
+} from "../../repositories/feed-keys";
+import { hashToken, newToken } from "../../security/tokens";
 
 /** A busy feed would otherwise write its key's row with every call. */
 const USE_NOTED_EVERY_MS = 5000;

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@brierly/shared/rules/days";
 import { addMilliseconds } from "date-fns/addMilliseconds";
 
-import type { StorePurchase } from "../adapters/stores/store";
+import type { StorePurchase } from "../../adapters/stores/store";
 
 const RETRY_MS = 5 * MINUTE_MS;
 const PAYMENT_WATCH_MS = 6 * HOUR_MS;

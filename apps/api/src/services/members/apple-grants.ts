@@ -1,9 +1,9 @@
 import { MINUTE_MS } from "@brierly/shared/rules/days";
 
-import type { Dependencies } from "../dependencies";
-import { holdMemberOfSubject, insertRevocation, saveGrant } from "../repositories/apple-grants";
-import { subjectHash } from "../security/keyring";
-import { queueJob, type JobPayloads } from "../worker/queue";
+import type { Dependencies } from "../../dependencies";
+import { holdMemberOfSubject, insertRevocation, saveGrant } from "../../repositories/apple-grants";
+import { subjectHash } from "../../security/keyring";
+import { queueJob, type JobPayloads } from "../../worker/queue";
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 

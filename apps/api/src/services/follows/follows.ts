@@ -13,8 +13,8 @@ import { idField } from "@brierly/shared/schemas/fields";
 import type { Follow } from "@brierly/shared/schemas/follow";
 import { z } from "zod";
 
-import type { Storage } from "../dependencies";
-import { findListing, findListings } from "../repositories/event-listings";
+import type { Storage } from "../../dependencies";
+import { findListing, findListings } from "../../repositories/event-listings";
 import {
   deletePendingFollow,
   findFollow,
@@ -25,14 +25,14 @@ import {
   upsertFollow,
   type FollowPosition,
   type FollowRow,
-} from "../repositories/follows";
-import { lockMember } from "../repositories/members";
-import { toProbabilities } from "../repositories/probability-columns";
-import { findStandingForecasts } from "../repositories/revisions";
-import { describeEvent, describeEvents } from "./events";
-import { decodeCursor, pageOf } from "./paging";
-import { requireUnlocked } from "./quota";
-import { signedOut, type Member } from "./sessions";
+} from "../../repositories/follows";
+import { lockMember } from "../../repositories/members";
+import { toProbabilities } from "../../repositories/probability-columns";
+import { findStandingForecasts } from "../../repositories/revisions";
+import { requireUnlocked } from "../analyses/quota";
+import { describeEvent, describeEvents } from "../events/events";
+import { signedOut, type Member } from "../members/sessions";
+import { decodeCursor, pageOf } from "../paging";
 
 const positionSchema = z.tuple([z.boolean(), z.int(), idField]);
 

@@ -7,15 +7,15 @@ import type { Analysis } from "@brierly/shared/schemas/analysis";
 import type { Quota } from "@brierly/shared/schemas/quota";
 import { weeklyAllowance } from "@brierly/shared/tiers";
 
-import { cacheRead } from "../database/read-cache";
-import type { Database } from "../database/schema";
-import type { CachingStorage } from "../dependencies";
-import { findListing, type EventListing } from "../repositories/event-listings";
-import { findStandingRevision, type Revision } from "../repositories/revisions";
-import { loadReports, loadTimelines } from "../repositories/timelines";
-import { describeEvent } from "./events";
+import { cacheRead } from "../../database/read-cache";
+import type { Database } from "../../database/schema";
+import type { CachingStorage } from "../../dependencies";
+import { findListing, type EventListing } from "../../repositories/event-listings";
+import { findStandingRevision, type Revision } from "../../repositories/revisions";
+import { loadReports, loadTimelines } from "../../repositories/timelines";
+import { describeEvent } from "../events/events";
+import type { Member } from "../members/sessions";
 import { requireUnlocked, spendUnlock, weekOf } from "./quota";
-import type { Member } from "./sessions";
 
 const ANALYSES_KEPT = 2500;
 const VIEWS_KEPT = 24;

@@ -1,9 +1,9 @@
 import type { Preferences, User } from "@brierly/shared/schemas/user";
 
-import type { Dependencies } from "../dependencies";
-import { updatePreferences } from "../repositories/members";
-import { reviewHeldMessages } from "../repositories/outgoing-messages";
-import type { HeldSubscription } from "../repositories/sessions";
+import type { Dependencies } from "../../dependencies";
+import { updatePreferences } from "../../repositories/members";
+import { reviewHeldMessages } from "../../repositories/outgoing-messages";
+import type { HeldSubscription } from "../../repositories/sessions";
 import type { Member } from "./sessions";
 
 function describePlan({

@@ -4,7 +4,7 @@ import type { Tier } from "@brierly/shared/tiers";
 
 import type { Database } from "../../database/schema";
 import { findSubjects } from "../../repositories/subjects";
-import type { Member } from "../sessions";
+import type { Member } from "../members/sessions";
 
 export const participantKinds = ["team", "player"] as const;
 

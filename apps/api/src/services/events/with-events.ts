@@ -1,11 +1,11 @@
 import { unique } from "@brierly/shared/collections";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 
-import type { Database } from "../database/schema";
-import type { Storage } from "../dependencies";
-import { findListings, type EventListing } from "../repositories/event-listings";
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
+import { findListings, type EventListing } from "../../repositories/event-listings";
+import type { Member } from "../members/sessions";
 import { describeEvents } from "./events";
-import type { Member } from "./sessions";
 
 interface OfEvent {
   eventId: string;

@@ -6,9 +6,9 @@ import type { Store, SubscriptionStatus } from "@brierly/shared/schemas/user";
 import { secondsInDay } from "date-fns/constants";
 import { getUnixTime } from "date-fns/getUnixTime";
 
-import type { StoreAdapter, StorePurchase } from "../adapters/stores/store";
-import type { Dependencies } from "../dependencies";
-import { lockMember } from "../repositories/members";
+import type { StoreAdapter, StorePurchase } from "../../adapters/stores/store";
+import type { Dependencies } from "../../dependencies";
+import { lockMember } from "../../repositories/members";
 import {
   endSubscription,
   findSubscription,
@@ -17,9 +17,9 @@ import {
   lockPurchase,
   saveSubscription,
   takeReadingNumber,
-} from "../repositories/subscriptions";
-import type { Keyring } from "../security/keyring";
-import { nextCheckTime } from "./purchase-schedule";
+} from "../../repositories/subscriptions";
+import type { Keyring } from "../../security/keyring";
+import { nextCheckTime } from "./schedule";
 
 export interface PurchaseReference {
   store: Store;

@@ -6,8 +6,8 @@ import type { SportEvent } from "@brierly/shared/schemas/event";
 import { idField, instantField, sportField, textField } from "@brierly/shared/schemas/fields";
 import { z } from "zod";
 
-import type { Database } from "../database/schema";
-import type { Storage } from "../dependencies";
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
 import {
   findFirstAfter,
   findListing,
@@ -15,11 +15,11 @@ import {
   type DayPosition,
   type DayWindow,
   type EventListing,
-} from "../repositories/event-listings";
-import { calendar } from "./calendar";
-import { decodeCursor, pageOf, type Page } from "./paging";
-import { findUnlockedIds, weekOf } from "./quota";
-import type { Member } from "./sessions";
+} from "../../repositories/event-listings";
+import { findUnlockedIds, weekOf } from "../analyses/quota";
+import { calendar } from "../calendar";
+import type { Member } from "../members/sessions";
+import { decodeCursor, pageOf, type Page } from "../paging";
 
 type DayQuery = z.output<typeof dayQuery>;
 

@@ -3,8 +3,8 @@ import { readPathsInChunks } from "@brierly/importers/read-paths";
 import type { ReadOptions } from "@brierly/importers/reading";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
-import type { Storage } from "../dependencies";
-import { writeRecords, type WriteOptions } from "./writer/write-records";
+import type { Storage } from "../../dependencies";
+import { writeRecords, type WriteOptions } from "../writer/write-records";
 
 export type ImportOptions = ReadOptions & Omit<WriteOptions, "channel">;
 

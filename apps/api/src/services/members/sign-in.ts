@@ -1,8 +1,8 @@
 import type { AuthProvider, SignInRequest, User } from "@brierly/shared/schemas/user";
 
-import type { Dependencies } from "../dependencies";
-import { upsertMember } from "../repositories/members";
-import { emailHash, subjectHash } from "../security/keyring";
+import type { Dependencies } from "../../dependencies";
+import { upsertMember } from "../../repositories/members";
+import { emailHash, subjectHash } from "../../security/keyring";
 import { keepAppleGrant } from "./apple-grants";
 import { describeMember } from "./profile";
 import { memberOfSession, openSession } from "./sessions";

@@ -2,15 +2,15 @@ import { unique } from "@brierly/shared/collections";
 import { dayInZone, shiftDay } from "@brierly/shared/rules/days";
 import type { Subject } from "@brierly/shared/schemas/subject";
 
-import type { Database } from "../database/schema";
-import type { Storage } from "../dependencies";
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
 import {
   findByAnyWord,
   findByBeginnings,
   findByLikeness,
   toSearchWords,
-} from "../repositories/search";
-import { findSubjects } from "../repositories/subjects";
+} from "../../repositories/search";
+import { findSubjects } from "../../repositories/subjects";
 
 const SHORTEST_WITH_TYPO = 4;
 /** In a longer word a slip leaves plenty of trigrams. */

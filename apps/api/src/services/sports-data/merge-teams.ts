@@ -10,22 +10,22 @@ import type { Entity } from "@brierly/importers/resolution/names/entity";
 import { joinPools } from "@brierly/importers/resolution/pools";
 import { ApiError } from "@brierly/shared/errors";
 
-import type { Database } from "../database/schema";
-import type { Storage } from "../dependencies";
-import { storedCatalogue } from "../repositories/catalogue";
-import { movePools, saveMemberships } from "../repositories/catalogue-writes";
+import type { Database } from "../../database/schema";
+import type { Storage } from "../../dependencies";
+import { storedCatalogue } from "../../repositories/catalogue";
+import { movePools, saveMemberships } from "../../repositories/catalogue-writes";
 import {
   findAnalysedIds,
   findEventsOfTeam,
   moveAliasScope,
   replaceRows,
-} from "../repositories/merges";
-import { lockSports } from "../repositories/write-locks";
-import { reactions } from "./changes/reactions";
-import { Aftermath } from "./writer/aftermath";
-import { inWriteTransaction } from "./writer/transaction";
-import { writeEvents } from "./writer/write-events";
-import { writeInjuries } from "./writer/write-injuries";
+} from "../../repositories/merges";
+import { lockSports } from "../../repositories/write-locks";
+import { reactions } from "../changes/reactions";
+import { Aftermath } from "../writer/aftermath";
+import { inWriteTransaction } from "../writer/transaction";
+import { writeEvents } from "../writer/write-events";
+import { writeInjuries } from "../writer/write-injuries";
 
 export interface TeamMerge {
   keptId: string;

@@ -5,9 +5,9 @@ import { getOrCreate } from "@brierly/shared/collections";
 import type { Match } from "@brierly/shared/records/match";
 import { shiftDay } from "@brierly/shared/rules/days";
 
-import type { Database } from "../database/schema";
-import { loadLeagueRules, type LeagueRules } from "../repositories/analysis-facts";
-import { loadResultsSince } from "../repositories/past-results";
+import type { Database } from "../../database/schema";
+import { loadLeagueRules, type LeagueRules } from "../../repositories/analysis-facts";
+import { loadResultsSince } from "../../repositories/past-results";
 
 type Moment = Pick<Match, "date" | "season">;
 

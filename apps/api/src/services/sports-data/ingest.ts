@@ -6,8 +6,8 @@ import { ApiError } from "@brierly/shared/errors";
 import type { Feed } from "@brierly/shared/schemas/feed";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
-import type { Storage } from "../dependencies";
-import { writeBatch } from "./writer/write-records";
+import type { Storage } from "../../dependencies";
+import { writeBatch } from "../writer/write-records";
 
 const NAMES_SHOWN = 50;
 
