@@ -9,7 +9,8 @@ import { describe, expect, it } from "vitest";
 import { busyMember, signInWithAppleCode } from "../support/busy-member";
 import { columnsMatching, dumpDatabase, keysLeadingToMembers } from "../support/schema";
 import { serverForFile } from "../support/server-for-file";
-import { interfere, passTime } from "../support/stores";
+import { interfere } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const { appleGrants } = server.standIns.identity;
@@ -114,7 +115,7 @@ describe("deleting an account", () => {
 
   it("is not held up by Apple, whose grant is revoked once it answers", async () => {
     const subject = randomUUID();
-    const { token } = await signInWithAppleCode(server, subject);
+    const { token } = await signInWithAppleCode(server, { subject });
     appleGrants.interfere(outage);
     await server.guest.call(accountRoutes.delete, {}, { token });
     await passTime(server, DAY_MS);
@@ -132,7 +133,7 @@ describe("deleting an account", () => {
       const subject = randomUUID();
       const code = appleGrants.issueCode(subject);
       appleGrants.interfere(outage);
-      const { token, user } = await signInWithAppleCode(server, subject, code);
+      const { token, user } = await signInWithAppleCode(server, { subject }, code);
 
       const calls: string[] = [];
       appleGrants.interfere((context, next) => {
@@ -152,7 +153,7 @@ describe("deleting an account", () => {
 
 it("signs in without keeping a grant when Apple's code is wrong or someone else's", async () => {
   for (const code of ["expired-code", appleGrants.issueCode("someone else")]) {
-    const { token } = await signInWithAppleCode(server, randomUUID(), code);
+    const { token } = await signInWithAppleCode(server, { subject: randomUUID() }, code);
     const { records } = await server.guest.call(accountRoutes.export, {}, { token });
     expect(records.appleGrants).toEqual([]);
   }

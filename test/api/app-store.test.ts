@@ -6,7 +6,8 @@ import { decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from "j
 import { describe, expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { buyer, interfere, passTime, subscriber, tierOf, verify } from "../support/stores";
+import { buyer, interfere, subscriber, tierOf, verify } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const { ledger, change, appleSignatory } = server.standIns.stores;

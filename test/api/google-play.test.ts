@@ -3,7 +3,8 @@ import { DAY_MS, MINUTE_MS } from "@brierly/shared/rules/days";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { buyer, interfere, passTime, subscriber, tierOf, verify } from "../support/stores";
+import { buyer, interfere, subscriber, tierOf, verify } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const { ledger, buy, change } = server.standIns.stores;

@@ -9,7 +9,7 @@ import { expect, it } from "vitest";
 
 import { addFan, addFollower, addMatch } from "../support/match-day";
 import { serverForFile } from "../support/server-for-file";
-import { passTime } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile({ settings: { PUSH_GATEWAY_URL: undefined } });
 

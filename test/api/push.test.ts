@@ -11,7 +11,7 @@ import { afterEach, describe, expect, it } from "vitest";
 
 import { addFan, addFollower, addMatch, untilBlocked } from "../support/match-day";
 import { serverForFile } from "../support/server-for-file";
-import { passTime } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const { gateway } = server.standIns;

@@ -5,7 +5,7 @@ import { describe, expect, it } from "vitest";
 import { addEvent } from "../support/events";
 import { addFan, addFollower, addMatch, reviseForecast } from "../support/match-day";
 import { serverForFile } from "../support/server-for-file";
-import { passTime } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const opening = [

@@ -6,7 +6,8 @@ import { stores } from "@brierly/shared/schemas/user";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { buyer, interfere, passTime, subscriber, tierOf, verify } from "../support/stores";
+import { buyer, interfere, subscriber, tierOf, verify } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const impatientServer = await serverForFile({ settings: { STORE_TIMEOUT_MS: "50" } });

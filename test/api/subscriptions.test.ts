@@ -6,7 +6,8 @@ import { stores } from "@brierly/shared/schemas/user";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { serverForFile } from "../support/server-for-file";
-import { buyer, passTime, PRO, subscriber, tierOf, userOf, verify } from "../support/stores";
+import { buyer, PRO, subscriber, tierOf, userOf, verify } from "../support/stores";
+import { passTime } from "../support/test-server";
 
 const server = await serverForFile();
 const { buy, change } = server.standIns.stores;

@@ -14,10 +14,14 @@ import { addFavourite } from "./match-day";
 import { interfere, verify } from "./stores";
 import type { TestServer } from "./test-server";
 
-export async function signInWithAppleCode(server: TestServer, subject: string, code?: string) {
+export async function signInWithAppleCode(
+  server: TestServer,
+  login: { subject: string; email?: string },
+  code?: string,
+) {
   const { identity } = server.standIns;
-  const identityToken = await identity.issueToken({ provider: "apple", subject });
-  const authorizationCode = code ?? identity.appleGrants.issueCode(subject);
+  const identityToken = await identity.issueToken({ provider: "apple", ...login });
+  const authorizationCode = code ?? identity.appleGrants.issueCode(login.subject);
   return server.guest.call(authRoutes.apple, { body: { identityToken, authorizationCode } });
 }
 
@@ -26,7 +30,7 @@ export async function busyMember(server: TestServer) {
   const subject = randomUUID();
   const email = `${randomUUID()}@example.com`;
   const member = await server.signIn({ subject, email });
-  const { token: secondToken } = await signInWithAppleCode(server, subject);
+  const { token: secondToken } = await signInWithAppleCode(server, { subject });
   const refreshTokens = server.standIns.identity.appleGrants.inForce.keys();
   const secrets = [subject, email, member.token, secondToken, ...refreshTokens];
 

@@ -8,13 +8,13 @@ import { DEV_FEED_KEY } from "@brierly/dev/backend/keys";
 import { outage } from "@brierly/dev/stand-ins/interference";
 import { ensureStaff, signInStaff, testStaff } from "@brierly/dev/test-staff";
 import { accountRoutes } from "@brierly/shared/routes/account";
-import { authRoutes } from "@brierly/shared/routes/auth";
 import { favouriteRoutes } from "@brierly/shared/routes/favourites";
 import { staffCompetitionRoutes } from "@brierly/shared/routes/staff-competitions";
 import { staffDataRoutes } from "@brierly/shared/routes/staff-data";
 import { staffTicketRoutes } from "@brierly/shared/routes/staff-tickets";
 import { ticketRoutes } from "@brierly/shared/routes/tickets";
 
+import { signInWithAppleCode } from "./busy-member";
 import { addFan, postFeed } from "./match-day";
 import { smallLeague } from "./small-league";
 import type { TestServer } from "./test-server";
@@ -72,13 +72,6 @@ export async function addUpload(server: TestServer) {
   return id;
 }
 
-async function signInWithGrant(server: TestServer, login: { subject: string }) {
-  const { identity } = server.standIns;
-  const identityToken = await identity.issueToken({ provider: "apple", ...login });
-  const authorizationCode = identity.appleGrants.issueCode(login.subject);
-  return server.guest.call(authRoutes.apple, { body: { identityToken, authorizationCode } });
-}
-
 async function addPurchases(server: TestServer, { user }) {
   const { stores } = server.standIns;
   const order = { store: "apple", productId: "brierly.elite.year", ...user };
@@ -106,7 +99,7 @@ export async function busyWorld(server: TestServer) {
   const { toPlay, eventIds } = await addSeason(server);
   const operator = await signInStaff(server, testStaff.operator);
 
-  await signInWithGrant(server, OWNER);
+  await signInWithAppleCode(server, OWNER);
   const owner = await addFan(server, { ...OWNER, tier: "free" });
   const receipt = await addPurchases(server, owner);
   await owner.setRules({ kinds: ["score"] });
@@ -145,6 +138,6 @@ export async function leaveWorkUndone({ server, live }: BusyWorld) {
   await postFeed(server, { events: [{ ...live, scoreHome: 2, status: "finished" }] });
   const month = { month: "2027-03", sportId: "football" } as const;
   await server.db.insertInto("staleAccuracyMonths").values(month).execute();
-  const leaver = await signInWithGrant(server, { subject: "leaver" });
+  const leaver = await signInWithAppleCode(server, { subject: "leaver" });
   await server.guest.call(accountRoutes.delete, {}, leaver);
 }

@@ -50,7 +50,7 @@ function bins(rows: CsvRow[], count: number) {
     }));
 }
 
-export function figuresFrom(rows: CsvRow[]) {
+function figuresFrom(rows: CsvRow[]) {
   const brierScore = brier(rows, said);
   const baseRateBrierScore = brier(rows, baseRates(rows));
   const gaps = bins(rows, 5).flatMap((bin) =>

@@ -3,7 +3,7 @@ import { labelProbabilities } from "@brierly/shared/rules/percentages";
 import { hasDraws } from "@brierly/shared/sports";
 
 import { addEvent, type EventOptions } from "./events";
-import type { TestServer } from "./test-server";
+import { passTime, type TestServer } from "./test-server";
 
 /** Stores an event whose home side is the favourite, with a reliable analysis unless told otherwise. */
 export function addPick(
@@ -22,5 +22,5 @@ export function addPick(
 
 /** Events that bypass the writer are noticed at the next minute's review. */
 export function reviewOffers(server: TestServer) {
-  return server.travelTo(new Date(server.clock.now().getTime() + MINUTE_MS));
+  return passTime(server, MINUTE_MS);
 }

@@ -21,10 +21,6 @@ export async function tierOf(member: TestMember) {
   return (await userOf(member)).tier;
 }
 
-export function passTime(server: TestServer, milliseconds: number) {
-  return server.travelTo(new Date(server.clock.now().getTime() + milliseconds));
-}
-
 /** Gets between the server and the stores until the test ends, or the result is called. */
 export function interfere(server: TestServer, handler = outage) {
   const restore = () => server.standIns.stores.interfere(null);

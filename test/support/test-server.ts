@@ -51,3 +51,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
   };
 }
+
+export function passTime(server: TestServer, milliseconds: number) {
+  return server.travelTo(new Date(server.clock.now().getTime() + milliseconds));
+}

@@ -23,7 +23,7 @@ type Guard<Caller> = (
   context: HttpContext,
 ) => Promise<Caller & { callerId?: string; member?: Member | null }>;
 
-const requireMember: Guard<Callers["member"]> = async (dependencies, context) => {
+const requireSession: Guard<Callers["member"]> = async (dependencies, context) => {
   const token = bearerToken(context);
   if (!token) throw signedOut();
   const member = await memberOfSession(dependencies, token);
@@ -34,8 +34,8 @@ const requireMember: Guard<Callers["member"]> = async (dependencies, context) =>
 export const guards: { [Access in keyof Callers]: Guard<Callers[Access]> } = {
   public: async () => ({}),
   guest: async (dependencies, context) =>
-    bearerToken(context) ? requireMember(dependencies, context) : { member: null },
-  member: requireMember,
+    bearerToken(context) ? requireSession(dependencies, context) : { member: null },
+  member: requireSession,
   agent: requireAgent,
   operator: requireOperator,
   feed: async (dependencies, context) => {

@@ -3,16 +3,16 @@ import { sql, type Selectable } from "kysely";
 import type { Database, Tables } from "../database/schema";
 import type { PersonalContent } from "../services/messages/content";
 
-type InboxRow = Selectable<Tables["inboxMessages"]>;
+type InboxEntry = Selectable<Tables["inboxMessages"]>;
 
 /** What it takes to put a message into words, its alert aside. */
-export interface StoredMessage extends Pick<InboxRow, "alertId" | "content" | "predictedLabel"> {
+export interface StoredMessage extends Pick<InboxEntry, "alertId" | "content" | "predictedLabel"> {
   messageId: number;
   /** The latest week in which the member unlocked the alert's event. */
   unlockedWeek: string | null;
 }
 
-export type ListedMessage = StoredMessage & Pick<InboxRow, "createdAt" | "readAt">;
+export type ListedMessage = StoredMessage & Pick<InboxEntry, "createdAt" | "readAt">;
 
 /** A place in the inbox's order: when a message came, and its id. */
 export type InboxPosition = [string, number];

@@ -6,7 +6,7 @@ import { OperatorError } from "../operator-error";
 
 export type Environment = Record<string, string | undefined>;
 
-export const DEVELOPMENT_DATABASE_URL = "postgres://localhost:5432/brierly_dev";
+const DEVELOPMENT_DATABASE_URL = "postgres://localhost:5432/brierly_dev";
 
 /** The process's environment over `.env`. A setting left empty counts as not set. */
 export function loadEnvironment(): Environment {

@@ -26,7 +26,7 @@ export const caller: Caller = {
   call: (route, input, signal) => api.call(route, input, { signal }),
 };
 
-export const sessionKey = answerKey(staffRoutes.session, {});
+const sessionKey = answerKey(staffRoutes.session, {});
 
 /** Any 401 has the session read again, which brings the sign-in page. */
 export function createConsoleQueryClient(): QueryClient {

@@ -40,8 +40,6 @@ export const ticketReplySchema = z.object({
 export const ticketThreadSchema = z
   .object({ ...ticketSchema.shape, replies: z.array(ticketReplySchema) })
   .meta({ id: "TicketThread" });
-
-export type NewReply = z.infer<typeof newReplySchema>;
 export type NewTicket = z.infer<typeof newTicketSchema>;
 export type Ticket = z.infer<typeof ticketSchema>;
 export type TicketReply = z.infer<typeof ticketReplySchema>;

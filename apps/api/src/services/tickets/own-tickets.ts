@@ -28,7 +28,7 @@ import {
 /** A thread is always read whole. */
 const MOST_REPLIES = 200;
 
-function requireOwner(ticket: StoredTicket, member: Member): void {
+function requireOwnTicket(ticket: StoredTicket, member: Member): void {
   if (ticket.memberId !== member.id) throw noSuchTicket();
 }
 
@@ -69,7 +69,7 @@ export async function readTicket(
   id: string,
 ): Promise<TicketThread> {
   const ticket = await requireTicket(db, id);
-  requireOwner(ticket, member);
+  requireOwnTicket(ticket, member);
   const replies = await listReplies(db, id);
   return {
     ...describeTicket(keyring, ticket),
@@ -86,7 +86,7 @@ export async function addToTicket(
   const { clock, keyring } = storage;
   await storage.db.transaction().execute(async (db) => {
     const ticket = await lockTicket(db, id);
-    requireOwner(ticket, member);
+    requireOwnTicket(ticket, member);
     const replies = await listReplies(db, id);
     if (replies.length >= MOST_REPLIES) {
       throw new ApiError("conflict", `A ticket holds ${MOST_REPLIES} replies. Open a new one.`);
