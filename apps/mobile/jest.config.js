@@ -28,4 +28,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(projectFor), testTimeout: 180_000 };
+module.exports = {
+  projects: ["ios", "android"].map(projectFor),
+  // On a cold cache, more workers would only compile the same libraries side by side.
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

@@ -19,9 +19,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** A Wednesday, so that a test has room on both sides within one quota week. */
 export const TEST_NOW = "2027-03-10T12:00:00Z";
 
+/** On a busy machine, a slow stand-in must not read as an outage. */
+const patience = { STORE_TIMEOUT_MS: "20000", PUSH_TIMEOUT_MS: "20000" };
+
 /** The real server over HTTP, on a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const database = await createTestDatabase(options.template);
+  const database = await createTestDatabase(options.template ?? process.env.MIGRATED_DATABASE);
   const logs: string[] = [];
   const logger = createLogger("info", {
     write(line) {
@@ -31,7 +34,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   });
 
   const backend = await startBackend({
-    environment: { DATABASE_URL: database.url, PORT: "0", DATABASE_POOL_SIZE: "8" },
+    environment: { DATABASE_URL: database.url, PORT: "0", DATABASE_POOL_SIZE: "8", ...patience },
     overrides: options.settings,
     worker: options.worker ?? onRequestWorker,
     now: new Date(options.now ?? TEST_NOW),

@@ -1,5 +1,6 @@
 import { buildConsole } from "@brierly/dev/runner/build-console";
 
+import { startDatabaseRun } from "../../support/databases";
 import { createSampleDatabase } from "../../support/sample-database";
 import { serveWebBuild } from "./web-build";
 
@@ -8,16 +9,20 @@ import { serveWebBuild } from "./web-build";
  * writing tests, set APP_URL to a running `npm run dev`, or SAMPLE_DATABASE to a filled database.
  */
 export default async function setUp() {
+  const dropDatabases = await startDatabaseRun();
   const [site, database] = await Promise.all([
     process.env.APP_URL ? undefined : serveWebBuild(),
     process.env.SAMPLE_DATABASE ? undefined : createSampleDatabase(),
     buildConsole(),
-  ]);
+  ]).catch(async (error) => {
+    await dropDatabases();
+    throw error;
+  });
   process.env.APP_URL ??= site?.url;
   process.env.SAMPLE_DATABASE ??= database?.name;
 
   return async () => {
     await site?.close();
-    await database?.drop();
+    await dropDatabases();
   };
 }
