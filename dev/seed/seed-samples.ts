@@ -56,7 +56,13 @@ async function fillOrCatchUp(backend: Backend, now: Date): Promise<Date> {
  * the instant they now stand at, which lies ahead if an earlier run's clock was set forward.
  */
 export async function seedSamples(options: Omit<BackendOptions, "worker">): Promise<Date> {
-  const overrides = { HOST: "127.0.0.1", PORT: "0", RATE_LIMIT_SCALE: "100" };
+  const overrides = {
+    HOST: "127.0.0.1",
+    PORT: "0",
+    RATE_LIMIT_SCALE: "100",
+    // The stand-in stores share this thread with the models.
+    STORE_TIMEOUT_MS: "60000",
+  };
   const backend = await startBackend({ ...options, overrides, worker: inProcessWorker });
   try {
     return await fillOrCatchUp(backend, backend.clock.now());
