@@ -1,4 +1,5 @@
 import type { StatGroup } from "@brierly/shared/schemas/participant-page";
+import { useLayout } from "@brierly/ui/layout";
 import { Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -11,6 +12,7 @@ import { isKnownMetric, useWording } from "../analysis/wording";
 export function StatGroupCard({ group }: { group: StatGroup }): ReactElement {
   const { t } = useTranslation(["participants", "metrics"]);
   const { metric, figure } = useWording();
+  const { hasLargeText } = useLayout();
   const rows = group.rows.filter(isKnownMetric);
   return (
     <ExplainedCard
@@ -22,7 +24,7 @@ export function StatGroupCard({ group }: { group: StatGroup }): ReactElement {
       <Stack marginBottom={-12}>
         {rows.map(({ key, value, format, detail }) => (
           <RuledRow key={key}>
-            <Text color="textSoft" flex={1}>
+            <Text color="textSoft" flex={1} minWidth={hasLargeText ? "60%" : 0}>
               {metric(key)?.name}
             </Text>
             <Text variant="caption">{detail}</Text>

@@ -5,6 +5,7 @@ import type { Tier } from "@brierly/shared/tiers";
 import { Button } from "@brierly/ui/button";
 import { Card } from "@brierly/ui/card";
 import { Figure } from "@brierly/ui/figure";
+import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import Lock from "lucide-react-native/icons/lock";
@@ -25,6 +26,7 @@ interface MeetingsProps {
 
 function Tally({ meetings, matchup }: MeetingsProps): ReactElement {
   const { t } = useTranslation("analysis");
+  const { hasLargeText } = useLayout();
   const tally = tallyOf(meetings, matchup.ids.home);
   const names = { ...matchup.names, draw: t("meetings.draws") };
   const showsDraws = hasDraws(matchup.sportId) || tally.draw > 0;
@@ -32,11 +34,12 @@ function Tally({ meetings, matchup }: MeetingsProps): ReactElement {
   const counts = shown.map((outcome) => `${names[outcome]} ${tally[outcome]}`).join(", ");
   return (
     <Figure label={t("meetings.tally", { counts })}>
-      <Row gap="sm" alignItems="stretch">
+      <Row flexWrap="wrap" gap="sm" alignItems="stretch">
         {shown.map((outcome) => (
           <Stack
             key={outcome}
             flex={1}
+            minWidth={hasLargeText ? "100%" : 0}
             paddingVertical="sm"
             paddingHorizontal="xs"
             borderRadius="control"
