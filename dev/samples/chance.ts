@@ -1,6 +1,7 @@
 import { crc32 } from "node:zlib";
 
 import { seededRandom, type Random } from "@brierly/models/maths/random";
+import { sum } from "@brierly/shared/numbers";
 
 /** A generator of a thing's own, so that it is the same whatever else is generated, and when. */
 export function randomFor(identity: string): Random {
@@ -27,7 +28,7 @@ export function pick<Item>(random: Random, items: readonly Item[]): Item {
 }
 
 export function totalWeight(items: readonly { weight: number }[]): number {
-  return items.reduce((total, item) => total + item.weight, 0);
+  return sum(items.map(({ weight }) => weight));
 }
 
 export function pickByWeight<Item extends { weight: number }>(

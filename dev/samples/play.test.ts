@@ -1,4 +1,4 @@
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import { sides } from "@brierly/shared/outcomes";
 import { MINUTE_MS } from "@brierly/shared/rules/days";
 import { hasDraws, sportIds } from "@brierly/shared/sports";

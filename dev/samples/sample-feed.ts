@@ -1,4 +1,4 @@
-import { DAY_MS } from "@brierly/shared/rules/days";
+import { DAY_MS, utcDay } from "@brierly/shared/rules/days";
 import type { FeedEvent, FeedInjury } from "@brierly/shared/schemas/feed";
 import { sportIds as allSportIds, type SportId } from "@brierly/shared/sports";
 
@@ -58,6 +58,6 @@ function injuryNews(chosenLeagues: League[], span: Span): FeedInjury[] {
       position: spell.player.position,
       status,
       reason,
-      date: new Date(at).toISOString().slice(0, 10),
+      date: utcDay(new Date(at)),
     }));
 }

@@ -1,5 +1,5 @@
 import { doubleRoundRobin } from "@brierly/dev/samples/round-robin";
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import { competitionRoutes, participantRoutes } from "@brierly/shared/routes/subject-pages";
 import { describe, expect, test } from "vitest";
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { Tables } from "@brierly/api/database/schema";
 import { insertRevisions } from "@brierly/api/repositories/revisions";
 import { sampleAnalysis } from "@brierly/dev/fake-api/sample-analysis";
-import { HOUR_MS } from "@brierly/shared/rules/days";
+import { HOUR_MS, utcDay } from "@brierly/shared/rules/days";
 import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
 import type { Insertable } from "kysely";
 
@@ -55,7 +55,7 @@ export async function addEvent({ db, clock }: TestServer, options: EventOptions 
       id: randomUUID(),
       sportId,
       startsAt,
-      date: startsAt.toISOString().slice(0, 10),
+      date: utcDay(startsAt),
       timeConfirmed: true,
       status: "scheduled",
       updatedAt: clock.now(),

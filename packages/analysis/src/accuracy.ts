@@ -1,4 +1,3 @@
-import { sum } from "@brierly/models/maths/numbers";
 import {
   baseRates,
   binMeans,
@@ -11,6 +10,7 @@ import {
   type SettledForecast,
 } from "@brierly/models/scoring";
 import { groupBy } from "@brierly/shared/collections";
+import { sum } from "@brierly/shared/numbers";
 import { outcomes } from "@brierly/shared/outcomes";
 import type { Accuracy } from "@brierly/shared/routes/accuracy";
 import type { AccuracyFigures } from "@brierly/shared/schemas/accuracy";

@@ -1,4 +1,3 @@
-import { sum } from "@brierly/models/maths/numbers";
 import {
   atBaseRates,
   brierScore,
@@ -7,6 +6,7 @@ import {
   type CalibrationBin,
   type SettledForecast,
 } from "@brierly/models/scoring";
+import { sum } from "@brierly/shared/numbers";
 import type { Probabilities } from "@brierly/shared/outcomes";
 import { likeliestOutcome } from "@brierly/shared/rules/percentages";
 import { HIGH_RELIABILITY, type TrackRecord } from "@brierly/shared/schemas/analysis";

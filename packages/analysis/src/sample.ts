@@ -1,7 +1,7 @@
 import { sides, type Side } from "@brierly/shared/outcomes";
 import { shiftDay } from "@brierly/shared/rules/days";
 import type { Phrase } from "@brierly/shared/schemas/blocks";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
 
 import { appearancesOf, bySide, type Appearance } from "./appearances";
 import { RECENT_MATCHES, YEAR_DAYS, type Evidence, type Sample } from "./evidence";
@@ -33,7 +33,7 @@ export function inRegularSeason({ fixture, season }: Evidence, side: Side): Appe
 
 /** The season once both sides are well into it, and until then their latest matches. */
 export function chooseSample(evidence: Evidence, recent: Appearances): Sample {
-  if (sports[evidence.fixture.sportId].playedBy === "players") {
+  if (isIndividual(evidence.fixture.sportId)) {
     return { span: "year", appearances: bySide((side) => latestYear(recent[side])) };
   }
   const inSeason = bySide((side) => inRegularSeason(evidence, side));

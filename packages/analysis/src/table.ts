@@ -1,6 +1,6 @@
-import { sum } from "@brierly/models/maths/numbers";
 import { type PlayedMatch } from "@brierly/models/steps";
 import { compareText, unique } from "@brierly/shared/collections";
+import { sum } from "@brierly/shared/numbers";
 import type { Match } from "@brierly/shared/records/match";
 import { WINS_ONLY, type TablePoints } from "@brierly/shared/sports/sport";
 

@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { basename, dirname, resolve } from "node:path";
 
+import { sum } from "@brierly/shared/numbers";
+
 import { readingsOf, type OpenFile } from "./chunks";
 import { listFiles, orRefuse } from "./list-files";
 import { openFile } from "./open-file";
@@ -28,7 +30,7 @@ export async function* readPathsInChunks(
 ): AsyncGenerator<Reading> {
   const { files, passedOver } = await listFiles(paths);
   if (passedOver.length > 0) yield { ...emptyReading(), passedOver };
-  const total = files.reduce((sum, { size }) => sum + size, 0);
+  const total = sum(files.map(({ size }) => size));
   let before = 0;
   const decoder = new ParquetDecoder();
   try {

@@ -1,5 +1,6 @@
 import { deserialize, serialize } from "node:v8";
 
+import { sum } from "@brierly/shared/numbers";
 import { outcomes } from "@brierly/shared/outcomes";
 import { wholePercentages } from "@brierly/shared/rules/percentages";
 import { sportIds } from "@brierly/shared/sports";
@@ -10,7 +11,6 @@ import { anyFixture, anyHistory, anyResult, LAST_DAY, withResult } from "../test
 import { dayAt, fixture, played } from "../test/football-league";
 import { forecastsByStep, isValid, stateAfter } from "../test/replaying";
 import { inPlayProbabilities } from "./in-play/in-play";
-import { sum } from "./maths/numbers";
 import { explainFixture, forecastFixture, replay, startReplay } from "./replay";
 import { groupIntoSteps } from "./steps";
 

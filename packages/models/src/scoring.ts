@@ -1,7 +1,6 @@
+import { mean, sum } from "@brierly/shared/numbers";
 import { outcomes, type Outcome, type Probabilities } from "@brierly/shared/outcomes";
 import { likeliestOutcome } from "@brierly/shared/rules/percentages";
-
-import { sum } from "./maths/numbers";
 
 export interface SettledForecast {
   probabilities: Probabilities;
@@ -55,15 +54,15 @@ export function isHit({ probabilities, outcome }: SettledForecast): boolean {
 /** Mean scores, or null when there is nothing to score. */
 export function scoreForecasts(forecasts: readonly SettledForecast[]): Scores | null {
   if (forecasts.length === 0) return null;
-  const mean = (score: (forecast: SettledForecast) => number): number =>
-    sum(forecasts.map(score)) / forecasts.length;
+  const meanOf = (score: (forecast: SettledForecast) => number): number =>
+    mean(forecasts.map(score));
 
   return {
     forecasts: forecasts.length,
-    rps: mean(rankedProbabilityScore),
-    logLoss: mean(logLoss),
-    brier: mean(brierScore),
-    hitRate: mean((forecast) => Number(isHit(forecast))),
+    rps: meanOf(rankedProbabilityScore),
+    logLoss: meanOf(logLoss),
+    brier: meanOf(brierScore),
+    hitRate: meanOf((forecast) => Number(isHit(forecast))),
   };
 }
 

@@ -35,3 +35,7 @@ export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {
   const length = Math.ceil(items.length / size);
   return Array.from({ length }, (_, chunk) => items.slice(chunk * size, (chunk + 1) * size));
 }
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -40,3 +40,7 @@ export function hasDraws(sportId: SportId): boolean {
 export function enabledMetrics(sportId: SportId): BlockKey[] {
   return [...commonBlockKeys, ...sports[sportId].metricKeys];
 }
+
+export function isIndividual(sportId: SportId): boolean {
+  return sports[sportId].playedBy === "players";
+}

@@ -3,7 +3,7 @@ import { backToBackMarker } from "@brierly/models/back-to-backs";
 import { isPlayed } from "@brierly/models/steps";
 import type { Match, Surface } from "@brierly/shared/records/match";
 import { shiftDay } from "@brierly/shared/rules/days";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
 
 import { OperatorError } from "../operator-error";
 import type { SportHistory } from "./sport-history";
@@ -25,7 +25,7 @@ function findSide(history: SportHistory, typedName: string): string {
   const found = history.findTeam(history.sportId, typedName);
   if ("id" in found) return found.id;
 
-  const noun = sports[history.sportId].playedBy === "players" ? "player" : "team";
+  const noun = isIndividual(history.sportId) ? "player" : "team";
   const quoted = found.suggestions.map((name) => `"${name}"`);
   const choices = new Intl.ListFormat("en-GB", { type: "disjunction" }).format(quoted);
   throw new OperatorError(

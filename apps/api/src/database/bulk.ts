@@ -1,3 +1,4 @@
+import { inChunks } from "@brierly/shared/collections";
 import { sql, type Insertable, type RawBuilder } from "kysely";
 
 import type { Database, Tables } from "./schema";
@@ -62,8 +63,8 @@ export async function insertRows<Table extends keyof Tables>(
   const conflict = onConflict
     ? conflictClause(onConflict.key, onConflict.update ?? columns)
     : sql``;
-  for (let start = 0; start < rows.length; start += ROWS_AT_ONCE) {
-    const json = toJson(rows.slice(start, start + ROWS_AT_ONCE), columns);
+  for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
+    const json = toJson(chunk, columns);
     await sql`
       insert into ${sql.table(table)} (${columnList(columns)})
       select ${columnList(columns)} from json_populate_recordset(null::${sql.table(table)}, ${json})

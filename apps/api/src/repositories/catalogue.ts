@@ -1,12 +1,8 @@
 import { dayOfNumber } from "@brierly/importers/resolution/day-numbers";
 import { MOST_LOOKALIKES } from "@brierly/importers/resolution/duplicates/words";
-import {
-  isIndividual,
-  type Catalogue,
-  type Entity,
-  type Meeting,
-} from "@brierly/importers/resolution/names/entity";
-import { unique } from "@brierly/shared/collections";
+import type { Catalogue, Entity, Meeting } from "@brierly/importers/resolution/names/entity";
+import { indexById, unique } from "@brierly/shared/collections";
+import { isIndividual } from "@brierly/shared/sports";
 import { sql } from "kysely";
 
 import { anyOf } from "../database/bulk";
@@ -68,7 +64,7 @@ async function loadEntities(db: Database, ids: string[]): Promise<Entity[]> {
     .execute();
 
   const entities = [...competitions.map(fromCompetition), ...participants.map(fromParticipant)];
-  const byId = new Map(entities.map((entity) => [entity.id, entity]));
+  const byId = indexById(entities);
   for (const { entityId, ...alias } of aliases) byId.get(entityId)?.aliases.push(alias);
   for (const { teamId, competitionId, lastDay } of memberships) {
     byId.get(teamId)?.memberships.set(competitionId, lastDay);

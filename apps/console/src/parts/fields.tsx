@@ -1,8 +1,7 @@
 import { sportIds, sports } from "@brierly/shared/sports";
+import { capitalise } from "@brierly/shared/text";
 import { ChevronDown } from "lucide-react";
 import { useId, type ComponentProps, type ReactElement, type ReactNode } from "react";
-
-import { capitalise } from "../lib/wording";
 
 export interface Labelled {
   label: string;

@@ -1,7 +1,7 @@
+import { capitalise } from "@brierly/shared/text";
 import { Check, Info, TriangleAlert, type LucideIcon } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 
-import { capitalise } from "../lib/wording";
 import type { Tone } from "./badge";
 
 const icons: Record<Tone, LucideIcon> = {

@@ -1,11 +1,11 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { staffRoutes } from "@brierly/shared/routes/staff";
 import type { Staff, StaffRole } from "@brierly/shared/schemas/staff";
+import { formatCount } from "@brierly/shared/text";
 import { Database, Inbox, KeyRound, LogOut, ScrollText, type LucideIcon } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { Link, useLocation } from "wouter";
 
-import { formatNumber } from "../lib/wording";
 import { Button, IconButton } from "../parts/button";
 import { Titled } from "../parts/card";
 import { Crest } from "../parts/crest";
@@ -29,7 +29,7 @@ function PageLink({ path, label, icon: Icon, count = 0 }: PageLinkProps): ReactE
     <Link href={path} aria-current={location.startsWith(path) ? "page" : undefined}>
       <Icon size={20} />
       <span className="grow">{label}</span>
-      {count > 0 && <small>{formatNumber(count)}</small>}
+      {count > 0 && <small>{formatCount(count)}</small>}
     </Link>
   );
 }

@@ -1,13 +1,13 @@
 import { useApiMutation, useApiQuery } from "@brierly/api-client/hooks";
 import { staffTicketRoutes, type StaffThread } from "@brierly/shared/routes/staff-tickets";
 import { runningDeadline } from "@brierly/shared/rules/tickets";
+import { capitalise } from "@brierly/shared/text";
 import { ChevronLeft, RotateCcw } from "lucide-react";
 import type { ReactElement } from "react";
 import { Link } from "wouter";
 
 import { polled } from "../lib/api";
 import { formatMoment, useNow } from "../lib/time";
-import { capitalise } from "../lib/wording";
 import { Button } from "../parts/button";
 import { Failure } from "../parts/notice";
 import { Loaded } from "../parts/states";

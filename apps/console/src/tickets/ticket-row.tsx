@@ -1,12 +1,12 @@
 import type { QueuedTicket } from "@brierly/shared/routes/staff-tickets";
 import { HOUR_MS } from "@brierly/shared/rules/days";
 import { runningDeadline } from "@brierly/shared/rules/tickets";
+import { capitalise } from "@brierly/shared/text";
 import { Crown, Timer, TriangleAlert } from "lucide-react";
 import type { ReactElement } from "react";
 import { Link, useRoute } from "wouter";
 
 import { formatNear, formatSpan } from "../lib/time";
-import { capitalise } from "../lib/wording";
 import { Badge } from "../parts/badge";
 import { Titled } from "../parts/card";
 

@@ -1,11 +1,11 @@
 import { MOST_OVERDUE_COUNTED } from "@brierly/shared/routes/staff-tickets";
 import { ticketStatuses, type TicketStatus } from "@brierly/shared/schemas/ticket";
+import { capitalise, formatCount } from "@brierly/shared/text";
 import { format } from "date-fns";
 import { MessagesSquare } from "lucide-react";
 import { useState, type ReactElement } from "react";
 
 import { useNow } from "../lib/time";
-import { capitalise, formatNumber } from "../lib/wording";
 import { Page } from "../parts/page";
 import { SearchBox } from "../parts/search-box";
 import { Empty } from "../parts/states";
@@ -18,10 +18,10 @@ function Summary(): ReactElement | null {
   const now = useNow();
   if (!counts) return null;
   const overdue =
-    formatNumber(counts.overdue) + (counts.overdue === MOST_OVERDUE_COUNTED ? "+" : "");
+    formatCount(counts.overdue) + (counts.overdue === MOST_OVERDUE_COUNTED ? "+" : "");
   return (
     <p>
-      {formatNumber(counts.open)} open ·{" "}
+      {formatCount(counts.open)} open ·{" "}
       <span className={counts.overdue > 0 ? "danger" : undefined}>{overdue} overdue</span> ·{" "}
       {format(now, "EEEE d MMMM, HH:mm")}
     </p>
@@ -57,7 +57,7 @@ export function TicketsPage({ ticketId }: { ticketId?: string }): ReactElement {
                 aria-pressed={each === status && !search}
                 onClick={() => show(each)}
               >
-                {capitalise(each)} {counts && formatNumber(counts[each])}
+                {capitalise(each)} {counts && formatCount(counts[each])}
               </button>
             ))}
           </div>

@@ -1,4 +1,4 @@
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import type { DuelBlock } from "@brierly/shared/schemas/blocks";
 
 import { bySide, FORM_MATCHES } from "../appearances";

@@ -1,4 +1,4 @@
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import type { DuelBlock, GridBlock } from "@brierly/shared/schemas/blocks";
 
 import type { Study } from "../evidence";

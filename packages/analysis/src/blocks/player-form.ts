@@ -1,5 +1,5 @@
-import { sum } from "@brierly/models/maths/numbers";
 import { compareText, unique } from "@brierly/shared/collections";
+import { mean, sum } from "@brierly/shared/numbers";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { PlayerLine } from "@brierly/shared/records/match";
 import type { PlayerStats } from "@brierly/shared/records/stats";
@@ -83,7 +83,7 @@ function leadersOf(lines: readonly PlayerLine[], table: FormTable): Contribution
   function figureOf(column: Column, own: readonly PlayerLine[]): number | null {
     const values = readAll(column, own);
     if (!table.isAveraged) return readAll(column, lines).length > 0 ? sum(values) : null;
-    return values.length > 0 ? rounded(sum(values) / values.length, "decimal") : null;
+    return values.length > 0 ? rounded(mean(values), "decimal") : null;
   }
 
   return unique(lines.map(({ player }) => player))

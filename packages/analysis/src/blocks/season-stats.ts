@@ -1,4 +1,4 @@
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import type { Side } from "@brierly/shared/outcomes";
 import type { MatchSide } from "@brierly/shared/records/match";
 import type { DuelBlock, DuelRow } from "@brierly/shared/schemas/blocks";

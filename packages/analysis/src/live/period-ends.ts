@@ -1,5 +1,5 @@
 import type { LiveState } from "@brierly/models/in-play/live-state";
-import { sum } from "@brierly/models/maths/numbers";
+import { sum } from "@brierly/shared/numbers";
 import { otherSide, sides, type Side } from "@brierly/shared/outcomes";
 import type { TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sports, type SportId } from "@brierly/shared/sports";

@@ -1,5 +1,5 @@
 import type { LiveState } from "@brierly/models/in-play/live-state";
-import { clamp } from "@brierly/models/maths/numbers";
+import { clamp } from "@brierly/shared/numbers";
 import type { Side } from "@brierly/shared/outcomes";
 import type { Incident, Match, MatchClock } from "@brierly/shared/records/match";
 import { countRedCards } from "@brierly/shared/rules/red-cards";

@@ -1,5 +1,5 @@
 import { bounds } from "@brierly/shared/records/bounds";
-import { shiftDay } from "@brierly/shared/rules/days";
+import { shiftDay, utcDay } from "@brierly/shared/rules/days";
 
 import type { DateOrder } from "../reading";
 import { bareDigits } from "./numbers";
@@ -89,7 +89,7 @@ function toDay(yearText: string, monthText: string, dayText: string): string | n
   const date = new Date(Date.UTC(year, monthIndex, Number(dayText)));
   const exists = date.getUTCMonth() === monthIndex;
   const supported = year >= bounds.firstYear && year <= bounds.lastYear;
-  return exists && supported ? date.toISOString().slice(0, 10) : null;
+  return exists && supported ? utcDay(date) : null;
 }
 
 function toYear(text: string): number {

@@ -1,7 +1,7 @@
 import { bounds } from "@brierly/shared/records/bounds";
 import type { Origin, Problem } from "@brierly/shared/records/source";
 import { sportField, textField } from "@brierly/shared/schemas/fields";
-import { sportIds } from "@brierly/shared/sports";
+import { isIndividual, sportIds } from "@brierly/shared/sports";
 import Papa from "papaparse";
 import { z } from "zod";
 
@@ -9,7 +9,7 @@ import { decodeText } from "../decode-text";
 import { csvLines } from "../tables/csv-lines";
 import { Header } from "../tables/header";
 import type { Decision } from "./names/decisions";
-import { entityKinds, everydayKind, isIndividual } from "./names/entity";
+import { entityKinds, everydayKind } from "./names/entity";
 import { ImportRefusedError, type Suggestion } from "./refusal";
 
 const keyword = z.string().toLowerCase();

@@ -1,9 +1,11 @@
+import { isIndividual } from "@brierly/shared/sports";
+
 import { applyUpdate } from "./events/apply-update";
 import type { EventDetails, EventRecord, EventUpdate } from "./events/event-record";
 import { EventSet } from "./events/event-set";
 import { datingReach, findOnSameDay, hasOtherRef, isDatedDifferently } from "./events/same-match";
 import { swapSides } from "./events/swap-sides";
-import { isIndividual, type Entity } from "./names/entity";
+import type { Entity } from "./names/entity";
 
 /** From each id that goes to the id that stays. */
 export type Moves = Map<string, string>;

@@ -1,9 +1,8 @@
+import { sum } from "@brierly/shared/numbers";
 import { otherSide, type Side } from "@brierly/shared/outcomes";
 import type { Match, MatchSide } from "@brierly/shared/records/match";
 import type { TeamStats } from "@brierly/shared/records/stats";
 import { basketball } from "@brierly/shared/sports/basketball";
-
-import { sum } from "../maths/numbers";
 
 export const PLAYERS_ON_COURT = 5;
 export const OVERTIME_MINUTES = 5;

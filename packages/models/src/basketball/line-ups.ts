@@ -1,6 +1,6 @@
+import { sum } from "@brierly/shared/numbers";
 import type { MatchSide } from "@brierly/shared/records/match";
 
-import { sum } from "../maths/numbers";
 import { chanceOfMissing, shareOf, type Tally } from "../ml/tally";
 import { impactOf, pointsOf, type Impact, type Players } from "./players";
 import { minutesPlayed, type Rosters } from "./rosters";

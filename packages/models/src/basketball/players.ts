@@ -1,6 +1,6 @@
+import { sum } from "@brierly/shared/numbers";
 import { otherSide, sides } from "@brierly/shared/outcomes";
 
-import { sum } from "../maths/numbers";
 import type { PlayedMatch } from "../steps";
 import { valueOfLine } from "./box-score";
 import { playerMinutesOf, PLAYERS_ON_COURT } from "./efficiency";

@@ -1,8 +1,8 @@
+import { sum } from "@brierly/shared/numbers";
 import { otherSide, sides, type Side } from "@brierly/shared/outcomes";
 import type { Match } from "@brierly/shared/records/match";
 import type { PlayerStats } from "@brierly/shared/records/stats";
 
-import { sum } from "../maths/numbers";
 import { GAME_MINUTES, gameMinutesOf } from "./efficiency";
 
 const countedStats = [

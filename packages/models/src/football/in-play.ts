@@ -1,9 +1,9 @@
+import { sum } from "@brierly/shared/numbers";
 import type { Probabilities } from "@brierly/shared/outcomes";
 import type { MatchClock } from "@brierly/shared/records/match";
 
 import { anchorChances } from "../in-play/anchoring";
 import { sharePlayed, type LiveSide, type LiveState } from "../in-play/live-state";
-import { sum } from "../maths/numbers";
 import { outcomeChances, scoreGrid, type GoalRates } from "./score-grid";
 
 export interface FootballAnchor {

@@ -1,7 +1,7 @@
+import { sum } from "@brierly/shared/numbers";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { sum } from "../maths/numbers";
 import { boundedRho, lowScoreTerm, scoreGrid } from "./score-grid";
 
 describe("scoreGrid", () => {

@@ -1,7 +1,6 @@
+import { clamp, sum } from "@brierly/shared/numbers";
 import type { Probabilities, Side } from "@brierly/shared/outcomes";
 import { outcomeOfScore } from "@brierly/shared/rules/results";
-
-import { clamp, sum } from "../maths/numbers";
 
 /** The probability of each score, as `grid[homeGoals][awayGoals]`. */
 export type ScoreGrid = number[][];

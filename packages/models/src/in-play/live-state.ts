@@ -1,7 +1,6 @@
+import { clamp } from "@brierly/shared/numbers";
 import type { MatchClock } from "@brierly/shared/records/match";
 import { sports, type SportId } from "@brierly/shared/sports";
-
-import { clamp } from "../maths/numbers";
 
 export interface LiveSide {
   /** Goals, points or runs; in tennis, sets. */

@@ -1,4 +1,5 @@
-import { clamp } from "../maths/numbers";
+import { clamp } from "@brierly/shared/numbers";
+
 import type { Belief } from "../ml/stacked-model";
 
 export const OFF_SEASON_DAYS = 90;

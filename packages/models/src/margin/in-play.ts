@@ -1,9 +1,9 @@
+import { clamp, sum } from "@brierly/shared/numbers";
 import type { Probabilities, Side } from "@brierly/shared/outcomes";
 import { hasDraws, type SportId } from "@brierly/shared/sports";
 
 import { solveEdge } from "../in-play/anchoring";
 import type { LiveState } from "../in-play/live-state";
-import { clamp, sum } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
 import { scoringLeft, type ClockSettings } from "./time-left";
 

@@ -1,9 +1,9 @@
+import { clamp } from "@brierly/shared/numbers";
 import type { Side } from "@brierly/shared/outcomes";
 import type { MatchClock } from "@brierly/shared/records/match";
 import { sports, type SportId } from "@brierly/shared/sports";
 
 import { sharePlayed, type LiveState } from "../in-play/live-state";
-import { clamp } from "../maths/numbers";
 
 export interface ClockSettings {
   /**

@@ -1,6 +1,6 @@
+import { sum } from "@brierly/shared/numbers";
 import { describe, expect, it } from "vitest";
 
-import { sum } from "./numbers";
 import { drawNormal, drawPoisson, seededRandom } from "./random";
 
 const DRAWS = 50_000;

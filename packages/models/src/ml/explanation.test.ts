@@ -1,6 +1,6 @@
+import { sum } from "@brierly/shared/numbers";
 import { describe, expect, it } from "vitest";
 
-import { sum } from "../maths/numbers";
 import { explainByFactor, whyOf } from "./explanation";
 
 const keys = ["strength", "injuries", "rest"];

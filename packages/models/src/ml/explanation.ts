@@ -1,9 +1,8 @@
 import type { FactorKey } from "@brierly/shared/model-names";
+import { sum } from "@brierly/shared/numbers";
 import { outcomes, type Probabilities } from "@brierly/shared/outcomes";
 import { likeliestOutcome, wholePercentages } from "@brierly/shared/rules/percentages";
 import type { Why } from "@brierly/shared/schemas/analysis";
-
-import { sum } from "../maths/numbers";
 
 /** How much of each factor is switched on: 0 at the competition's baseline, 1 in the forecast. */
 export type FactorShare = (factor: FactorKey) => number;

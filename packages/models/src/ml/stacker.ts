@@ -1,7 +1,7 @@
+import { clamp } from "@brierly/shared/numbers";
 import type { Probabilities } from "@brierly/shared/outcomes";
 
 import { minimise, type Memory, type Objective } from "../maths/lbfgs";
-import { clamp } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
 import {
   addExample,

@@ -1,6 +1,5 @@
+import { sum } from "@brierly/shared/numbers";
 import type { InjuryStatus, MatchSide } from "@brierly/shared/records/match";
-
-import { sum } from "../maths/numbers";
 
 /** Each player's recent total of something, older matches counting for less. */
 export type Tally = Map<string, number>;

@@ -1,9 +1,9 @@
-import { sportIds, sports } from "@brierly/shared/sports";
+import { sum } from "@brierly/shared/numbers";
+import { isIndividual, sportIds, sports } from "@brierly/shared/sports";
 import { describe, expect, it } from "vitest";
 
 import { fixture, simulateLeague } from "../../test/football-league";
 import { stateAfter } from "../../test/replaying";
-import { sum } from "../maths/numbers";
 import { forecastFixture, startReplay } from "../replay";
 import { simulateSeason } from "./outlook";
 
@@ -91,7 +91,7 @@ describe("simulateSeason", () => {
     expect(handedOut).toBeLessThan(24);
   });
 
-  it.each(sportIds.filter((id) => sports[id].playedBy === "teams"))(
+  it.each(sportIds.filter((id) => !isIndividual(id)))(
     "gives equal %s teams an even chance",
     (sportId) => {
       expect(series(sportId, 6)[0].places[0]).toBeCloseTo(0.5, 1);

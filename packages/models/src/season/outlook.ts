@@ -1,9 +1,9 @@
 import { compareText } from "@brierly/shared/collections";
+import { sum } from "@brierly/shared/numbers";
 import type { Match } from "@brierly/shared/records/match";
 import { dayNumber } from "@brierly/shared/rules/days";
 import { WINS_ONLY, type TablePoints } from "@brierly/shared/sports/sport";
 
-import { sum } from "../maths/numbers";
 import { seededRandom } from "../maths/random";
 import { sportModels } from "../registry";
 import { stateOf, type ReplayState } from "../replay";

@@ -1,9 +1,10 @@
+import { sum } from "@brierly/shared/numbers";
+
 import { drawModel } from "../elo/draw-model";
 import type { EloModel } from "../elo/elo";
 import { createMarginElo } from "../margin/elo";
 import type { MarginAnchor } from "../margin/in-play";
 import { showsStrength, teamStrength, venueEdge } from "../margin/teams";
-import { sum } from "../maths/numbers";
 import type { FactorShare } from "../ml/explanation";
 import { createStackedModel, type MlModel, type StackedState } from "../ml/stacked-model";
 import type { StackerSettings } from "../ml/stacker";

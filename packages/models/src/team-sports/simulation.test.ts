@@ -1,9 +1,9 @@
+import { sum } from "@brierly/shared/numbers";
 import { outcomeOfScore } from "@brierly/shared/rules/results";
 import jStat from "jstat";
 import { describe, expect, it } from "vitest";
 
 import { fixture, played } from "../../test/football-league";
-import { sum } from "../maths/numbers";
 import { drawNormal, seededRandom } from "../maths/random";
 import { replay, startReplay } from "../replay";
 import { atBaseRates, scoreForecasts } from "../scoring";

@@ -1,6 +1,6 @@
+import { sum } from "@brierly/shared/numbers";
 import type { MatchSide } from "@brierly/shared/records/match";
 
-import { sum } from "../maths/numbers";
 import { chanceOfMissing, credit, fade, shareOf, type Tally } from "../ml/tally";
 import type { TeamSportSettings } from "./settings";
 

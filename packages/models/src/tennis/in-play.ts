@@ -1,8 +1,8 @@
+import { clamp, mean, sum } from "@brierly/shared/numbers";
 import { otherSide, sides, type Probabilities, type Side } from "@brierly/shared/outcomes";
 
 import { solveEdge } from "../in-play/anchoring";
 import type { LiveState } from "../in-play/live-state";
-import { clamp, sum } from "../maths/numbers";
 import { openProbabilities } from "../probabilities";
 
 export interface TennisAnchor {
@@ -102,7 +102,7 @@ function chancesAt(anchor: TennisAnchor, edge: number, live: LiveState): Probabi
     const chanceFrom = setChain(serveRate, edge + shift);
     const freshSet = chanceFrom(0, 0, "home");
     const byServer = servers.map((server) => chanceFrom(games.home, games.away, server));
-    const thisSet = sum(byServer) / byServer.length;
+    const thisSet = mean(byServer);
     const plausibility = weight * freshSet ** home.score * (1 - freshSet) ** away.score;
     const homeChance =
       thisSet * raceChance(needed.home - 1, needed.away, freshSet) +

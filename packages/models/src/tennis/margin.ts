@@ -1,6 +1,6 @@
+import { clamp, sum } from "@brierly/shared/numbers";
 import type { MatchSide } from "@brierly/shared/records/match";
 
-import { clamp, sum } from "../maths/numbers";
 import type { PlayedMatch } from "../steps";
 import { marginSettings } from "./settings";
 

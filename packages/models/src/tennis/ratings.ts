@@ -1,10 +1,10 @@
+import { clamp } from "@brierly/shared/numbers";
 import { otherSide } from "@brierly/shared/outcomes";
 import type { Match, MatchSide, Surface } from "@brierly/shared/records/match";
 import { settledOutcome } from "@brierly/shared/rules/results";
 
 import { observeMargin, predictMargin, termOf, type Parts, type Term } from "../margin/filter";
 import { showsStrength } from "../margin/teams";
-import { clamp } from "../maths/numbers";
 import type { PlayedMatch } from "../steps";
 import { addMatch, careerOn, type Career } from "./careers";
 import { conditionOn, type Condition, type RecentPlay } from "./form";

@@ -1,8 +1,8 @@
+import { mean } from "@brierly/shared/numbers";
 import { surfaces, type MatchSide, type Surface } from "@brierly/shared/records/match";
 import { dayNumber } from "@brierly/shared/rules/days";
 
 import { START_RATING } from "../elo/elo";
-import { sum } from "../maths/numbers";
 import type { StackedState } from "../ml/stacked-model";
 import type { ReplayState } from "../replay";
 import type { StepKey } from "../steps";
@@ -29,7 +29,7 @@ function tennisRatingsOf(state: ReplayState): Ratings {
 
 function averageSkill({ skill, careers }: Ratings): number {
   const skills = [...skill].map(([id, { mean }]) => mean + (careers.get(id)?.expectedSkill ?? 0));
-  return sum(skills) / skills.length;
+  return mean(skills);
 }
 
 /** On the Elo scale, with the average player at 1500. Null for a player with no finished match. */

@@ -11,8 +11,12 @@ export function dayNumber(day: string): number {
   return Date.parse(day) / DAY_MS;
 }
 
+export function utcDay(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}
+
 export function shiftDay(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return utcDay(new Date(Date.parse(day) + days * DAY_MS));
 }
 
 /** The library's own `formatInTimeZone` would bring the whole of date-fns into the app. */

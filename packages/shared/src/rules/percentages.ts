@@ -35,3 +35,7 @@ export function wholePercentages(probabilities: Probabilities): Record<Outcome, 
   shown[likeliestOutcome(probabilities)] += 100 - shown.home - shown.draw - shown.away;
   return shown;
 }
+
+export function basisPoints(probability: number): number {
+  return Math.round(probability * 10_000);
+}

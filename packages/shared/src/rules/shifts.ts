@@ -1,7 +1,6 @@
 import type { Outcome, Probabilities } from "../outcomes";
 import { MINUTE_MS } from "./days";
-
-const BASIS_POINTS = 10_000;
+import { basisPoints } from "./percentages";
 const SHIFT_BASIS_POINTS = 1000;
 
 /** An event announces at most one shift in this time. */
@@ -14,7 +13,7 @@ export interface ShiftBaseline {
 }
 
 function moveOf(outcome: Outcome, before: Probabilities, after: Probabilities): number {
-  return Math.round(after[outcome] * BASIS_POINTS) - Math.round(before[outcome] * BASIS_POINTS);
+  return basisPoints(after[outcome]) - basisPoints(before[outcome]);
 }
 
 /** Of two that moved equally far, the one that rose. */

@@ -11,7 +11,7 @@ import {
   surfaces,
 } from "../records/match";
 import { isSameParticipant } from "../records/names";
-import { sports } from "../sports";
+import { isIndividual } from "../sports";
 import { clockSchema } from "./event";
 import {
   ageField,
@@ -148,13 +148,10 @@ export const feedInjurySchema = z
     reason: textField(bounds.reasonCharacters).optional(),
     date: dayField.optional().describe("The day of the report; today when left out."),
   })
-  .refine(
-    (injury) => injury.teamName !== undefined || sports[injury.sportId].playedBy !== "teams",
-    {
-      path: ["teamName"],
-      message: "is needed in a team sport",
-    },
-  )
+  .refine((injury) => injury.teamName !== undefined || isIndividual(injury.sportId), {
+    path: ["teamName"],
+    message: "is needed in a team sport",
+  })
   .meta({ id: "FeedInjury" });
 
 export const feedPlayerRatingSchema = z

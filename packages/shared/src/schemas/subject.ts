@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { sports } from "../sports";
+import { isIndividual } from "../sports";
 import { idField, sportField } from "./fields";
 
 export const subjectKinds = ["team", "player", "competition"] as const;
@@ -25,5 +25,5 @@ export type Subject = z.infer<typeof subjectSchema>;
 
 /** A team, or a player who is a side by themselves. */
 export function isSide({ kind, sportId }: Subject): boolean {
-  return kind === "team" || (kind === "player" && sports[sportId].playedBy === "players");
+  return kind === "team" || (kind === "player" && isIndividual(sportId));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { inChunks } from "@brierly/shared/collections";
+import { inChunks, indexById } from "@brierly/shared/collections";
 import { SHIFT_INTERVAL_MS } from "@brierly/shared/rules/shifts";
 import type { AlertKind } from "@brierly/shared/schemas/alert-rule";
 import type { Insertable } from "kysely";
@@ -48,7 +48,7 @@ export async function announce({ db, now }: Moment, drafts: readonly AlertDraft[
       db,
       chunk.map(({ eventId }) => eventId),
     );
-    const events = new Map(listings.map((event) => [event.id, event]));
+    const events = indexById(listings);
     const alerts = chunk.flatMap((draft) => {
       const event = events.get(draft.eventId);
       return event ? [toAlert(draft, event, now)] : [];

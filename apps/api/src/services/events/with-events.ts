@@ -1,4 +1,4 @@
-import { unique } from "@brierly/shared/collections";
+import { indexById, unique } from "@brierly/shared/collections";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 
 import type { Database } from "../../database/schema";
@@ -16,7 +16,7 @@ function attach<Row extends OfEvent, Event extends { id: string }>(
   rows: readonly Row[],
   events: readonly Event[],
 ): (Row & { event: Event })[] {
-  const byId = new Map(events.map((event) => [event.id, event]));
+  const byId = indexById(events);
   return rows.flatMap((row) => {
     const event = byId.get(row.eventId);
     return event ? [{ ...row, event }] : [];

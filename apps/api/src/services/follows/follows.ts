@@ -14,7 +14,7 @@ import type { Follow } from "@brierly/shared/schemas/follow";
 import { z } from "zod";
 
 import type { Storage } from "../../dependencies";
-import { findListing, findListings } from "../../repositories/event-listings";
+import { findListing } from "../../repositories/event-listings";
 import {
   deletePendingFollow,
   findFollow,
@@ -30,7 +30,8 @@ import { lockMember } from "../../repositories/members";
 import { toProbabilities } from "../../repositories/probability-columns";
 import { findStandingForecasts } from "../../repositories/revisions";
 import { requireUnlocked } from "../analyses/quota";
-import { describeEvent, describeEvents } from "../events/events";
+import { describeEvent } from "../events/events";
+import { withEvents } from "../events/with-events";
 import { signedOut, type Member } from "../members/sessions";
 import { decodeCursor, pageOf } from "../paging";
 
@@ -59,17 +60,8 @@ async function describeFollows(
   member: Member,
   rows: FollowRow[],
 ): Promise<Follow[]> {
-  if (rows.length === 0) return [];
-  const listings = await findListings(
-    storage.db,
-    rows.map(({ eventId }) => eventId),
-  );
-  const events = await describeEvents(storage, member, listings);
-  const eventsById = new Map(events.map((event) => [event.id, event]));
-  return rows.flatMap((row) => {
-    const event = eventsById.get(row.eventId);
-    return event ? [describeFollow(row, event)] : [];
-  });
+  const follows = await withEvents(storage, member, rows);
+  return follows.map(({ event, ...row }) => describeFollow(row, event));
 }
 
 export async function readFollows(

@@ -6,7 +6,7 @@ import { backToBackMarker } from "@brierly/models/back-to-backs";
 import type { ReplayState } from "@brierly/models/replay";
 import { groupBy } from "@brierly/shared/collections";
 import { isBeforeStart } from "@brierly/shared/rules/freshness";
-import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
+import { basisPoints, probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { AnalysisContent } from "@brierly/shared/schemas/analysis";
 
 import type { Storage } from "../../dependencies";
@@ -29,11 +29,9 @@ import { listeners } from "./listeners";
 import { whileInPool } from "./pool-transaction";
 import { advanceTimelines } from "./timelines";
 
-const BASIS_POINTS = 10_000;
-
 /** Any result in a pool moves all its forecasts a little. Less than a basis point is no change. */
 function fingerprintOf(content: AnalysisContent): string {
-  const probabilities = content.probabilities.map(({ p }) => Math.round(p * BASIS_POINTS));
+  const probabilities = content.probabilities.map(({ p }) => basisPoints(p));
   const text = JSON.stringify({ ...content, probabilities });
   return hash("sha256", text, "base64url");
 }

@@ -1,3 +1,4 @@
+import { unique } from "@brierly/shared/collections";
 import type { AccountExport } from "@brierly/shared/routes/account";
 
 import type { Database } from "../../database/schema";
@@ -26,7 +27,7 @@ function readable(keyring: Keyring, row: Row): Row {
 /** An id alone would not tell the member which match a record is about. */
 async function eventsNamedIn(db: Database, rows: Row[]): Promise<AccountExport["events"]> {
   const eventIds = rows.map((row) => row.eventId).filter((id) => typeof id === "string");
-  const listings = await findListings(db, [...new Set(eventIds)]);
+  const listings = await findListings(db, unique(eventIds));
   return listings.map(({ id, competition, homeName, awayName, date }) => ({
     id,
     competition,

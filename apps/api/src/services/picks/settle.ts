@@ -1,5 +1,6 @@
 import { judgeSelection } from "@brierly/analysis/selections/judging";
 import type { EventState } from "@brierly/importers/resolution/events/event-record";
+import { indexById } from "@brierly/shared/collections";
 import { isCalledOff, judgeFollow } from "@brierly/shared/rules/follows";
 
 import type { Database } from "../../database/schema";
@@ -26,7 +27,7 @@ export async function saveWithResults(
   selections: readonly StoredSelection[],
 ): Promise<void> {
   const records = await findEventRecords(db, eventIdsOf(selections));
-  const events = new Map(records.map((event) => [event.id, event]));
+  const events = indexById(records);
   const judged = selections.map((selection) => {
     const legs = selection.legs.map((leg) => judgeLeg(leg, events.get(leg.eventId)));
     return { ...selection, legs, outcome: judgeSelection(legs.map(({ outcome }) => outcome)) };

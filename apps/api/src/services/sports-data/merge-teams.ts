@@ -8,6 +8,7 @@ import {
 import { Directory } from "@brierly/importers/resolution/names/directory";
 import type { Entity } from "@brierly/importers/resolution/names/entity";
 import { joinPools } from "@brierly/importers/resolution/pools";
+import { indexById } from "@brierly/shared/collections";
 import { ApiError } from "@brierly/shared/errors";
 
 import type { Database } from "../../database/schema";
@@ -115,7 +116,7 @@ async function merge(aftermath: Aftermath, pair: Pair): Promise<MergeOutcome> {
   );
   const { events, moves } = joinEvents(renamed(ofKept), renamed(ofRemoved), analysedIds);
   await replaceRows(db, "events", moves);
-  const stored = new Map([...ofKept, ...ofRemoved].map((event) => [event.id, event]));
+  const stored = indexById([...ofKept, ...ofRemoved]);
   await writeEvents(
     aftermath,
     directory,

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { STAFF_SOURCE } from "@brierly/importers/resolution/channel";
 import type { Decision } from "@brierly/importers/resolution/names/decisions";
-import { isIndividual, type EntityKind } from "@brierly/importers/resolution/names/entity";
+import type { EntityKind } from "@brierly/importers/resolution/names/entity";
 import { ImportRefusedError } from "@brierly/importers/resolution/refusal";
 import { ApiError } from "@brierly/shared/errors";
 import type {
@@ -12,7 +12,7 @@ import type {
   SourceName,
 } from "@brierly/shared/records/source";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
-import type { SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 
 import type { Storage } from "../../dependencies";
 import { reactions } from "../changes/reactions";

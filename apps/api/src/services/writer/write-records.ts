@@ -8,6 +8,7 @@ import type { NameOptions } from "@brierly/importers/resolution/resolve-names";
 import { surveyReadings, type Readings } from "@brierly/importers/resolution/survey-readings";
 import type { PlayerRating } from "@brierly/shared/records/match";
 import type { SourceBatch, SourceMatch } from "@brierly/shared/records/source";
+import { utcDay } from "@brierly/shared/rules/days";
 import type { ImportReport } from "@brierly/shared/schemas/import-report";
 
 import type { Storage } from "../../dependencies";
@@ -101,7 +102,7 @@ export async function writeRecords(
 ): Promise<ImportReport> {
   const { channel, dryRun, skipBadRows, onProgress } = options;
   const survey = await surveyReadings(read(), {
-    today: clock.now().toISOString().slice(0, 10),
+    today: utcDay(clock.now()),
     skipBadRows,
     onProgress: (checked) => onProgress?.({ phase: "checking", share: checked * CHECKING_SHARE }),
   });

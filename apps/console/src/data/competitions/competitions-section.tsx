@@ -5,12 +5,12 @@ import {
 } from "@brierly/shared/routes/staff-competitions";
 import { reliabilityBand, type ReliabilityBand } from "@brierly/shared/rules/reliability-bands";
 import { sports } from "@brierly/shared/sports";
+import { capitalise, counted, joinDetails } from "@brierly/shared/text";
 import { keepPreviousData } from "@tanstack/react-query";
 import { SearchX, Trophy } from "lucide-react";
 import { useState, type ReactElement } from "react";
 import { Link } from "wouter";
 
-import { capitalise, counted, joinDetails } from "../../lib/wording";
 import { Badge, type Tone } from "../../parts/badge";
 import { Card, Titled } from "../../parts/card";
 import { SearchBox } from "../../parts/search-box";

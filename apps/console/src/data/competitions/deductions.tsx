@@ -4,11 +4,11 @@ import {
   type CompetitionSettings,
 } from "@brierly/shared/routes/staff-competitions";
 import { deductionSchema, type Deduction } from "@brierly/shared/schemas/data-edits";
+import { counted, joinDetails } from "@brierly/shared/text";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { counted, joinDetails } from "../../lib/wording";
 import { Button } from "../../parts/button";
 import { Card, Titled } from "../../parts/card";
 import { Input, optionalNumber, Select } from "../../parts/fields";

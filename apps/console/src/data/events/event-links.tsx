@@ -1,10 +1,10 @@
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import { capitalise, joinDetails } from "@brierly/shared/text";
 import { Radio, TriangleAlert } from "lucide-react";
 import type { ReactElement } from "react";
 import { Link } from "wouter";
 
 import { formatDay, formatMoment } from "../../lib/time";
-import { capitalise, joinDetails } from "../../lib/wording";
 import { Badge } from "../../parts/badge";
 import { Titled } from "../../parts/card";
 

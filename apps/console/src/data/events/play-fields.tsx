@@ -3,10 +3,10 @@ import { endings } from "@brierly/shared/records/match";
 import type { EventEntry } from "@brierly/shared/schemas/data-edits";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { sports } from "@brierly/shared/sports";
+import { capitalise } from "@brierly/shared/text";
 import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 
-import { capitalise } from "../../lib/wording";
 import {
   Input,
   optionalNumber,

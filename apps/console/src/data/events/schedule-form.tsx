@@ -1,5 +1,6 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { staffDataRoutes } from "@brierly/shared/routes/staff-data";
+import { isCalledOff } from "@brierly/shared/rules/follows";
 import { startSchema, type EventEntry } from "@brierly/shared/schemas/data-edits";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -29,14 +30,13 @@ export function ScheduleForm({ event }: { event: SportEvent }): ReactElement {
   } = useForm({ resolver: zodResolver(startSchema), values: startOf(event) });
   const edit = useApiMutation(staffDataRoutes.editEvent);
   const save = (body: EventEntry): void => edit.mutate({ params: { id: event.id }, body });
-  const isCalledOff = event.status === "postponed" || event.status === "cancelled";
 
   return (
     <Card title="Schedule">
       <form
         className="stack"
         onSubmit={handleSubmit((start) =>
-          save(isCalledOff ? { ...start, status: "scheduled" } : start),
+          save(isCalledOff(event.status) ? { ...start, status: "scheduled" } : start),
         )}
       >
         <div className="fields">
@@ -44,7 +44,7 @@ export function ScheduleForm({ event }: { event: SportEvent }): ReactElement {
           <Input label="Time" type="time" error={errors.time} {...register("time", optionalText)} />
         </div>
         <Button type="submit" busy={edit.isPending}>
-          {isCalledOff ? "Schedule again" : "Move to this start"}
+          {isCalledOff(event.status) ? "Schedule again" : "Move to this start"}
         </Button>
       </form>
       <Failure error={edit.error} />

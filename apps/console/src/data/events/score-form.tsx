@@ -3,6 +3,7 @@ import { sides } from "@brierly/shared/outcomes";
 import { bounds } from "@brierly/shared/records/bounds";
 import { staffDataRoutes, type EditableEvent } from "@brierly/shared/routes/staff-data";
 import { eventEditSchema, type EventEntry } from "@brierly/shared/schemas/data-edits";
+import { capitalise } from "@brierly/shared/text";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Minus, Plus } from "lucide-react";
 import type { ReactElement } from "react";
@@ -10,7 +11,6 @@ import { FormProvider, useForm, useFormContext, useWatch } from "react-hook-form
 
 import { api } from "../../lib/api";
 import { formatNear } from "../../lib/time";
-import { capitalise } from "../../lib/wording";
 import { Button, IconButton } from "../../parts/button";
 import { Card } from "../../parts/card";
 import { Crest } from "../../parts/crest";

@@ -1,10 +1,10 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { staffHealthRoutes, type FailedJob } from "@brierly/shared/routes/staff-health";
+import { counted, joinDetails } from "@brierly/shared/text";
 import { RotateCcw } from "lucide-react";
 import type { ReactElement } from "react";
 
 import { formatMoment } from "../../lib/time";
-import { counted, joinDetails } from "../../lib/wording";
 import { Button } from "../../parts/button";
 import { Card, Titled } from "../../parts/card";
 import { Failure } from "../../parts/notice";

@@ -1,10 +1,10 @@
 import type { Freshness, ServiceHealth } from "@brierly/shared/routes/staff-health";
 import { sports } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Check, Clock, TriangleAlert } from "lucide-react";
 import type { ReactElement } from "react";
 
 import { formatSpan, formatTime } from "../../lib/time";
-import { joinDetails } from "../../lib/wording";
 import { Badge, type BadgeProps } from "../../parts/badge";
 import { Card, Titled } from "../../parts/card";
 

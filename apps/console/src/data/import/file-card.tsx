@@ -1,10 +1,10 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { uploadRoutes } from "@brierly/shared/routes/staff-uploads";
 import type { UploadedFile } from "@brierly/shared/schemas/upload";
+import { counted, joinDetails } from "@brierly/shared/text";
 import { FileSpreadsheet } from "lucide-react";
 import type { ReactElement } from "react";
 
-import { counted, joinDetails } from "../../lib/wording";
 import { Button } from "../../parts/button";
 import { Titled } from "../../parts/card";
 import { Failure } from "../../parts/notice";

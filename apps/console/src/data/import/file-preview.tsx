@@ -1,10 +1,10 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { uploadRoutes } from "@brierly/shared/routes/staff-uploads";
 import type { ImportChoices, Preview, UploadedFile } from "@brierly/shared/schemas/upload";
+import { counted } from "@brierly/shared/text";
 import { RotateCcw, Upload } from "lucide-react";
 import type { ReactElement } from "react";
 
-import { counted } from "../../lib/wording";
 import { Button } from "../../parts/button";
 import { Failure, Notice } from "../../parts/notice";
 import { FileQuestion } from "./file-question";

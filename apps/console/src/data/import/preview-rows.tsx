@@ -1,9 +1,9 @@
 import type { Preview, PreviewMatch, PreviewRow } from "@brierly/shared/schemas/upload";
+import { counted, formatCount } from "@brierly/shared/text";
 import { Check, TriangleAlert, X } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 
 import { formatDay } from "../../lib/time";
-import { counted, formatNumber } from "../../lib/wording";
 import { Badge, type BadgeProps } from "../../parts/badge";
 import { Table } from "../../parts/table";
 
@@ -76,9 +76,9 @@ export function PreviewRows({
             · {rows.length} of {counted(goodRows + badRows, "row")}, problems first
           </span>
         </p>
-        <Badge {...checks.ready} label={`${formatNumber(goodRows)} readable`} />
+        <Badge {...checks.ready} label={`${formatCount(goodRows)} readable`} />
         {names.length > 0 && (
-          <Badge {...checks.unmatched} label={`${formatNumber(names.length)} unmatched`} />
+          <Badge {...checks.unmatched} label={`${formatCount(names.length)} unmatched`} />
         )}
         {badRows > 0 && <Badge {...checks.error} label={counted(badRows, "error")} />}
       </div>

@@ -1,7 +1,7 @@
 import type { ImportCounts, ImportReport } from "@brierly/shared/schemas/import-report";
+import { counted, formatCount } from "@brierly/shared/text";
 import type { ReactElement } from "react";
 
-import { counted, formatNumber } from "../../lib/wording";
 import type { Tone } from "../../parts/badge";
 import { Notice } from "../../parts/notice";
 
@@ -10,7 +10,7 @@ const LINES_SHOWN = 400;
 function describeCounts({ added, changed, unchanged }: ImportCounts, noun: string): string[] {
   if (added + changed + unchanged === 0) return [];
   return [
-    `${counted(added, noun)} added, ${formatNumber(changed)} changed, ${formatNumber(unchanged)} unchanged`,
+    `${counted(added, noun)} added, ${formatCount(changed)} changed, ${formatCount(unchanged)} unchanged`,
   ];
 }
 
@@ -20,7 +20,7 @@ function summaryOf(report: ImportReport): string {
     ...describeCounts(report.injuries, "injury report"),
     ...describeCounts(report.playerRatings, "player rating"),
   ];
-  if (report.skipped > 0) parts.push(`${formatNumber(report.skipped)} skipped`);
+  if (report.skipped > 0) parts.push(`${formatCount(report.skipped)} skipped`);
   if (report.conflicts > 0)
     parts.push(`${counted(report.conflicts, "conflict")} with what is stored, which stands`);
   return parts.join("; ") || "nothing changes";

@@ -1,8 +1,8 @@
 import type { NameDecision, NameQuestion } from "@brierly/shared/schemas/upload";
+import { joinDetails } from "@brierly/shared/text";
 import { Check, GitMerge } from "lucide-react";
 import { useState, type ReactElement } from "react";
 
-import { joinDetails } from "../../lib/wording";
 import { Button } from "../../parts/button";
 import { Titled } from "../../parts/card";
 import { NamePicker, type PickedName } from "../../parts/name-picker";

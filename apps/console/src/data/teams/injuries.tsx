@@ -1,10 +1,10 @@
 import { useApiMutation, useApiQuery } from "@brierly/api-client/hooks";
 import { staffDataRoutes, type CurrentInjury } from "@brierly/shared/routes/staff-data";
-import { sports, type SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
+import { capitalise, joinDetails } from "@brierly/shared/text";
 import { useState, type ReactElement } from "react";
 
 import { formatDay } from "../../lib/time";
-import { capitalise, joinDetails } from "../../lib/wording";
 import { Badge } from "../../parts/badge";
 import { Button } from "../../parts/button";
 import { Card, Titled } from "../../parts/card";
@@ -51,7 +51,7 @@ function CurrentInjuries({ side }: { side: InjuredSide }): ReactElement {
 
 export function Injuries({ sportId }: { sportId: SportId }): ReactElement {
   const [picked, setPicked] = useState<PickedName | null>(null);
-  const playsAlone = sports[sportId].playedBy === "players";
+  const playsAlone = isIndividual(sportId);
   const side = picked?.id && { id: picked.id, sportId, playsAlone };
   return (
     <Card title="Injuries" aside="An injury also ends when the player next plays">

@@ -1,10 +1,10 @@
 import { useApiMutation } from "@brierly/api-client/hooks";
 import { staffDataRoutes } from "@brierly/shared/routes/staff-data";
 import type { SportId } from "@brierly/shared/sports";
+import { counted } from "@brierly/shared/text";
 import { GitMerge } from "lucide-react";
 import { useState, type ReactElement } from "react";
 
-import { counted } from "../../lib/wording";
 import { Card } from "../../parts/card";
 import { ConfirmButton } from "../../parts/confirm-button";
 import { NamePicker, type PickedName } from "../../parts/name-picker";

@@ -1,7 +1,7 @@
 import { bounds } from "@brierly/shared/records/bounds";
 import { injuryStatuses } from "@brierly/shared/records/match";
 import type { SourceInjury } from "@brierly/shared/records/source";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
 
 import type { Row } from "../../tables/row";
 import { readSourceName } from "../columns";
@@ -13,7 +13,7 @@ const STATUSES = [...injuryStatuses, "cleared"] as const;
 function read(row: Row): SourceInjury {
   const sportId = readSport(row);
   const team = readSourceName(row, "teamName", "teamRef");
-  if (!team && row.isGood && sports[sportId].playedBy === "teams") row.missing("teamName", team);
+  if (!team && row.isGood && !isIndividual(sportId)) row.missing("teamName", team);
   return {
     origin: row.origin,
     source: OWN_SOURCE,

@@ -1,7 +1,8 @@
 import { groupBy } from "@brierly/shared/collections";
+import { isIndividual } from "@brierly/shared/sports";
 
 import type { Decisions } from "../names/decisions";
-import { isIndividual, type Entity } from "../names/entity";
+import type { Entity } from "../names/entity";
 import type { Mention } from "../names/mentions";
 import type { Suggestion } from "../refusal";
 import type { Inquiry } from "./inquiry";

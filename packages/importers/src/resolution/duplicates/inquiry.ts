@@ -1,4 +1,5 @@
 import { compareText, getOrCreate } from "@brierly/shared/collections";
+import { sum } from "@brierly/shared/numbers";
 
 import { FEED_SOURCE } from "../channel";
 import { DisjointSets } from "../disjoint-sets";
@@ -150,7 +151,7 @@ export class Inquiry {
   }
 
   private resultsOf(entity: Entity): number {
-    return this.identities.mentionsOf(entity).reduce((sum, { results }) => sum + results, 0);
+    return sum(this.identities.mentionsOf(entity).map(({ results }) => results));
   }
 
   private wordsOf(entity: Entity): string[][] {

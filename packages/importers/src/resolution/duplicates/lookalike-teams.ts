@@ -1,6 +1,7 @@
 import { getOrCreate, groupBy, unique } from "@brierly/shared/collections";
+import { isIndividual } from "@brierly/shared/sports";
 
-import { isIndividual, spellingsOf, type Entity } from "../names/entity";
+import { spellingsOf, type Entity } from "../names/entity";
 import type { Inquiry, SpellingLead } from "./inquiry";
 import { MOST_LOOKALIKES, stemsOf } from "./words";
 

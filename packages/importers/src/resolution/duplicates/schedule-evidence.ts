@@ -1,7 +1,8 @@
 import { getOrCreate, groupBy } from "@brierly/shared/collections";
+import { isIndividual } from "@brierly/shared/sports";
 import { counted } from "@brierly/shared/text";
 
-import { isIndividual, type Entity, type Meeting } from "../names/entity";
+import type { Entity, Meeting } from "../names/entity";
 import type { Inquiry, Lead } from "./inquiry";
 import { matchDaysOf } from "./match-days";
 

@@ -1,7 +1,6 @@
 import { HOUR_MS } from "@brierly/shared/rules/days";
-import type { SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 
-import { isIndividual } from "../names/entity";
 import { hasSameScore, type EventRecord, type EventUpdate } from "./event-record";
 
 /** Some sources date every match of a tournament by its first day. */

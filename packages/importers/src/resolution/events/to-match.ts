@@ -1,7 +1,7 @@
 import { unique } from "@brierly/shared/collections";
 import type { CompetitionKind, Match } from "@brierly/shared/records/match";
+import { isIndividual } from "@brierly/shared/sports";
 
-import { isIndividual } from "../names/entity";
 import { hasStarted, type EventState } from "./event-record";
 
 type MatchFacts = Omit<EventState, "startsAt" | "gameNumber" | "clock">;

@@ -1,7 +1,7 @@
 import { unique } from "@brierly/shared/collections";
 import type { CompetitionKind } from "@brierly/shared/records/match";
 import { foldName } from "@brierly/shared/records/names";
-import { sports, type SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 
 /** A `team` is whoever forms a side, so a tennis player is one. A `player` belongs to a team. */
 export const entityKinds = ["competition", "team", "player"] as const;
@@ -74,10 +74,6 @@ export function nameKey({ sportId, kind }: Namespace, name: string): string {
 
 export function idKey({ sportId, kind }: Namespace, source: string, sourceId: string): string {
   return `${sportId}:${kind}:id:${source}:${sourceId}`;
-}
-
-export function isIndividual(sportId: SportId): boolean {
-  return sports[sportId].playedBy === "players";
 }
 
 /** The kind as people and the database say it. */

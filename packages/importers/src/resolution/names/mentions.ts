@@ -1,9 +1,9 @@
 import { getOrCreate } from "@brierly/shared/collections";
 import { foldName } from "@brierly/shared/records/names";
 import type { Origin, SourceCompetition, SourceName } from "@brierly/shared/records/source";
-import type { SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 
-import { isIndividual, type EntityKind, type Namespace } from "./entity";
+import type { EntityKind, Namespace } from "./entity";
 
 export interface Speaker {
   origin: Origin;

@@ -1,8 +1,8 @@
+import { sum } from "@brierly/shared/numbers";
 import { describe, expect, it } from "vitest";
 
 import { HOME_EDGE, qualityOf, simulateLeague, TEAM_COUNT } from "../../../test/football-league";
 import { expectTrueGradient } from "../../../test/gradients";
-import { sum } from "../../maths/numbers";
 import { scoreGrid } from "../score-grid";
 import { fitGoals } from "./fit";
 import { likelihoodOf } from "./likelihood";

@@ -1,7 +1,7 @@
+import { sum } from "@brierly/shared/numbers";
 import type { Side } from "@brierly/shared/outcomes";
 import type { TeamStatKey } from "@brierly/shared/records/stats";
 
-import { sum } from "../../maths/numbers";
 import type { PlayedMatch } from "../../steps";
 import { regulationGoals } from "../goals";
 

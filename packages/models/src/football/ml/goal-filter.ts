@@ -1,6 +1,6 @@
+import { clamp } from "@brierly/shared/numbers";
 import { otherSide, sides, type Side } from "@brierly/shared/outcomes";
 
-import { clamp } from "../../maths/numbers";
 import type { Belief } from "../../ml/stacked-model";
 import { goalRate } from "../score-grid";
 import type { Entrant } from "./leagues";

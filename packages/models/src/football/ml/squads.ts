@@ -1,7 +1,7 @@
+import { sum } from "@brierly/shared/numbers";
 import { sides, type Side } from "@brierly/shared/outcomes";
 import type { MatchSide } from "@brierly/shared/records/match";
 
-import { sum } from "../../maths/numbers";
 import { chanceOfMissing, credit, fade, shareOf, type Tally } from "../../ml/tally";
 import type { PlayedMatch } from "../../steps";
 
