@@ -36,7 +36,7 @@ function Pill({ color, height }: { color: ColorName; height: number }): ReactEle
   );
 }
 
-export function ProbabilityBar({ shares }: SharesProps): ReactElement {
+function ProbabilityBar({ shares }: SharesProps): ReactElement {
   return (
     <Row aria-hidden gap="xs">
       {shares.map(({ outcome, percent }) => (

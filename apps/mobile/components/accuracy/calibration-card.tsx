@@ -1,5 +1,6 @@
 import { SOLID_FROM } from "@brierly/shared/rules/accuracy";
 import type { AccuracyTotal } from "@brierly/shared/schemas/accuracy";
+import { joinDetails } from "@brierly/shared/text";
 import { Card } from "@brierly/ui/card";
 import { ChartLegend, type LegendItem } from "@brierly/ui/chart-marks";
 import type { ChartSeries } from "@brierly/ui/chart-series";
@@ -10,7 +11,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
-import { joinDetails } from "../analysis/wording";
 import { kindOf } from "./figures";
 
 const TICKS = [0, 0.2, 0.4, 0.6, 0.8, 1];

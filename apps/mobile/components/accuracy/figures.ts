@@ -1,4 +1,5 @@
 import type { AccuracyFigures, AccuracyTotal } from "@brierly/shared/schemas/accuracy";
+import { capitalise } from "@brierly/shared/text";
 
 import type { Format } from "../../lib/i18n/locale-provider";
 
@@ -14,7 +15,7 @@ export function kindOf({ backTested }: { backTested: boolean }): ForecastKind {
 /** Spanish writes months in lower case, except at the start of a title. */
 export function monthTitle(month: string, format: Format): string {
   const name = format.date(month, "monthYear");
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalise(name);
 }
 
 export function hitRateOf({ hits, predictions }: AccuracyFigures): number {

@@ -1,7 +1,8 @@
 import { judgeFollow } from "@brierly/shared/rules/follows";
 import { likeliestOutcome, probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { PastForecast } from "@brierly/shared/schemas/accuracy";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Tappable } from "@brierly/ui/tappable";
 import { Text } from "@brierly/ui/text";
@@ -12,14 +13,13 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { eventPath } from "../../lib/navigation";
 import { sharesOf, useMatchup } from "../analysis/matchup";
-import { joinDetails } from "../analysis/wording";
 import { scoreLabel } from "../events/event-status";
 import { FollowStatus } from "../tracking/follow-status";
 
 /** The outcome that happened stands out. */
 function FrozenShares({ event, probabilities, result }: PastForecast): ReactElement {
   const { t } = useTranslation();
-  const hasHomeSide = sports[event.sportId].playedBy === "teams";
+  const hasHomeSide = !isIndividual(event.sportId);
   const shares = sharesOf(useMatchup(event), probabilitiesByOutcome(probabilities));
   return (
     <Row flexWrap="wrap" columnGap="md">

@@ -1,6 +1,7 @@
 import { groupBy } from "@brierly/shared/collections";
 import type { AccuracyMonth } from "@brierly/shared/schemas/accuracy";
 import type { SportId } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { SectionLabel } from "@brierly/ui/card";
 import { ListGroup, ListRow } from "@brierly/ui/list";
 import { Stack } from "@brierly/ui/stack";
@@ -9,7 +10,6 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { openForSport } from "../../lib/sport-param";
-import { joinDetails } from "../analysis/wording";
 import { ExportButton } from "./export-button";
 import { hitRateOf, kindOf, monthTitle } from "./figures";
 import { useHitShare } from "./use-hit-share";

@@ -1,6 +1,6 @@
 import type { BlockKey } from "@brierly/shared/block-catalogue";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
 import { Footnote } from "@brierly/ui/banner";
 import { Deferred } from "@brierly/ui/deferred";
 import { Stack } from "@brierly/ui/stack";
@@ -48,7 +48,7 @@ function blockTile({ key, block }: KeyedBlock, matchup: Matchup, reportedAt?: st
 }
 
 function injuryTiles({ injuries }: Analysis, matchup: Matchup): Tile[] {
-  if (injuries.length === 0 && sports[matchup.sportId].playedBy === "players") return [];
+  if (injuries.length === 0 && isIndividual(matchup.sportId)) return [];
   const card = <InjuriesCard key="injuries" injuries={injuries} matchup={matchup} />;
   return [{ card, rows: Math.min(injuries.length, FIRST_ROWS) }];
 }

@@ -1,3 +1,4 @@
+import { sum } from "@brierly/shared/numbers";
 import { Row, Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
 
@@ -12,7 +13,7 @@ export interface Tile {
 const FRAME_ROWS = 2;
 
 function heightOf(column: readonly Tile[]): number {
-  return column.reduce((height, { rows }) => height + rows + FRAME_ROWS, 0);
+  return sum(column.map(({ rows }) => rows + FRAME_ROWS));
 }
 
 function inTwoColumns(tiles: readonly Tile[]): Tile[][] {

@@ -1,4 +1,5 @@
 import type { ListedInjury } from "@brierly/shared/schemas/analysis";
+import { joinDetails } from "@brierly/shared/text";
 import { Badge } from "@brierly/ui/badge";
 import { Card } from "@brierly/ui/card";
 import { Text } from "@brierly/ui/text";
@@ -12,7 +13,6 @@ import type { Matchup } from "./matchup";
 import { NamedLink } from "./named-link";
 import { RuledRow } from "./ruled-row";
 import { ShortList } from "./short-list";
-import { joinDetails } from "./wording";
 
 const looks = {
   out: { tone: "danger", icon: X },

@@ -33,11 +33,6 @@ export function isKnownMetric({ key }: { key: string }): boolean {
   return isKeyIn(labels, key);
 }
 
-/** Home · 1st, leaving out what is not known. */
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(" · ");
-}
-
 /** In letters. A line cannot break inside a word, so this is the room that the names need. */
 export function longestWordIn(...names: string[]): number {
   const words = names.flatMap((name) => name.split(/[\s-]/));

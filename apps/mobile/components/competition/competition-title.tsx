@@ -1,4 +1,5 @@
 import type { CompetitionPage } from "@brierly/shared/schemas/competition-page";
+import { joinDetails } from "@brierly/shared/text";
 import { IconTile } from "@brierly/ui/icon";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Heading, Text } from "@brierly/ui/text";
@@ -7,7 +8,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsCramped } from "../../lib/use-is-cramped";
-import { joinDetails } from "../analysis/wording";
 import { FavouriteStar } from "../favourites/favourite-star";
 import { BackButton } from "../shell/back-header";
 

@@ -9,7 +9,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useIsCramped } from "../../lib/use-is-cramped";
-import { InboxBell } from "../inbox/inbox-bell";
+import { InboxButton } from "../inbox/inbox-button";
 
 export const EventsHeader = memo(function EventsHeader(): ReactElement {
   const { t } = useTranslation("events");
@@ -24,7 +24,7 @@ export const EventsHeader = memo(function EventsHeader(): ReactElement {
         onPress={() => router.push("/results")}
       />
       <IconButton icon={Search} label={t("search")} onPress={() => router.push("/search")} />
-      <InboxBell />
+      <InboxButton />
     </TitleHeader>
   );
 });

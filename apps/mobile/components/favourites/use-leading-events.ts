@@ -1,5 +1,6 @@
 import { eventsOf } from "@brierly/api-client/events";
 import { useFavouriteEvents, useFavourites } from "@brierly/api-client/favourites";
+import { indexById } from "@brierly/shared/collections";
 import type { SportEvent } from "@brierly/shared/schemas/event";
 import { useMemo } from "react";
 
@@ -9,10 +10,7 @@ import type { DayBrowser } from "../events/use-day-browser";
 /** The day's events of the member's favourites, even those beyond the pages loaded so far. */
 export function useLeadingEvents({ filter, query }: DayBrowser): SportEvent[] | undefined {
   const hasFavourites = Boolean(useFavourites().data?.favourites.length);
-  const listed = useMemo(
-    () => new Map(eventsOf(query.data).map((event) => [event.id, event])),
-    [query.data],
-  );
+  const listed = useMemo(() => indexById(eventsOf(query.data)), [query.data]);
 
   // The day's own list keeps the events that it holds up to date.
   const polling = useLivePolling<{ events: SportEvent[] }>(({ events }) =>

@@ -1,4 +1,5 @@
 import type { SportEvent } from "@brierly/shared/schemas/event";
+import { joinDetails } from "@brierly/shared/text";
 import { Icon } from "@brierly/ui/icon";
 import { ListGroup } from "@brierly/ui/list";
 import { Row } from "@brierly/ui/stack";
@@ -9,7 +10,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
-import { joinDetails } from "../analysis/wording";
 import { EventRow } from "../events/event-row";
 import { useOpenEvent } from "../events/use-open-event";
 import { PageLink } from "../sport/page-link";

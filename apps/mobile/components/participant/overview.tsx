@@ -1,4 +1,5 @@
 import type { OpenInjury, ParticipantPage } from "@brierly/shared/schemas/participant-page";
+import { joinDetails } from "@brierly/shared/text";
 import { Banner } from "@brierly/ui/banner";
 import Bandage from "lucide-react-native/icons/bandage";
 import type { ReactElement } from "react";
@@ -6,7 +7,6 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
 import type { Tile } from "../analysis/columns";
-import { joinDetails } from "../analysis/wording";
 import { OutlookTiles } from "../competition/outlook/outlook-tiles";
 import { LockedPartCard } from "../pages/locked-part";
 import { PageColumns } from "../pages/page-columns";

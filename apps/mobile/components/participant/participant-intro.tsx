@@ -1,5 +1,6 @@
 import type { ParticipantPage } from "@brierly/shared/schemas/participant-page";
 import { isSide } from "@brierly/shared/schemas/subject";
+import { joinDetails } from "@brierly/shared/text";
 import { Crest } from "@brierly/ui/crest";
 import { Icon } from "@brierly/ui/icon";
 import { useLayout } from "@brierly/ui/layout";
@@ -11,7 +12,6 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { useIsCramped } from "../../lib/use-is-cramped";
-import { joinDetails } from "../analysis/wording";
 import { PageLink } from "../sport/page-link";
 import { RecentForm } from "../sport/recent-form";
 

@@ -4,6 +4,7 @@ import {
   type ParticipantPage,
 } from "@brierly/shared/schemas/participant-page";
 import { isSide } from "@brierly/shared/schemas/subject";
+import { joinDetails } from "@brierly/shared/text";
 import { Card } from "@brierly/ui/card";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -12,7 +13,6 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../lib/i18n/locale-provider";
 import { ResultRow } from "../analysis/matches/match-rows";
 import { ShortList } from "../analysis/short-list";
-import { joinDetails } from "../analysis/wording";
 
 function RatingChange({ change }: { change?: number | null }): ReactElement {
   const { signed } = useFormat();

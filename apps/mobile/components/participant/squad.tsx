@@ -1,5 +1,6 @@
 import { groupBy } from "@brierly/shared/collections";
 import type { SquadPlayer } from "@brierly/shared/schemas/participant-page";
+import { joinDetails } from "@brierly/shared/text";
 import { Card } from "@brierly/ui/card";
 import { Stack } from "@brierly/ui/stack";
 import type { ReactElement } from "react";
@@ -9,7 +10,6 @@ import { useFormat } from "../../lib/i18n/locale-provider";
 import { InjuryBadge } from "../analysis/injuries-card";
 import { NamedLink } from "../analysis/named-link";
 import { RuledRow } from "../analysis/ruled-row";
-import { joinDetails } from "../analysis/wording";
 import { PageColumns } from "../pages/page-columns";
 
 /** From the back to the front. Sources word positions as they like, so any other comes after. */

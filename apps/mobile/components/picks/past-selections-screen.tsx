@@ -5,6 +5,7 @@ import {
   type PastSelectionFilter,
 } from "@brierly/shared/routes/picks";
 import type { MultiSelection } from "@brierly/shared/schemas/pick";
+import { joinDetails } from "@brierly/shared/text";
 import { EmptyState } from "@brierly/ui/empty-state";
 import { ListRow } from "@brierly/ui/list";
 import { Screen } from "@brierly/ui/screen";
@@ -17,7 +18,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
-import { joinDetails } from "../analysis/wording";
 import { BackHeader } from "../shell/back-header";
 import { Gate } from "../shell/gate";
 import { OfflineStamp } from "../shell/offline-notes";

@@ -6,6 +6,7 @@ import {
   type MultiSelection,
 } from "@brierly/shared/schemas/pick";
 import { sports } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { isWeekend } from "date-fns/isWeekend";
 import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
@@ -13,7 +14,6 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat, type Format } from "../../lib/i18n/locale-provider";
 import { useMatchup } from "../analysis/matchup";
-import { joinDetails } from "../analysis/wording";
 import { eventDay, phaseOf, statusLabel } from "../events/event-status";
 
 const NO_BREAK_SPACE = "\u00A0";

@@ -14,7 +14,7 @@ import { useTranslation } from "react-i18next";
 
 import { usePaidReceipt } from "../../lib/purchases/paid-receipt";
 import { useSession, useSessionActions } from "../../lib/session/session-provider";
-import { InboxBell } from "../inbox/inbox-bell";
+import { InboxButton } from "../inbox/inbox-button";
 import { LegalLinks } from "../legal/legal-links";
 import { UnverifiedBanner } from "../paywall/unverified-banner";
 import { Gate } from "../shell/gate";
@@ -63,7 +63,7 @@ export function ProfileScreen(): ReactElement {
 
   const header = (
     <TitleHeader title={t("title")}>
-      <InboxBell />
+      <InboxButton />
     </TitleHeader>
   );
 

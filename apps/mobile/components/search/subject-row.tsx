@@ -1,4 +1,5 @@
 import type { Subject } from "@brierly/shared/schemas/subject";
+import { joinDetails } from "@brierly/shared/text";
 import { Crest } from "@brierly/ui/crest";
 import { IconTile } from "@brierly/ui/icon";
 import { RowContent } from "@brierly/ui/list";
@@ -8,7 +9,6 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../lib/i18n/locale-provider";
-import { joinDetails } from "../analysis/wording";
 import { FavouriteStar } from "../favourites/favourite-star";
 import { PageLink } from "../sport/page-link";
 import { sportIcon } from "../sport/sport-icons";

@@ -1,4 +1,4 @@
-import { sports, type SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 import { Tappable, type TappableProps } from "@brierly/ui/tappable";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -7,7 +7,7 @@ export type PageKind = "team" | "player" | "competition";
 
 /** The kind of page that a side has in this sport. */
 export function sidePage(sportId: SportId): PageKind {
-  return sports[sportId].playedBy === "players" ? "player" : "team";
+  return isIndividual(sportId) ? "player" : "team";
 }
 
 type PageLinkProps = Omit<TappableProps, "onPress" | "id"> & { page: PageKind; id: string };

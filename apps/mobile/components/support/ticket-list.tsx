@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { NextPage } from "../shell/paged-list";
 import { QueryState } from "../shell/query-state";
-import { StatusBadge, useTicketLine } from "./ticket-status";
+import { TicketStatusBadge, useTicketLine } from "./ticket-status";
 
 function TicketRows({ tickets }: { tickets: Ticket[] }): ReactElement {
   const { t } = useTranslation("support");
@@ -25,7 +25,7 @@ function TicketRows({ tickets }: { tickets: Ticket[] }): ReactElement {
           key={ticket.id}
           title={ticket.subject}
           subtitle={ticketLine(ticket)}
-          trailing={<StatusBadge status={ticket.status} />}
+          trailing={<TicketStatusBadge status={ticket.status} />}
           chevron={false}
           onPress={() => router.push(`/support/${ticket.id}`)}
         />

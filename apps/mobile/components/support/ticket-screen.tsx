@@ -19,7 +19,7 @@ import { QueryState } from "../shell/query-state";
 import { MessageBubble } from "./message-bubble";
 import { SendButton } from "./send-button";
 import { TicketField } from "./ticket-field";
-import { StatusBadge, useTicketLine } from "./ticket-status";
+import { TicketStatusBadge, useTicketLine } from "./ticket-status";
 import { useKeptForm } from "./use-kept-form";
 
 function ReplyForm({ id }: { id: string }): ReactElement {
@@ -59,7 +59,7 @@ function Thread({ ticket }: { ticket: TicketThread }): ReactElement {
         </Heading>
         <Row justifyContent="space-between" gap="md">
           <Text variant="caption">{ticketLine(ticket)}</Text>
-          <StatusBadge status={ticket.status} />
+          <TicketStatusBadge status={ticket.status} />
         </Row>
       </Card>
       <MessageBubble author="member" message={ticket.message} createdAt={ticket.createdAt} />

@@ -15,7 +15,7 @@ const looks = {
   closed: { tone: "neutral", icon: Check },
 } as const;
 
-export function StatusBadge({ status }: { status: TicketStatus }): ReactElement {
+export function TicketStatusBadge({ status }: { status: TicketStatus }): ReactElement {
   const { t } = useTranslation("support");
   return <Badge label={t(`status.${status}`)} {...looks[status]} />;
 }

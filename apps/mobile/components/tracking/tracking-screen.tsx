@@ -21,7 +21,7 @@ import { useFormat } from "../../lib/i18n/locale-provider";
 import { useLivePolling } from "../../lib/live-polling";
 import { useOnline } from "../../lib/offline/connectivity";
 import { eventDay } from "../events/event-status";
-import { InboxBell } from "../inbox/inbox-bell";
+import { InboxButton } from "../inbox/inbox-button";
 import { Gate } from "../shell/gate";
 import { OfflineStamp } from "../shell/offline-notes";
 import { SectionedList, type Section } from "../shell/sectioned-list";
@@ -112,7 +112,7 @@ export function TrackingScreen(): ReactElement {
   const { t } = useTranslation("tracking");
   const header = (
     <TitleHeader title={t("title")}>
-      <InboxBell />
+      <InboxButton />
     </TitleHeader>
   );
   return (

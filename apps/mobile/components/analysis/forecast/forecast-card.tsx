@@ -1,5 +1,6 @@
 import { probabilitiesByOutcome } from "@brierly/shared/rules/percentages";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
+import { joinDetails } from "@brierly/shared/text";
 import { Badge } from "@brierly/ui/badge";
 import { Card } from "@brierly/ui/card";
 import { Deferred } from "@brierly/ui/deferred";
@@ -10,7 +11,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { sharesOf, type Matchup } from "../matchup";
-import { joinDetails, useWording } from "../wording";
+import { useWording } from "../wording";
 import { ReliabilityPanel } from "./reliability-panel";
 import { Verdict } from "./verdict";
 

@@ -5,6 +5,7 @@ import {
 } from "@brierly/shared/rules/percentages";
 import type { Analysis } from "@brierly/shared/schemas/analysis";
 import { sports } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Banner } from "@brierly/ui/banner";
 import Check from "lucide-react-native/icons/check";
 import Minus from "lucide-react-native/icons/minus";
@@ -14,7 +15,6 @@ import { useTranslation } from "react-i18next";
 
 import { scoreLabel } from "../../events/event-status";
 import type { Matchup } from "../matchup";
-import { joinDetails } from "../wording";
 
 /** How a finished event turned out, against the chance that we gave it. */
 export function Verdict({

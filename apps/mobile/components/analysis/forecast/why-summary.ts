@@ -1,7 +1,7 @@
 import { factorKeys, type FactorKey } from "@brierly/shared/model-names";
 import type { Outcome } from "@brierly/shared/outcomes";
 import type { Why } from "@brierly/shared/schemas/analysis";
-import { sports, type SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
 import type { TFunction } from "i18next";
 
 import type { Matchup } from "../matchup";
@@ -13,13 +13,9 @@ export interface Factor {
   points: number;
 }
 
-function isBetweenPlayers(sportId: SportId): boolean {
-  return sports[sportId].playedBy === "players";
-}
-
 /** Factors that this version cannot name are gathered into one, so that the points still add up. */
 export function factorsOf(why: Why, sportId: SportId): Factor[] {
-  const strength = isBetweenPlayers(sportId) ? "playerStrength" : "strength";
+  const strength = isIndividual(sportId) ? "playerStrength" : "strength";
   const named = why.factors
     .filter(({ key }) => factorKeys.includes(key))
     .map(({ key, points }): Factor => ({ key: key === "strength" ? strength : key, points }));
@@ -29,7 +25,7 @@ export function factorsOf(why: Why, sportId: SportId): Factor[] {
 
 /** Players have no home side, so they start from an even match. */
 export function baselineOf(why: Why, sportId: SportId): Outcome | "even" {
-  return isBetweenPlayers(sportId) ? "even" : why.label;
+  return isIndividual(sportId) ? "even" : why.label;
 }
 
 function describeReasons(why: Why, factors: readonly Factor[], t: Translate): string {

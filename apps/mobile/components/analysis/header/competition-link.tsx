@@ -1,5 +1,6 @@
 import type { SportEvent } from "@brierly/shared/schemas/event";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Heading, Text } from "@brierly/ui/text";
 import type { ReactElement } from "react";
@@ -8,12 +9,11 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../lib/i18n/locale-provider";
 import { BackButton } from "../../shell/back-header";
 import { PageLink } from "../../sport/page-link";
-import { joinDetails } from "../wording";
 
 function useStage({ sportId, round, surface, neutral }: SportEvent): string {
   const { t } = useTranslation("analysis");
   const { term } = useFormat();
-  const venue = neutral && sports[sportId].playedBy === "teams" ? t("neutralVenue") : null;
+  const venue = neutral && !isIndividual(sportId) ? t("neutralVenue") : null;
   return joinDetails(term("round", round), surface && t(`surfaces.${surface}`), venue);
 }
 

@@ -1,7 +1,8 @@
 import type { Side } from "@brierly/shared/outcomes";
 import type { SideForm } from "@brierly/shared/schemas/analysis";
 import type { SportEvent } from "@brierly/shared/schemas/event";
-import { sports } from "@brierly/shared/sports";
+import { isIndividual } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Crest } from "@brierly/ui/crest";
 import { useLayout } from "@brierly/ui/layout";
 import { Stack } from "@brierly/ui/stack";
@@ -12,7 +13,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../lib/i18n/locale-provider";
 import { PageLink, sidePage } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
-import { joinDetails, longestWordIn } from "../wording";
+import { longestWordIn } from "../wording";
 
 interface SideSummaryProps {
   event: SportEvent;
@@ -43,7 +44,7 @@ function useStanding({ event, side, form }: SideSummaryProps): string {
   const format = useFormat();
   const { record, tablePosition, worldRank } = form ?? {};
   return joinDetails(
-    sports[event.sportId].playedBy === "teams" && !event.neutral && t(`common:outcomes.${side}`),
+    !isIndividual(event.sportId) && !event.neutral && t(`common:outcomes.${side}`),
     record ?? (tablePosition !== undefined && format.ordinal(tablePosition)),
     worldRank !== undefined && t("ranked", { rank: worldRank }),
   );

@@ -1,6 +1,7 @@
 import { otherSide, type Side } from "@brierly/shared/outcomes";
 import type { PastMatch } from "@brierly/shared/schemas/blocks";
-import { sports, type SportId } from "@brierly/shared/sports";
+import { isIndividual, type SportId } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Row, Stack } from "@brierly/ui/stack";
 import { Text } from "@brierly/ui/text";
 import type { ReactElement, ReactNode } from "react";
@@ -12,7 +13,7 @@ import { PageLink, sidePage } from "../../sport/page-link";
 import { RecentForm } from "../../sport/recent-form";
 import { NamedLink } from "../named-link";
 import { RuledRow } from "../ruled-row";
-import { joinDetails, longestWordIn, useWording } from "../wording";
+import { longestWordIn, useWording } from "../wording";
 import { resultFor, scoresFor, sideIn } from "./past-match";
 
 interface MatchProps {
@@ -106,7 +107,7 @@ function HomeAndAwayRow({ match, sportId }: MatchProps): ReactElement {
 
 /** One meeting of two sides. Players have no home side, so their row leads with the winner. */
 export function MeetingRow({ match, sportId }: MatchProps): ReactElement {
-  if (sports[sportId].playedBy === "players" && match.result !== "draw") {
+  if (isIndividual(sportId) && match.result !== "draw") {
     return <WinnerRow match={match} winner={match.result} />;
   }
   return <HomeAndAwayRow match={match} sportId={sportId} />;
@@ -135,7 +136,7 @@ export function ResultRow({
   const opponent = otherSide(side);
   const detail = joinDetails(
     format.date(match.date),
-    sports[sportId].playedBy === "teams" && t(`outcomes.${side}`),
+    !isIndividual(sportId) && t(`outcomes.${side}`),
     match.surface && metric(match.surface)?.name,
   );
   // Five sets beside the name would leave it no room.

@@ -1,6 +1,7 @@
 import { wholePercentages } from "@brierly/shared/rules/percentages";
 import { timelineCauses, type TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sports, type SportId } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { Icon } from "@brierly/ui/icon";
 import { useLayout } from "@brierly/ui/layout";
 import { Row, Stack } from "@brierly/ui/stack";
@@ -19,7 +20,6 @@ import { sportIcon } from "../../sport/sport-icons";
 import type { Matchup } from "../matchup";
 import { RuledRow } from "../ruled-row";
 import { ShortList } from "../short-list";
-import { joinDetails } from "../wording";
 
 interface Moment {
   point: TimelinePoint;

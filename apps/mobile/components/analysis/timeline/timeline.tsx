@@ -1,6 +1,7 @@
 import type { Outcome } from "@brierly/shared/outcomes";
 import type { TimelineBlock, TimelinePoint } from "@brierly/shared/schemas/blocks";
 import { sports } from "@brierly/shared/sports";
+import { joinDetails } from "@brierly/shared/text";
 import { ChartLegend } from "@brierly/ui/chart-marks";
 import type { ChartPoint, ChartSeries } from "@brierly/ui/chart-series";
 import { LineChart, type PointReading } from "@brierly/ui/line-chart";
@@ -11,7 +12,6 @@ import { useTranslation } from "react-i18next";
 
 import { clockLabel } from "../../events/event-status";
 import { describeShares, sharesOf, type Matchup } from "../matchup";
-import { joinDetails } from "../wording";
 import { KeyMoments, scoreAt } from "./key-moments";
 import { timelineTicks } from "./ticks";
 

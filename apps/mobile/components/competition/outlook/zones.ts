@@ -1,3 +1,4 @@
+import { sum } from "@brierly/shared/numbers";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../lib/i18n/locale-provider";
@@ -25,7 +26,7 @@ export function zonesOf(teams: number): Zone[] {
 }
 
 export function chanceOf({ from, count }: Zone, places: readonly number[]): number {
-  return places.slice(from, from + count).reduce((total, chance) => total + chance, 0);
+  return sum(places.slice(from, from + count));
 }
 
 /** Below this a chance would round to 0%. */

@@ -35,7 +35,7 @@ function UnreadBadge({ count }: { count: number }): ReactElement {
 }
 
 /** Counts again whenever its screen comes on show, and when a push arrives. */
-export function InboxBell(): ReactElement | null {
+export function InboxButton(): ReactElement | null {
   const { t } = useTranslation("inbox");
   const { signedIn } = useSession();
   const count = useUnreadCount({ subscribed: useIsFocused() });
