@@ -18,8 +18,6 @@ const dateStyles = {
   long: { day: "numeric", month: "long", year: "numeric" },
   /** J */
   monthInitial: { month: "narrow" },
-  /** Jan */
-  shortMonth: { month: "short" },
   /** Jan 2027 */
   shortMonthYear: { month: "short", year: "numeric" },
   /** January 2027 */
