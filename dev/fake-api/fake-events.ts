@@ -30,8 +30,9 @@ export function analysedEvent(state: FakeState, analysisId: string): SportEvent 
 }
 
 export function openAnalysis(member: FakeMember, event: SportEvent): Analysis {
-  if (!member.unlockedIds.has(event.id))
+  if (!member.unlockedIds.has(event.id)) {
     throw new ApiError("locked", "Unlock this analysis to open it.");
+  }
   const content = sampleAnalysis(event);
   return {
     ...gateAnalysis(content, member.user.tier),

@@ -37,8 +37,9 @@ describe.each(sportIds)("a %s match", (sportId) => {
         const next = stateAfter(fixture, minutes);
         expect(next.incidents.slice(0, state.incidents.length)).toEqual(state.incidents);
         expect(state.home.periodScores).toHaveLength(state.clock.period);
-        for (const side of sides)
+        for (const side of sides) {
           expect(next[side].score).toBeGreaterThanOrEqual(state[side].score);
+        }
         state = next;
       }
       expect(state).toEqual(stateAfter(fixture, Infinity));

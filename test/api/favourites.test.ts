@@ -28,8 +28,9 @@ await crown.send(
 
 async function fanOf(...names: string[]) {
   const member = await server.signIn();
-  for (const name of names)
+  for (const name of names) {
     await member.call(favouriteRoutes.add, { params: { id: await subjectId(server, name) } });
+  }
   return member;
 }
 

@@ -16,8 +16,9 @@ const server = await serverForFile({ settings: { PUSH_GATEWAY_URL: undefined } }
 async function fanWithReplies(count: number) {
   const fan = await addFan(server, { tier: "free" });
   const ticketIds = Array.from({ length: count }, () => randomUUID());
-  for (const ticketId of ticketIds)
+  for (const ticketId of ticketIds) {
     await sendMessage(server, fan.id, { kind: "support-reply", ticketId });
+  }
   const unread = async () => (await fan.call(inboxRoutes.unread)).unread;
   return { fan, ticketIds, unread };
 }

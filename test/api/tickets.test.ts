@@ -204,8 +204,9 @@ it("keeps its counts equal to its lists through any steps, and through a deletio
         expect(outcomes.map(({ reason }) => reason?.code)).not.toContain("internal");
 
         const counts = await agent.call(desk.counts, {});
-        for (const status of ticketStatuses)
+        for (const status of ticketStatuses) {
           expect(await queue(status)).toHaveLength(counts[status]);
+        }
       },
     ),
     { numRuns: 12 },

@@ -151,8 +151,9 @@ describe("a fixture", () => {
   test("is not swallowed by an earlier meeting's result, nor by the next game of a series", async () => {
     await write(match("2027-04-01 Alderwick v Foxes"));
     await write(match("2027-03-01 Alderwick 1-0 Foxes"));
-    for (const day of ["2027-05-01", "2027-05-02"])
+    for (const day of ["2027-05-01", "2027-05-02"]) {
       await write(match(`${day} Herons v Owls`, { sportId: "baseball" }));
+    }
     expect((await events()).map(({ date }) => date)).toEqual([
       "2027-03-01",
       "2027-04-01",

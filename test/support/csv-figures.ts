@@ -29,8 +29,9 @@ function baseRates(rows: CsvRow[]): typeof said {
   const shares = new Map<string, number>();
   for (const sport of new Set(rows.map((row) => row.sport))) {
     const own = rows.filter((row) => row.sport === sport);
-    for (const label of LABELS)
+    for (const label of LABELS) {
       shares.set(sport + label, mean(own.map((row) => happened(row, label))));
+    }
   }
   return (row, label) => shares.get(row.sport + label)!;
 }

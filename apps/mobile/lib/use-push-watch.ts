@@ -56,8 +56,9 @@ function useIncomingPushes(): void {
   const pathOnShow = usePathname();
 
   const onPush = useEffectEvent(({ data, opened }: PushMessage): void => {
-    for (const route of changedByNews)
+    for (const route of changedByNews) {
       void queryClient.invalidateQueries({ queryKey: featureKey(route) });
+    }
     const target = pushDataSchema.safeParse(data).data;
     if (!opened || !target) return;
     if (signedIn && target.messageId !== undefined) markRead(target.messageId);

@@ -58,8 +58,9 @@ export function playBaseball(fixture: Fixture, elapsedMinutes: number): Scoreshe
       game.runners = [];
       for (let outs = 0; outs < OUTS && !needNotBat(game, side); outs++) {
         minutesUsed += MINUTES_AN_OUT;
-        if (minutesUsed > elapsedMinutes)
+        if (minutesUsed > elapsedMinutes) {
           return { ...game, clock: { period: game.inning, turn: side } };
+        }
         batUntilOut(game, side);
       }
     }

@@ -102,8 +102,9 @@ export function useApiMutation<R extends Route, Snapshot = unknown>(
   return useMutation<RouteAnswer<R>, Error, RouteInput<R>, Snapshot>({
     mutationFn: (input) => call(route, input),
     onSettled: () => {
-      for (const stale of refreshes)
+      for (const stale of refreshes) {
         void queryClient.invalidateQueries({ queryKey: featureKey(stale) });
+      }
     },
     ...handlers,
   });

@@ -53,8 +53,9 @@ export async function openFile(
     throw new FileRefusedError("web-page", { file, cause });
   }
   const isJson = /^\s*(\{|\[\s*[[\]{"])/.test(opening);
-  if (!isJson)
+  if (!isJson) {
     return openTable(openCsv(text, file, csvLayoutsFor(options.sportId)), place, options);
+  }
   const document = parseJson([...text].join(""), file);
   if (isOwnJson(document)) return openOwnJson(document, file);
   return openTable(openJson(document, file, jsonLayouts), place, options);

@@ -93,8 +93,9 @@ describe.each(sportIds)("%s", (sportId) => {
     const property = fc.property(history, upcoming, (matches, next) => {
       const { anchor, probabilities } = forecastFixture(stateAfter(sportId, matches), next).ml;
       const inPlay = inPlayProbabilities(JSON.parse(JSON.stringify(anchor)), start);
-      for (const outcome of outcomes)
+      for (const outcome of outcomes) {
         expect(inPlay[outcome]).toBeCloseTo(probabilities[outcome], 9);
+      }
     });
     fc.assert(property, runs);
   });

@@ -76,8 +76,9 @@ export function findScreenFaults(): string[] {
       const pane = element.closest("[data-scrolls]");
       checkWording(text.data);
       // A browser lets this pass, but a phone does not.
-      if (getComputedStyle(element).display === "flex")
+      if (getComputedStyle(element).display === "flex") {
         faults.add(`text outside a Text: ${element.textContent}`);
+      }
       for (const { word, lines } of wordsOf(text)) {
         const [line] = lines;
         if (!line) continue;

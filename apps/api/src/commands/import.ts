@@ -33,8 +33,9 @@ function parseTimezones(values: string[]): Timezones {
     values.map((value) => {
       const parts = value.split("=");
       const zone = parts.pop()?.trim() ?? "";
-      if (!isTimezone(zone))
+      if (!isTimezone(zone)) {
         throw new OperatorError(`"${zone}" is not a time zone such as Europe/London.`);
+      }
       return [foldName(parts.join("=")), zone];
     }),
   );
@@ -81,8 +82,9 @@ async function importAsking(
 }
 
 async function runImport(paths: string[], flags: ImportFlags): Promise<void> {
-  if (paths.length === 0 && !flags.aliases)
+  if (paths.length === 0 && !flags.aliases) {
     throw new OperatorError("Name the files or folders to import.");
+  }
   const { dryRun } = flags;
   const timezones = parseTimezones(flags.timezone ?? []);
   const report = await withSourceOptions(flags, (options) =>
@@ -95,8 +97,9 @@ async function runImport(paths: string[], flags: ImportFlags): Promise<void> {
 
   console.log(paths.length > 0 ? formatImportReport(report) : "The aliases are accepted.");
   if (dryRun) console.log("This was a dry run: nothing was stored.");
-  else if (report.added + report.changed > 0)
+  else if (report.added + report.changed > 0) {
     console.log("Forecasts are queued for any running worker.");
+  }
 }
 
 export function importCommand(): Command {

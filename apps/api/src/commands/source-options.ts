@@ -71,8 +71,9 @@ async function offerAliases(refusal: ImportRefusedError, flags: SourceFlags): Pr
 
 async function explain(refusal: ImportRefusedError, flags: SourceFlags): Promise<string> {
   const lines = [refusal.message, ""];
-  if (refusal instanceof BadRowsError)
+  if (refusal instanceof BadRowsError) {
     lines.push("Mend these rows, or leave them out with --skip-bad-rows.");
+  }
   if (refusal.suggestions.length > 0) lines.push(await offerAliases(refusal, flags));
   const [competition] = refusal.needTimezone;
   if (competition) {

@@ -39,8 +39,9 @@ export function lookUps<Key>(name: string, types: Record<keyof Key, string>): Lo
       return async (db, keys) => {
         const lists = parts.map((part) => keys.map((key) => key[part]));
         const rowsByKey = keys.map((): Row[] => []);
-        for (const { place, ...row } of await select(db, lists))
+        for (const { place, ...row } of await select(db, lists)) {
           rowsByKey[place - 1]?.push(row as Row);
+        }
         return rowsByKey;
       };
     },

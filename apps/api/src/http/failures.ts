@@ -19,7 +19,8 @@ export function answerFailure(error: Error, context: HttpContext, logger: Logger
   if (status >= 500) {
     logger.error({ err: error, requestId: context.get("requestId") }, "request failed");
   }
-  if (error instanceof RateLimitError)
+  if (error instanceof RateLimitError) {
     context.header("Retry-After", String(error.retryAfterSeconds));
+  }
   return context.json({ error: { code, message } }, status);
 }

@@ -53,7 +53,8 @@ export async function requireOperator(
   context: HttpContext,
 ): Promise<StaffCaller> {
   const caller = await requireAgent(storage, context);
-  if (caller.staff.role !== "operator")
+  if (caller.staff.role !== "operator") {
     throw new ApiError("forbidden", "Only an operator may do this.");
+  }
   return caller;
 }

@@ -14,6 +14,7 @@ export async function outlooks(
   const state = pool && (await restoreState(db, pool));
   // A pool that is being replayed from the start queues this job again when it is done.
   if (!state) return;
-  for (const leagueId of await listLeagueIds(db, { poolId }))
+  for (const leagueId of await listLeagueIds(db, { poolId })) {
     await refreshOutlook(db, leagueId, state);
+  }
 }

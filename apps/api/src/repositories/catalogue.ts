@@ -26,8 +26,9 @@ function fromCompetition(row: Tables["competitions"]): Entity {
 }
 
 function fromParticipant(row: Tables["participants"]): Entity {
-  if (row.kind === "team" || isIndividual(row.sportId))
+  if (row.kind === "team" || isIndividual(row.sportId)) {
     return storedEntity({ ...row, kind: "team" });
+  }
   const { teamId, position, seenOn } = row;
   return {
     ...storedEntity(row),

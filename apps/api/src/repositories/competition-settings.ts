@@ -101,9 +101,10 @@ export async function saveDeduction(
     .deleteFrom("pointDeductions")
     .where(({ and }) => and(key))
     .execute();
-  if (points > 0)
+  if (points > 0) {
     await db
       .insertInto("pointDeductions")
       .values({ ...key, points })
       .execute();
+  }
 }

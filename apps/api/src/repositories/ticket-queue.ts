@@ -37,8 +37,9 @@ export function listQueue(
     if (after) query = query.where(sql<boolean>`(lane, lane_time, number) > (${sql.join(after)})`);
     return query.orderBy("lane").orderBy("laneTime").orderBy("number").execute();
   }
-  if (after)
+  if (after) {
     query = query.where(sql<boolean>`(status_since, number) < (${sql.join(after.slice(1))})`);
+  }
   return query.orderBy("statusSince", "desc").orderBy("number", "desc").execute();
 }
 

@@ -23,10 +23,11 @@ export function referenceOf({ number, email }: QueuedTicket): string {
 
 export function Countdown({ deadline, now }: { deadline: string; now: Date }): ReactElement {
   const left = Date.parse(deadline) - now.getTime();
-  if (left < 0)
+  if (left < 0) {
     return (
       <Badge solid tone="danger" icon={TriangleAlert} label={`Overdue ${formatSpan(-left)}`} />
     );
+  }
   return (
     <Badge
       tone={left < URGENT_WITHIN_MS ? "warning" : "neutral"}

@@ -41,8 +41,9 @@ function EventAnalysis({ eventId, embedded = false }: AnalysisScreenProps): Reac
 
   function body(): ReactElement {
     if (analysis) return <AnalysisCards analysis={analysis} wide={wide} />;
-    if (event)
+    if (event) {
       return <UnopenedAnalysis event={event} error={analysisQuery.error} onRetry={refresh} />;
+    }
     if (eventQuery.error) return <ErrorState error={eventQuery.error} onRetry={refresh} />;
     return <AnalysisSkeleton withHeader />;
   }

@@ -23,12 +23,13 @@ export function CompetitionScreen({ id }: { id: string }): ReactElement {
   if (season && seasonOutlook) {
     tabs.push({ ...outlookTab, cards: <OutlookCard season={season} outlook={seasonOutlook} /> });
   }
-  if (season)
+  if (season) {
     tabs.push({
       value: "table",
       label: t("tabs.table"),
       cards: <SeasonTables competitionId={id} />,
     });
+  }
   tabs.push({ value: "matches", label: t("participants:tabs.matches") });
   if (lockedOutlook) tabs.push({ ...outlookTab, cards: <LockedPartCard part={lockedOutlook} /> });
 

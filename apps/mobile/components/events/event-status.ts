@@ -16,8 +16,9 @@ export function clockLabel(
   const { period, minute, inBreak } = clock;
 
   if (inBreak) return t(kind === "half" && period === 1 ? "clock.halfTime" : "clock.break");
-  if (minute !== undefined && (kind === "half" || period === undefined))
+  if (minute !== undefined && (kind === "half" || period === undefined)) {
     return `${Math.floor(minute)}'`;
+  }
   if (period === undefined) return null;
   if (minutes !== null && period > count) return t("clock.overtime");
   return t(`clock.${kind}`, { period });

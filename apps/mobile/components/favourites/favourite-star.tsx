@@ -21,9 +21,9 @@ export function FavouriteStar({ subject }: { subject: Subject }): ReactElement {
   const starred = useFavourites().data?.favourites.some(({ id }) => id === subject.id) ?? false;
 
   const setFavourite = useSetFavourite((error) => {
-    if (hasErrorCode(error, "conflict"))
+    if (hasErrorCode(error, "conflict")) {
       showToast(t("favourites.full", { most: limits.favourites }), "error");
-    else showError(error);
+    } else showError(error);
   });
 
   return (

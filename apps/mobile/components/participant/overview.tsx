@@ -47,8 +47,9 @@ function tilesOf(page: ParticipantPage): Tile[] {
   }
   if (nextEvent) add(1, <NextMatchCard key="next" event={nextEvent} />);
   add(5, <RecentMatchesCard key="recent" page={page} />);
-  for (const group of page.stats)
+  for (const group of page.stats) {
     add(group.rows.length, <StatGroupCard key={group.key} group={group} />);
+  }
   for (const part of page.lockedParts) add(3, <LockedPartCard key={part.key} part={part} />);
   return tiles;
 }

@@ -58,9 +58,11 @@ export async function askAppleInBrowser(
   if (visit.type !== "success") return null;
 
   const answer = request.parseReturnUrl(visit.url);
-  if (answer.type === "success")
+  if (answer.type === "success") {
     return identityOf(nonce, answer.params.id_token, answer.params.code);
-  if (answer.type === "error" && answer.params.error !== "user_cancelled_authorize")
+  }
+  if (answer.type === "error" && answer.params.error !== "user_cancelled_authorize") {
     throw answer.error;
+  }
   return null;
 }

@@ -151,8 +151,9 @@ export function createSession(parts: SessionParts): Session {
     async signOut() {
       const { token } = state;
       try {
-        if (token !== null)
+        if (token !== null) {
           await sessionStore.writeEnded([...(await sessionStore.readEnded()), token]);
+        }
       } finally {
         await forget();
       }

@@ -47,8 +47,9 @@ export function estimatedClock(report: Report): MatchClock | null {
   const { status, clock, realMinutes, sportId } = report;
   const { periods, overdueAfterMinutes } = sports[sportId];
   const isTold = clock?.period !== undefined || clock?.minute !== undefined;
-  if (status !== "live" || isTold || realMinutes === undefined || periods.kind === "set")
+  if (status !== "live" || isTold || realMinutes === undefined || periods.kind === "set") {
     return null;
+  }
 
   const share = realMinutes / (USUAL_SHARE_OF_OVERDUE * overdueAfterMinutes);
   const periodsPlayed = clamp(share, 0, MOST_ESTIMATED_SHARE) * periods.count;

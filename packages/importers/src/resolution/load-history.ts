@@ -75,8 +75,9 @@ function injuriesOf(
   if (reports.length === 0) return [];
   const daysPlayed = new Map<string, string[]>();
   for (const event of events) {
-    for (const playerId of playersIn(event))
+    for (const playerId of playersIn(event)) {
       getOrCreate(daysPlayed, playerId, () => []).push(event.date);
+    }
   }
   const resolved = reports.map((report) => toInjuryReport(report, identities));
   return [...groupBy(resolved, (report) => report.playerId)].flatMap(([playerId, ofPlayer]) =>

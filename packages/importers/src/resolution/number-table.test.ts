@@ -13,8 +13,9 @@ test("a full table answers as a Map does", () => {
         const expected = new Map(entries);
         const table = new NumberTable(expected.size);
         for (const entry of entries) table.set(...entry);
-        for (const asked of [...expected.keys(), other])
+        for (const asked of [...expected.keys(), other]) {
           expect(table.get(asked)).toBe(expected.get(asked) ?? 0);
+        }
       },
     ),
   );

@@ -25,8 +25,9 @@ export async function surveyReadings(readings: Readings, options: SurveyOptions)
     if (!options.skipBadRows) problems = problems.concat(reading.problems).slice(0, MOST_PROBLEMS);
     if (problems.length === MOST_PROBLEMS) break;
     survey.add(reading.batch);
-    if (reading.progress?.total)
+    if (reading.progress?.total) {
       options.onProgress?.(reading.progress.done / reading.progress.total);
+    }
     await letOthersRun();
   }
   if (problems.length > 0) throw new BadRowsError({ problems });

@@ -50,8 +50,9 @@ export function recordRoster(rosters: Rosters, side: MatchSide, day: number): vo
   for (const horizon of horizons) {
     const kept = keptOverBreak * rosterSettings.kept[horizon];
     fade(roster[horizon], kept);
-    for (const [playerId, minutes] of played)
+    for (const [playerId, minutes] of played) {
       credit(roster[horizon], playerId, (1 - kept) * minutes);
+    }
   }
   rosters.byTeam.set(side.id, { ...roster, lastDay: day });
 }

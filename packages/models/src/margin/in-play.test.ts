@@ -44,8 +44,9 @@ describe.each(sportIds.filter((id) => id !== "football" && id !== "tennis"))(
       const property = fc.property(anyTilt, (tilt) => {
         const atStart = chancesAt(sportId, { period: 1, minute: 0, turn: "away" }, 0, tilt);
         const { probabilities } = anchorOf(sportId, tilt);
-        for (const outcome of outcomes)
+        for (const outcome of outcomes) {
           expect(atStart[outcome]).toBeCloseTo(probabilities[outcome], 9);
+        }
       });
       fc.assert(property, { numRuns: 15 });
     });

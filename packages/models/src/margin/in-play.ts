@@ -46,8 +46,9 @@ function pointsToCome(swings: readonly Swing[], matches: number): number[] {
   for (let total = 1; covered < 1 - NEGLIGIBLE; total++) {
     let chance = 0;
     for (const { points, perMatch } of swings) {
-      if (points <= total)
+      if (points <= total) {
         chance += (points * perMatch * matches * chances[total - points]!) / total;
+      }
     }
     chances.push(chance);
     covered += chance;

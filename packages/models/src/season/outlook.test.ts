@@ -56,8 +56,9 @@ describe("simulateSeason", () => {
         expected.set(id, expected.get(id) + 3 * probabilities[side] + probabilities.draw);
       }
     }
-    for (const team of outlook)
+    for (const team of outlook) {
       expect(team.expectedPoints).toBeCloseTo(expected.get(team.teamId), 0);
+    }
   });
 
   it("allows for doubt about the ratings", () => {

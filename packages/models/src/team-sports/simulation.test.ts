@@ -38,8 +38,9 @@ function simulate({ sportId, noise, spread, homeEdge }) {
 
   for (let season = 0; season < SEASONS; season++) {
     for (let gap = 1; gap < TEAMS; gap++) {
-      for (let home = 0; home < TEAMS; home++)
+      for (let home = 0; home < TEAMS; home++) {
         play(365 * season + 18 * gap, home, (home + gap) % TEAMS);
+      }
     }
     strengths = strengths.map((strength) => 0.9 * strength + 0.44 * spread * drawNormal(random));
   }

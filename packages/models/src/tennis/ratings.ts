@@ -138,8 +138,9 @@ export function learnMatch(ratings: Ratings, match: PlayedMatch, day: number): v
   const { home, away, surface } = reading;
   addMatch(home.career, away.career, surface);
   addMatch(away.career, home.career, surface);
-  if (match.ending === "retired" && match.winner)
+  if (match.ending === "retired" && match.winner) {
     reading[otherSide(match.winner)].career.retirements += 1;
+  }
   for (const { side, career } of [home, away]) ratings.careers.set(side.id, career);
 
   const outcome = settledOutcome(match);

@@ -40,8 +40,9 @@ async function withPresentIds(db: Database, rules: readonly AlertRule[]): Promis
   const byEvent = new Map<string | null, AlertRule>();
   for (const rule of rules) {
     const eventId = rule.eventId && presentIds.get(rule.eventId);
-    if (eventId === undefined)
+    if (eventId === undefined) {
       throw new ApiError("not_found", `There is no event ${rule.eventId}.`);
+    }
     byEvent.set(eventId, { ...rule, eventId });
   }
   return [...byEvent.values()];

@@ -40,8 +40,9 @@ export async function advanceTimelines(
     edits.push({ eventId: report.id, before, after });
 
     const present = after.at(-1)?.probabilities;
-    if (present)
+    if (present) {
       moves.set(report.id, { before: before.at(-1)?.probabilities ?? preMatch, after: present });
+    }
   }
   await storeTimelines(db, edits);
   return moves;

@@ -62,7 +62,8 @@ export async function findCurrentSeason(
   competitionId: string,
 ): Promise<WholeSeason | undefined> {
   const latest = await findSeason(db, competitionId, "latestResult");
-  if (latest?.matches.some(({ status }) => status === "scheduled" || status === "live"))
+  if (latest?.matches.some(({ status }) => status === "scheduled" || status === "live")) {
     return latest;
+  }
   return (await findSeason(db, competitionId, { after: latest?.lastDay ?? FIRST_DAY })) ?? latest;
 }

@@ -27,8 +27,9 @@ export async function createFeedKey(
 export async function revokeFeedKey({ db, clock }: Storage, idOrName: string): Promise<FeedKey> {
   const [key, namesake] = await findActiveFeedKeysCalled(db, idOrName);
   if (!key) throw new OperatorError(`No active feed key has the id or name "${idOrName}".`);
-  if (namesake)
+  if (namesake) {
     throw new OperatorError(`Several feed keys are called "${idOrName}": give the id of one.`);
+  }
   await updateFeedKey(db, key.id, { revokedAt: clock.now() });
   return key;
 }

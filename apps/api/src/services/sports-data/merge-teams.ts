@@ -50,8 +50,9 @@ async function loadPair(db: Database, { keptId, removedId }: TeamMerge): Promise
   const directory = new Directory(storedCatalogue(db));
   await directory.loadIds([keptId, removedId]);
   const [kept, removed] = [directory.find(keptId), directory.find(removedId)];
-  if (kept?.kind !== "team" || removed?.kind !== "team")
+  if (kept?.kind !== "team" || removed?.kind !== "team") {
     throw new ApiError("not_found", "There is no such team.");
+  }
   if (kept === removed || kept.sportId !== removed.sportId) {
     throw new ApiError("invalid_request", "Choose two different teams of one sport.");
   }

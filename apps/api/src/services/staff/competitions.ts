@@ -131,8 +131,9 @@ export async function deductPoints(
     const { seasons, teams } = await readCompetitionSettings(transaction, id);
     const team = teams.find((entrant) => entrant.id === teamId);
     if (!team) throw new ApiError("invalid_request", `That team does not play in ${name}.`);
-    if (points > 0 && !seasons.includes(season))
+    if (points > 0 && !seasons.includes(season)) {
       throw new ApiError("invalid_request", `${name} has no season "${season}".`);
+    }
 
     await saveDeduction(transaction.db, id, deduction);
     await announceCompetitionChange(transaction, id);

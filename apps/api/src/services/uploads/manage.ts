@@ -56,8 +56,9 @@ export async function checkAgain(
 export async function startImport(storage: Storage, staff: Actor, id: string): Promise<void> {
   await audited(storage, staff, async ({ db }) => {
     const upload = await requirePreviewed(db, staff, id);
-    if (!upload.preview?.report)
+    if (!upload.preview?.report) {
       throw new ApiError("conflict", "Settle what the preview asks first.");
+    }
     await handToWorker(db, upload, { status: "importing" });
     return uploadDeed(upload, "file.start");
   });

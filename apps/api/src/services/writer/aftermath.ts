@@ -83,8 +83,9 @@ export class Aftermath {
       });
     }
     if (pools.size === 0) return;
-    for (const reaction of this.reactions)
+    for (const reaction of this.reactions) {
       await reaction.onPools?.(this.context, [...pools.values()]);
+    }
   }
 
   private touchCompetition(id: string, fromDay: Day): void {

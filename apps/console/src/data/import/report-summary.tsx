@@ -21,8 +21,9 @@ function summaryOf(report: ImportReport): string {
     ...describeCounts(report.playerRatings, "player rating"),
   ];
   if (report.skipped > 0) parts.push(`${formatCount(report.skipped)} skipped`);
-  if (report.conflicts > 0)
+  if (report.conflicts > 0) {
     parts.push(`${counted(report.conflicts, "conflict")} with what is stored, which stands`);
+  }
   return parts.join("; ") || "nothing changes";
 }
 

@@ -61,8 +61,9 @@ function nameOf({ point, cause }: Moment, sportId: SportId, t: TFunction<"analys
 }
 
 function CauseIcon({ cause, sportId }: Pick<Moment, "cause"> & { sportId: SportId }): ReactElement {
-  if (cause.kind === "red-card")
+  if (cause.kind === "red-card") {
     return <Icon icon={RectangleVertical} size={16} color="danger" filled />;
+  }
   const icons = { score: sportIcon(sportId), "score-removed": Undo2, "period-end": Flag };
   return <Icon icon={icons[cause.kind]} size={16} color={cause.side ?? "textMuted"} />;
 }

@@ -65,8 +65,9 @@ describe("well-known competitions", () => {
   it("finds each by every one of its names, in a real time zone", () => {
     for (const [name, timezone, , ...others] of [...knownLeagues, ...knownCups]) {
       expect(isTimezone(timezone), timezone).toBe(true);
-      for (const each of [name, ...others])
+      for (const each of [name, ...others]) {
         expect(findCompetition(each).competition.name).toBe(name);
+      }
     }
   });
 

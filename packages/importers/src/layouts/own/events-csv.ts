@@ -107,8 +107,9 @@ function open(file: SourceFile): RowReader {
     if (!row.isGood) return undefined;
     for (const [column, cause] of contradictions(event)) row.reject(column, cause);
     const match = toMatch(event, OWN_SOURCE, row.origin);
-    if (!row.text("competition"))
+    if (!row.text("competition")) {
       match.competition = { ...match.competition, ...file.defaultCompetition() };
+    }
     return match;
   }
   return { read };

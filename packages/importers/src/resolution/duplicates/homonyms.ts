@@ -50,8 +50,9 @@ export function findHomonyms(inquiry: Inquiry, decisions: Decisions): Suggestion
       const hasCommonOpponent = opponents
         .flatMap((opponent) => inquiry.groupOf(opponent))
         .some((opponent) => isKnownBeyond(opponent, source));
-      if (decisions.on(mention, name) || opponents.length < FEWEST_OPPONENTS || hasCommonOpponent)
+      if (decisions.on(mention, name) || opponents.length < FEWEST_OPPONENTS || hasCommonOpponent) {
         return [];
+      }
       const evidence = `the same name, but none of its ${opponents.length} opponents in common`;
       return { sportId, kind, name, sameAs: null, source, origin, evidence };
     });

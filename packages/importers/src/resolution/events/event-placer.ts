@@ -23,8 +23,9 @@ export interface Placed extends Applied {
 /** The id of a new event. An event that has moved keeps the id of the day that it was first given. */
 export function firstIdOf(update: EventUpdate): string {
   const { sportId, source, ref, homeId, awayId, date, gameNumber, startsAt } = update;
-  if (ref !== undefined)
+  if (ref !== undefined) {
     return source === STAFF_SOURCE ? ref : deriveId(sportId, "match", source, ref);
+  }
   const game = gameNumber ?? (playsDoubleHeaders(sportId) ? startsAt : null) ?? 1;
   return deriveId(sportId, "match", homeId, awayId, date, game);
 }

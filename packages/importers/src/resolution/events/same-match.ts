@@ -58,8 +58,9 @@ function isOtherGameOfDay(event: EventRecord, update: EventUpdate, justWritten: 
   if (!playsDoubleHeaders(event.sportId)) return false;
 
   const standsBeside = justWritten && event.source === update.source;
-  if (gap === null)
+  if (gap === null) {
     return standsBeside && bothFinished(event, update) && !hasSameScore(event, update);
+  }
   return gap >= DOUBLE_HEADER_GAP_MS && (standsBeside || event.status === "finished");
 }
 
@@ -89,8 +90,9 @@ export function isDatedDifferently(event: EventRecord, update: EventUpdate): boo
   if (event.source === update.source) return false;
   if (isIndividual(event.sportId)) return event.competitionId === update.competitionId;
   if (event.homeId !== update.homeId) return false;
-  if (!playsSeries(event.sportId))
+  if (!playsSeries(event.sportId)) {
     return !bothFinished(event, update) || hasSameScore(event, update);
+  }
   const oneIsTimed = (event.startsAt === null) !== (update.startsAt === null);
   return oneIsTimed && hasSameResult(event, update);
 }
