@@ -3,7 +3,6 @@ import { createContext, useContext } from "react";
 /** The few words that the parts say for themselves, in the member's language. */
 export interface UiLabels {
   close: string;
-  cancel: string;
   loading: string;
   messages: string;
 }

@@ -23,7 +23,6 @@ export function TranslatedUiProvider({ children }: { children: ReactNode }): Rea
   const labels = useMemo(
     () => ({
       close: t("actions.close"),
-      cancel: t("actions.cancel"),
       loading: t("loading"),
       messages: t("messages"),
     }),
