@@ -11,7 +11,7 @@ import { serveWebBuild } from "./web-build";
 export default async function setUp() {
   const dropDatabases = await startDatabaseRun();
   const [site, database] = await Promise.all([
-    process.env.APP_URL ? undefined : serveWebBuild(),
+    process.env.APP_URL ? undefined : serveWebBuild({ minify: false }),
     process.env.SAMPLE_DATABASE ? undefined : createSampleDatabase(),
     buildConsole(),
   ]).catch(async (error) => {

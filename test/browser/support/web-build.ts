@@ -8,8 +8,9 @@ import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 
 /** Builds the development app for the browser and serves it on loopback. */
-export async function serveWebBuild() {
-  await promisify(execFile)(process.execPath, [EXPO_CLI, "export", "--platform", "web"], {
+export async function serveWebBuild({ minify = true } = {}) {
+  const options = ["--platform", "web", ...(minify ? [] : ["--no-minify"])];
+  await promisify(execFile)(process.execPath, [EXPO_CLI, "export", ...options], {
     cwd: DEV_APP_FOLDER,
     env: { ...process.env, ...quietExpo },
   });
