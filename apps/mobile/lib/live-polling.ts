@@ -7,7 +7,7 @@ import { useNow } from "./clock";
 const LIVE_POLL_MS = 30_000;
 
 /** An event counts from its start time, or we would never learn that it had gone live. */
-export function isInPlay(event: SportEvent, now: Date): boolean {
+function isInPlay(event: SportEvent, now: Date): boolean {
   if (event.status === "live") return true;
   const isDue = event.status === "scheduled" && event.timeConfirmed && !event.awaitingResult;
   return isDue && new Date(event.startsAt) <= now;
