@@ -57,6 +57,8 @@ export async function buildServer(): Promise<ServerBuild> {
     async start(...command) {
       const launched = launch(...command);
       const { port, tls } = JSON.parse(await launched.line('listening"'));
+      // A worker listens before it has started, and a fault in between would end it.
+      if (command[0] === "worker-main") await launched.line("worker started");
       return { ...launched, port, url: `${tls ? "https" : "http"}://127.0.0.1:${port}` };
     },
     remove: () => rm(folder, { recursive: true, force: true }),
