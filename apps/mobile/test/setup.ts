@@ -27,6 +27,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
 
+// On a busy machine a toast's few seconds could pass before a test has looked for it.
+jest.mock("@tamagui/toast", () => {
+  const library = jest.requireActual("@tamagui/toast");
+  for (const kind of ["success", "error", "info"]) {
+    const show = library.toast[kind];
+    library.toast[kind] = (message, options) => show(message, { ...options, duration: Infinity });
+  }
+  return library;
+});
+
 // Node parses a response outside jest's sandbox, where the cache would not know it for plain data.
 Response.prototype.json = async function json() {
   return JSON.parse(await this.text());

@@ -29,6 +29,8 @@ async function unlockWith(tier: Tier, changesTo: (analysis: Analysis) => object 
   };
   await renderApp(await pathOf(fake, "Alderwick"), { tier, services: { api: { ...fake, call } } });
   await press("button", "Unlock analysis");
+  // Both are built some frames after the first.
+  await screen.findByText(/^High reliability/);
   await screen.findByText(/Probabilities are estimates/);
 }
 
