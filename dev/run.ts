@@ -50,7 +50,7 @@ async function run(mode: DevMode): Promise<void> {
 
   const stoppedEarly = await Promise.race([
     stopRequest.then(() => true),
-    starting?.then(() => false),
+    Promise.all([starting, expo?.ready]).then(() => false),
   ]);
   if (!stoppedEarly) {
     const api = await starting;

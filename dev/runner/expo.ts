@@ -1,10 +1,13 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
+import { setTimeout as pause } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 
 export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 export const DEV_APP_FOLDER = fileURLToPath(new URL("../mobile", import.meta.url));
+
+const START_CHECK_MS = 500;
 
 /** With these, Expo calls no outside service and opens no window. */
 export const quietExpo = {
@@ -27,6 +30,8 @@ export interface ExpoLaunch {
 }
 
 export interface RunningExpo {
+  /** Settles when a browser can open the app. On a network, Expo's QR code says so instead. */
+  ready?: Promise<unknown>;
   exited: Promise<unknown>;
   stop(): Promise<unknown>;
 }
@@ -43,6 +48,21 @@ export function expoLaunch({ port, apiPort, onNetwork }: ExpoOptions): ExpoLaunc
   };
 }
 
+async function fetchOnceUp(url: string): Promise<Response> {
+  try {
+    return await fetch(url);
+  } catch {
+    await pause(START_CHECK_MS);
+    return fetchOnceUp(url);
+  }
+}
+
+/** Asks for the app as a browser would, so that it is bundled while the samples load. */
+async function bundleAhead(page: Response): Promise<void> {
+  const script = (await page.text()).match(/<script src="([^"]+)"/)?.[1];
+  if (script) await (await fetch(new URL(script, page.url))).arrayBuffer();
+}
+
 export function startExpo(options: ExpoOptions): RunningExpo {
   const { args, environment } = expoLaunch(options);
   const child = spawn(process.execPath, [EXPO_CLI, ...args], {
@@ -53,7 +73,13 @@ export function startExpo(options: ExpoOptions): RunningExpo {
   const exited = once(child, "exit");
   process.on("exit", () => child.kill());
 
+  const pageUrl = `http://localhost:${options.port}/?platform=web`;
+  const ready = options.onNetwork ? undefined : fetchOnceUp(pageUrl);
+  // Metro reports a failed bundle itself.
+  ready?.then(bundleAhead).catch(() => {});
+
   return {
+    ready,
     exited,
     stop() {
       child.kill();
