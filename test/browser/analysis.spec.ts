@@ -12,6 +12,8 @@ const words = { en, es };
 const RAW_TEXT =
   /NaN|undefined|\bnull\b|Infinity|\{\{|\[object|\b[a-z]+\.[a-z]{2,}|\b[a-z]{2,}[A-Z][a-z]/;
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("acceptance check 4: Starter reads advanced stats, and Pro's blocks are blurred", async ({
   page,
   server,

@@ -31,7 +31,7 @@ async function seriousAxeFindings(page: Page) {
 
 for (const { language, locale, axeWidth } of languages) {
   test.describe(`in ${locale}`, () => {
-    test.use({ locale, contextOptions: { reducedMotion: "reduce" } });
+    test.use({ locale });
 
     for (const [title, tour] of Object.entries(tours)) {
       test(`${title}: whole and accessible at every width`, async ({ page, world }) => {
