@@ -6,5 +6,4 @@ export default defineConfig({
   ...browserTests,
   testDir: ".",
   globalSetup: "../browser/support/global-setup.ts",
-  use: { ...browserTests.use, contextOptions: { reducedMotion: "reduce" } },
 });

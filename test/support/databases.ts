@@ -41,7 +41,8 @@ const LEFT_BEHIND = `
   where datname ~ '^brierly_test_[0-9a-f]{8}_[0-9a-f]{8}$'
     and pg_get_userbyid(datdba) = current_user
     and not exists (
-      select from pg_stat_activity where application_name = substring(datname from '^(.*)_')
+      select from pg_stat_activity
+      where application_name = substring(pg_database.datname from '^(.*)_')
     )
 `;
 
