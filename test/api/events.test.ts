@@ -75,6 +75,18 @@ it("finds a sport's next event after an empty day", async () => {
   expect(event?.id).toBe(id);
 });
 
+it("finds a next fixture without a time by its date, in any zone", async () => {
+  const untimed = { sportId: "handball", timeConfirmed: false } as const;
+  await addEvent(server, { ...untimed, startsAt: new Date("2027-05-04T00:00:00Z") });
+  const id = await addEvent(server, { ...untimed, startsAt: new Date("2027-05-05T00:00:00Z") });
+  await addEvent(server, { sportId: "handball", startsAt: new Date("2027-05-06T18:00:00Z") });
+
+  const { event } = await server.guest.call(eventRoutes.next, {
+    query: { date: "2027-05-04", sport: "handball", tz: "America/Los_Angeles" },
+  });
+  expect(event?.id).toBe(id);
+});
+
 it("marks a silent live event delayed, and an overdue one as awaiting its result", async () => {
   const startsAt = new Date("2027-06-01T15:00:00Z");
   const live = await addEvent(server, {

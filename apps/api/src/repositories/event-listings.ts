@@ -123,17 +123,18 @@ export function listDay(
   return query.orderBy(order).limit(limit).execute();
 }
 
+/** Each kind of fixture is sought from its own index, so the day itself is never read. */
 export function findFirstAfter(
   db: Database,
-  { day, from, until, sportId }: DayWindow,
+  { day, until, sportId }: DayWindow,
 ): Promise<EventListing | undefined> {
-  return ofSport(selectListings(db), sportId)
-    .where("events.status", "=", "scheduled")
-    .where("events.startsAt", ">=", from)
-    .where(
-      sql<boolean>`case when events.time_confirmed
-        then events.starts_at >= ${until} else events.date > ${day} end`,
-    )
+  let first = db.selectFrom("events").select("id").where("status", "=", "scheduled").limit(1);
+  if (sportId) first = first.where("sportId", "=", sportId);
+
+  const timed = first.where(sql<boolean>`time_confirmed and starts_at >= ${until}`);
+  const untimed = first.where(sql<boolean>`not time_confirmed and date > ${day}`);
+  return selectListings(db)
+    .where(sql<boolean>`events.id in (${timed.orderBy("startsAt")}, ${untimed.orderBy("date")})`)
     .orderBy("events.startsAt")
     .limit(1)
     .executeTakeFirst();
