@@ -7,7 +7,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 
 import { OfflineStamp, useIsSavedCopy, type WatchedQuery } from "./offline-notes";
 import { PausedWhileHidden } from "./paused-while-hidden";
@@ -38,6 +38,18 @@ export function NextPage({ query }: { query: PagedQuery }): ReactElement | null 
         />
       )}
     </Stack>
+  );
+}
+
+/** A browser reports the end of a scroll late, and at offset 0 if the screen is covered by then. */
+function ScrollWhileShown({ onScroll, ...props }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
   );
 }
 
@@ -83,6 +95,7 @@ export function PagedList<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        renderScrollComponent={ScrollWhileShown}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={2}

@@ -1,13 +1,5 @@
 import { useIsFocused } from "expo-router";
-import {
-  Activity,
-  memo,
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { Activity, memo, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 const Held = memo(
@@ -32,24 +24,13 @@ function HeldUntilRunning({ children }: { children: ReactNode }): ReactElement {
 
 /**
  * A browser measures everything on a covered screen as 0 points tall. A list left running there
- * would draw all its rows, fetch more pages and lose its place. Phones keep the sizes.
+ * would draw all its rows, fetch more pages and lose its place, and one frame is enough for that.
+ * Phones keep the sizes.
  */
 export function PausedWhileHidden({ children }: { children: ReactNode }): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === "web";
-  const [isPaused, setIsPaused] = useState(isHidden);
-
-  // Pausing is work too, so it lets the covering screen be painted first.
-  useLayoutEffect(() => {
-    if (!isHidden) return undefined;
-    const frame = requestAnimationFrame(() => setIsPaused(true));
-    return () => {
-      cancelAnimationFrame(frame);
-      setIsPaused(false);
-    };
-  }, [isHidden]);
-
   return (
-    <Activity mode={isPaused ? "hidden" : "visible"}>
+    <Activity mode={isHidden ? "hidden" : "visible"}>
       <HeldUntilRunning>{children}</HeldUntilRunning>
     </Activity>
   );
